@@ -1,0 +1,2 @@
+export type * from './api.generated';
+export type * from './events';

@@ -1,0 +1,1646 @@
+openapi: 3.1.0
+info:
+  title: Slatebook API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: authCodeCreate
+      description: An endpoint that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/refresh:
+    post:
+      operationId: authRefreshCreate
+      description: An endpoint that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      description: An endpoint that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/verify:
+    post:
+      operationId: authVerifyCreate
+      description: An endpoint that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts:
+    get:
+      operationId: contactsList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: type
+        schema:
+          enum:
+          - lead
+          - client
+          type: string
+          x-spec-enum-id: dd9b5eab9358d6f5
+          minLength: 1
+        description: |-
+          * `lead` - Lead
+          * `client` - Client
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContactList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: contactsCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}:
+    get:
+      operationId: contactsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: contactsPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedContactRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /dashboard:
+    get:
+      operationId: dashboardRetrieve
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboard
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /health:
+    get:
+      operationId: healthRetrieve
+      description: An endpoint that takes no access token.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /me:
+    get:
+      operationId: meRetrieve
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: mePartialUpdate
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /members:
+    get:
+      operationId: membersList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects:
+    get:
+      operationId: projectsList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: status
+        schema:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          x-spec-enum-id: 15cc35b4c053f572
+          minLength: 1
+        description: |-
+          * `inquiry` - Inquiry
+          * `booked` - Booked
+          * `pre_production` - Pre Production
+          * `shooting` - Shooting
+          * `editing` - Editing
+          * `delivered` - Delivered
+          * `archived` - Archived
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProjectList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: projectsCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProjectRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/{id}:
+    get:
+      operationId: projectsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: projectsPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProjectRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/{id}/move:
+    post:
+      operationId: projectsMoveCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProjectMoveRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /regional-options:
+    get:
+      operationId: regionalOptionsRetrieve
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - regional-options
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegionalOptions'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /workspace:
+    get:
+      operationId: workspaceRetrieve
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspace
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /workspaces:
+    post:
+      operationId: workspacesCreate
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkspaceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+components:
+  schemas:
+    Contact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        firstName:
+          type: string
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        fullName:
+          type: string
+          readOnly: true
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        source:
+          enum:
+          - manual
+          - form
+          - import
+          - message
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `form` - Form
+            * `import` - Import
+            * `message` - Message
+          x-spec-enum-id: 889e4c03b9c32ab3
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 50
+          maxItems: 30
+        ownerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - company
+      - createdAt
+      - email
+      - firstName
+      - fullName
+      - id
+      - lastName
+      - ownerId
+      - phone
+      - source
+      - tags
+      - type
+      - updatedAt
+      - workspaceId
+    ContactRequest:
+      type: object
+      properties:
+        firstName:
+          type: string
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        source:
+          enum:
+          - manual
+          - form
+          - import
+          - message
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `form` - Form
+            * `import` - Import
+            * `message` - Message
+          x-spec-enum-id: 889e4c03b9c32ab3
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 50
+          maxItems: 30
+        ownerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+    Currency:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        digits:
+          type: integer
+      required:
+      - code
+      - digits
+      - name
+    Dashboard:
+      type: object
+      properties:
+        hasContacts:
+          type: boolean
+        newLeadsWeek:
+          type: integer
+        newLeadsMonth:
+          type: integer
+        projectsByStatus:
+          type: object
+          additionalProperties:
+            type: integer
+      required:
+      - hasContacts
+      - newLeadsMonth
+      - newLeadsWeek
+      - projectsByStatus
+    Health:
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+          description: '* `ok` - ok'
+          x-spec-enum-id: 1a8344f4f44a3351
+      required:
+      - status
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        memberships:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+          readOnly: true
+      required:
+      - email
+      - id
+      - memberships
+      - name
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+        timezone:
+          type: string
+          maxLength: 64
+        status:
+          enum:
+          - invited
+          - active
+          - removed
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `active` - Active
+            * `removed` - Removed
+          x-spec-enum-id: c6276b47b99047c9
+      required:
+      - email
+      - id
+      - name
+      - permissions
+      - role
+      - status
+      - timezone
+      - userId
+      - workspaceId
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+        timezone:
+          type: string
+          maxLength: 64
+        status:
+          enum:
+          - invited
+          - active
+          - removed
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `active` - Active
+            * `removed` - Removed
+          x-spec-enum-id: c6276b47b99047c9
+        workspace:
+          $ref: '#/components/schemas/Workspace'
+      required:
+      - email
+      - id
+      - name
+      - permissions
+      - role
+      - status
+      - timezone
+      - userId
+      - workspace
+      - workspaceId
+    MembershipRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+        timezone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        status:
+          enum:
+          - invited
+          - active
+          - removed
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `active` - Active
+            * `removed` - Removed
+          x-spec-enum-id: c6276b47b99047c9
+        workspace:
+          $ref: '#/components/schemas/WorkspaceRequest'
+      required:
+      - email
+      - permissions
+      - role
+      - status
+      - timezone
+      - workspace
+    PaginatedContactList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedMemberList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedProjectList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Project'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PatchedContactRequest:
+      type: object
+      properties:
+        firstName:
+          type: string
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        source:
+          enum:
+          - manual
+          - form
+          - import
+          - message
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `form` - Form
+            * `import` - Import
+            * `message` - Message
+          x-spec-enum-id: 889e4c03b9c32ab3
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 50
+          maxItems: 30
+        ownerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+    PatchedMeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+    PatchedProjectRequest:
+      type: object
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - wedding
+          - corporate
+          - event
+          - commercial
+          - other
+          type: string
+          description: |-
+            * `wedding` - Wedding
+            * `corporate` - Corporate
+            * `event` - Event
+            * `commercial` - Commercial
+            * `other` - Other
+          x-spec-enum-id: 8505c89efe87c8d8
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        shootDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        valueMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        notes:
+          type: string
+          maxLength: 10000
+    PhoneRegion:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
+    Project:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - wedding
+          - corporate
+          - event
+          - commercial
+          - other
+          type: string
+          description: |-
+            * `wedding` - Wedding
+            * `corporate` - Corporate
+            * `event` - Event
+            * `commercial` - Commercial
+            * `other` - Other
+          x-spec-enum-id: 8505c89efe87c8d8
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        shootDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        valueMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        notes:
+          type: string
+          maxLength: 10000
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - assigneeIds
+      - contactId
+      - contactName
+      - createdAt
+      - dueDate
+      - id
+      - notes
+      - shootDate
+      - status
+      - title
+      - type
+      - updatedAt
+      - valueMinor
+      - workspaceId
+    ProjectMoveRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        afterId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - status
+    ProjectRequest:
+      type: object
+      properties:
+        contactId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - wedding
+          - corporate
+          - event
+          - commercial
+          - other
+          type: string
+          description: |-
+            * `wedding` - Wedding
+            * `corporate` - Corporate
+            * `event` - Event
+            * `commercial` - Commercial
+            * `other` - Other
+          x-spec-enum-id: 8505c89efe87c8d8
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        shootDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        valueMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        notes:
+          type: string
+          maxLength: 10000
+      required:
+      - contactId
+      - title
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - refreshToken
+    RegionalOptions:
+      type: object
+      properties:
+        timezones:
+          type: array
+          items:
+            type: string
+        currencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Currency'
+        phoneRegions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PhoneRegion'
+      required:
+      - currencies
+      - phoneRegions
+      - timezones
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    TokenPair:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 200
+        accessToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Workspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        timezone:
+          type: string
+        currency:
+          type: string
+          maxLength: 3
+        currencyDigits:
+          type: integer
+          readOnly: true
+        phoneRegion:
+          type: string
+          maxLength: 2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - currency
+      - currencyDigits
+      - id
+      - name
+      - phoneRegion
+      - timezone
+    WorkspaceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timezone:
+          type: string
+          minLength: 1
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        phoneRegion:
+          type: string
+          minLength: 1
+          maxLength: 2
+      required:
+      - currency
+      - name
+      - timezone
+    ErrorEnvelope:
+      type: object
+      required:
+      - code
+      - message
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: object
+            required:
+            - code
+            - message
+            properties:
+              code:
+                type: string
+              message:
+                type: string
+        details:
+          type: object
+          additionalProperties: true
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

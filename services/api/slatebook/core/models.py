@@ -1,0 +1,15 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+# For addresses, hashes and sort keys. The default collation ignores case and accents.
+BINARY_COLLATION = "utf8mb4_bin"
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    created_at = models.DateTimeField(default=timezone.now, editable=False)
+
+    class Meta:
+        abstract = True

@@ -1,0 +1,54 @@
+"""OpenAPI generation: the error envelope, the workspace header and exact response types."""
+
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.utils import OpenApiParameter
+
+WORKSPACE_HEADER = "X-Workspace-Id"
+ERROR_COMPONENT_NAME = "ErrorEnvelope"
+ERROR_SCHEMA = {
+    "type": "object",
+    "required": ["code", "message"],
+    "properties": {
+        "code": {"type": "string"},
+        "message": {"type": "string"},
+        "fields": {
+            "type": "object",
+            "additionalProperties": {
+                "type": "object",
+                "required": ["code", "message"],
+                "properties": {"code": {"type": "string"}, "message": {"type": "string"}},
+            },
+        },
+        "details": {"type": "object", "additionalProperties": True},
+    },
+}
+
+
+class ApiSchema(AutoSchema):
+    def get_override_parameters(self) -> list[Any]:
+        if not hasattr(self.view, "required_access"):
+            return []
+        return [OpenApiParameter(WORKSPACE_HEADER, UUID, OpenApiParameter.HEADER, True)]
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
+        operation = super().get_operation(*args, **kwargs)
+        if operation is not None:
+            error_reference = {"$ref": f"#/components/schemas/{ERROR_COMPONENT_NAME}"}
+            operation["responses"]["default"] = {
+                "description": "The request was refused.",
+                "content": {"application/json": {"schema": error_reference}},
+            }
+        return operation
+
+
+def require_response_properties(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    """Mark every response property as required: a serializer always writes all of its fields."""
+    schemas = result["components"]["schemas"]
+    for name, schema in schemas.items():
+        if not name.endswith("Request") and "properties" in schema:
+            schema["required"] = sorted(schema["properties"])
+    schemas[ERROR_COMPONENT_NAME] = ERROR_SCHEMA
+    return result

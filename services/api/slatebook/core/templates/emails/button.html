@@ -1,0 +1,1 @@
+<p style="margin:20px 0 0"><a href="{{ url }}" style="display:inline-block;padding:14px 20px;border-radius:14px;background:#1668C7;color:#FFFFFF;font-weight:600;text-decoration:none">{{ label }}</a></p>

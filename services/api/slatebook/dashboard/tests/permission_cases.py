@@ -1,0 +1,3 @@
+from slatebook.core.tests.permission_table import MEMBER, RouteCase
+
+CASES = [RouteCase("GET", "/dashboard", MEMBER)]

@@ -1,0 +1,43 @@
+"""The Socket.IO server. A client connects with `auth: {token, workspaceId}`."""
+
+from typing import Any
+from uuid import UUID
+
+import socketio
+from django.conf import settings
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken
+
+from slatebook.realtime.database import run_with_database
+from slatebook.realtime.events import get_channel_name, get_member_room, get_workspace_room
+from slatebook.workspaces.membership import find_active_member
+from slatebook.workspaces.models import Member
+
+socket_server = socketio.AsyncServer(
+    async_mode="asgi",
+    transports=["websocket"],
+    client_manager=socketio.AsyncRedisManager(settings.REDIS_URL, channel=get_channel_name()),
+    # Sockets authenticate with a token, never a cookie, so the Origin header grants nothing.
+    cors_allowed_origins=[],
+    max_http_buffer_size=16 * 1024,
+)
+
+
+def authenticate_member(auth: Any) -> Member | None:
+    try:
+        user_id = AccessToken(str(auth["token"]))["user_id"]  # type: ignore[arg-type]
+        workspace_id = UUID(str(auth["workspaceId"]))
+    except (KeyError, TypeError, ValueError, TokenError):
+        return None
+    return find_active_member(user_id=user_id, workspace_id=workspace_id)
+
+
+async def handle_connect(sid: str, environ: dict[str, Any], auth: Any = None) -> None:
+    member = await run_with_database(authenticate_member, auth)
+    if member is None:
+        raise socketio.exceptions.ConnectionRefusedError("unauthorized")
+    await socket_server.enter_room(sid, get_workspace_room(member.workspace_id))
+    await socket_server.enter_room(sid, get_member_room(member.id))
+
+
+socket_server.on("connect", handle_connect)

@@ -1,0 +1,69 @@
+from datetime import date
+from typing import Self
+from zoneinfo import ZoneInfo
+
+from django.db import models
+from django.utils import timezone as django_timezone
+
+from slatebook.accounts.models import User
+from slatebook.core.models import BINARY_COLLATION, BaseModel
+from slatebook.workspaces.access import GRANTING_PERMISSIONS, Access
+
+
+class Workspace(BaseModel):
+    name = models.CharField(max_length=100)
+    timezone = models.CharField(max_length=64)
+    currency = models.CharField(max_length=3)
+    phone_region = models.CharField(max_length=2)
+
+    def get_today(self) -> date:
+        return django_timezone.localdate(timezone=ZoneInfo(self.timezone))
+
+
+class WorkspaceModel(BaseModel):
+    """A record of one workspace. Its queryset must define `filter_by_access(member)`."""
+
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="+")
+
+    class Meta:
+        abstract = True
+
+
+class MemberQuerySet(models.QuerySet["Member"]):
+    def filter_by_access(self, member: "Member") -> Self:
+        """Every member sees the team, removed members included: history names them."""
+        return self.filter(workspace_id=member.workspace_id)
+
+    def filter_active(self) -> Self:
+        return self.filter(status=Member.Status.ACTIVE)
+
+
+class Member(WorkspaceModel):
+    class Role(models.TextChoices):
+        OWNER = "owner"
+        MEMBER = "member"
+
+    class Status(models.TextChoices):
+        INVITED = "invited"
+        ACTIVE = "active"
+        REMOVED = "removed"
+
+    user = models.ForeignKey(User, models.SET_NULL, null=True, related_name="memberships")
+    name = models.CharField(max_length=100, blank=True)
+    email = models.EmailField(db_collation=BINARY_COLLATION, db_index=True)
+    role = models.CharField(max_length=10, choices=Role)
+    permissions = models.JSONField(default=list)
+    timezone = models.CharField(max_length=64)
+    status = models.CharField(max_length=10, choices=Status)
+
+    objects = MemberQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["workspace", "email"], name="unique_member_email")
+        ]
+
+    def has_access(self, access: Access) -> bool:
+        if access is Access.MEMBER or self.role == Member.Role.OWNER:
+            return True
+        return not GRANTING_PERMISSIONS[access].isdisjoint(self.permissions)

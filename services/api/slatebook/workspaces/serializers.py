@@ -1,0 +1,91 @@
+from typing import Any
+
+from babel.numbers import get_currency_precision
+from rest_framework import serializers
+
+from slatebook.workspaces.access import Permission
+from slatebook.workspaces.fields import TimezoneField
+from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.regions import CURRENCY_CODES, PHONE_REGIONS
+
+
+class WorkspaceSerializer(serializers.ModelSerializer[Workspace]):
+    timezone = TimezoneField()
+    phone_region = serializers.CharField(max_length=2, required=False)
+    currency_digits = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Workspace
+        fields = [
+            "id",
+            "name",
+            "timezone",
+            "currency",
+            "currency_digits",
+            "phone_region",
+            "created_at",
+        ]
+
+    def get_currency_digits(self, workspace: Workspace) -> int:
+        return get_currency_precision(workspace.currency)
+
+    def validate_currency(self, code: str) -> str:
+        if code not in CURRENCY_CODES:
+            raise serializers.ValidationError("Not an ISO 4217 code in use.", code="invalid_choice")
+        return code
+
+    def validate_phone_region(self, code: str) -> str:
+        if code not in PHONE_REGIONS:
+            raise serializers.ValidationError("Not an ISO 3166 region.", code="invalid_choice")
+        return code
+
+
+class MemberSerializer(serializers.ModelSerializer[Member]):
+    workspace_id = serializers.UUIDField(read_only=True)
+    user_id = serializers.UUIDField(read_only=True, allow_null=True)
+    permissions = serializers.ListField(child=serializers.ChoiceField(Permission.choices))
+
+    class Meta:
+        model = Member
+        fields = [
+            "id",
+            "workspace_id",
+            "user_id",
+            "name",
+            "email",
+            "role",
+            "permissions",
+            "timezone",
+            "status",
+        ]
+
+
+class MembershipSerializer(MemberSerializer):
+    workspace = WorkspaceSerializer()
+
+    class Meta(MemberSerializer.Meta):
+        fields = [*MemberSerializer.Meta.fields, "workspace"]
+
+
+class MeSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField(read_only=True)
+    email = serializers.EmailField(read_only=True)
+    name = serializers.CharField(max_length=100)
+    memberships = MembershipSerializer(many=True, read_only=True)
+
+
+class CurrencySerializer(serializers.Serializer[Any]):
+    code = serializers.CharField()
+    name = serializers.CharField()
+    digits = serializers.IntegerField()
+
+
+class PhoneRegionSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField()
+    name = serializers.CharField()
+
+
+class RegionalOptionsSerializer(serializers.Serializer[Any]):
+    timezones = serializers.ListField(child=serializers.CharField())
+    currencies = CurrencySerializer(many=True)
+    phone_regions = PhoneRegionSerializer(many=True)

@@ -1,6 +1,8 @@
+from datetime import timedelta
 from typing import Self
 
 from django.db import models
+from django.utils import timezone
 
 from slatebook.contacts.search import MAX_TOKEN_LENGTH, split_search_terms
 from slatebook.core.models import BINARY_COLLATION
@@ -21,6 +23,11 @@ def match_visible_contact(member: Member, *, prefix: str = "") -> models.Q:
 class ContactQuerySet(models.QuerySet["Contact"]):
     def filter_by_access(self, member: Member) -> Self:
         return self.filter(match_visible_contact(member), workspace_id=member.workspace_id)
+
+    def filter_new_leads(self, days: int) -> Self:
+        """Keep contacts created as leads in the last `days` days, imports excluded."""
+        start = timezone.now() - timedelta(days=days)
+        return self.filter(counts_as_new_lead=True, created_at__gte=start)
 
     def filter_by_search(self, text: str, *, workspace: Workspace) -> Self:
         """Keep contacts that have a search token starting with each term of `text`."""

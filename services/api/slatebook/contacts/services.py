@@ -37,6 +37,14 @@ def update_contact(*, contact: Contact, **changes: Any) -> Contact:
     return contact
 
 
+@transaction.atomic
+def add_contact_tag(*, contact: Contact, tag: str) -> Contact:
+    contact = Contact.objects.select_for_update().get(id=contact.id)
+    if tag.casefold() in map(str.casefold, contact.tags):
+        return contact
+    return update_contact(contact=contact, tags=[*contact.tags, tag])
+
+
 def find_contact_by_address(
     *, workspace: Workspace, email: str = "", phone: str = ""
 ) -> Contact | None:

@@ -1,0 +1,56 @@
+"""Hands the future appointments of a removed member to their successor."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from slatebook.realtime.events import publish_event
+from slatebook.scheduling.clashes import Slot, find_clashes
+from slatebook.scheduling.locking import lock_calendar
+from slatebook.scheduling.models import Appointment, AppointmentQuerySet
+from slatebook.workspaces.models import Member
+
+
+class ReassignmentClashSerializer(serializers.ModelSerializer[Appointment]):
+    """An appointment that the successor cannot take over."""
+
+    service_name = serializers.CharField(source="service.name")
+    contact_name = serializers.CharField(source="contact.full_name")
+
+    class Meta:
+        model = Appointment
+        fields = ["id", "service_name", "contact_name", "start_utc", "end_utc"]
+
+
+def filter_future_appointments(member: Member) -> AppointmentQuerySet:
+    appointments = Appointment.objects.filter(workspace_id=member.workspace_id, members=member)
+    return appointments.filter_future().order_by("start_utc", "id")
+
+
+def list_reassignment_clashes(*, member: Member, successor: Member) -> list[Appointment]:
+    """Return the future appointments of `member` during which `successor` is booked elsewhere."""
+    appointments = filter_future_appointments(member).exclude_cancelled()
+    return [
+        appointment
+        for appointment in appointments.select_related("service", "contact")
+        if find_clashes(
+            workspace_id=member.workspace_id,
+            slot=Slot.from_appointment(appointment),
+            members=[successor],
+            ignored_id=appointment.id,
+        )
+    ]
+
+
+def reassign_appointments(*, member: Member, successor: Member, **kwargs: Any) -> None:
+    """Replace `member` with `successor`. Where that would clash, only remove `member`."""
+    lock_calendar(member.workspace_id)
+    clashing_appointments = list_reassignment_clashes(member=member, successor=successor)
+    for appointment in filter_future_appointments(member):
+        appointment.members.remove(member)
+        if appointment not in clashing_appointments:
+            appointment.members.add(successor)
+        appointment.save(update_fields=["updated_at"])
+        publish_event(
+            "appointment:changed", workspace_id=member.workspace_id, record_id=appointment.id
+        )

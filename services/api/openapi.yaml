@@ -404,6 +404,11 @@ paths:
           format: uuid
         required: true
       - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: contactId
         schema:
           type: string
@@ -418,6 +423,29 @@ paths:
           type: integer
           minimum: 1
           maximum: 200
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - position
+          - shootDate
+          - dueDate
+          type: string
+          x-spec-enum-id: 4a15f97e053e12d8
+          minLength: 1
+        description: |-
+          * `position` - position
+          * `shootDate` - shootDate
+          * `dueDate` - dueDate
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
       - in: query
         name: status
         schema:
@@ -440,6 +468,24 @@ paths:
           * `editing` - Editing
           * `delivered` - Delivered
           * `archived` - Archived
+      - in: query
+        name: type
+        schema:
+          enum:
+          - wedding
+          - corporate
+          - event
+          - commercial
+          - other
+          type: string
+          x-spec-enum-id: 8505c89efe87c8d8
+          minLength: 1
+        description: |-
+          * `wedding` - Wedding
+          * `corporate` - Corporate
+          * `event` - Event
+          * `commercial` - Commercial
+          * `other` - Other
       tags:
       - projects
       security:
@@ -449,7 +495,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedProjectList'
+                $ref: '#/components/schemas/PaginatedProjectCardList'
           description: ''
         default:
           description: The request was refused.
@@ -472,7 +518,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ProjectRequest'
+              $ref: '#/components/schemas/ProjectCreateRequest'
         required: true
       security:
       - jwtAuth: []
@@ -543,11 +589,237 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedProjectRequest'
+              $ref: '#/components/schemas/PatchedProjectUpdateRequest'
       security:
       - jwtAuth: []
       responses:
         '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: projectsDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/{id}/deliverables:
+    post:
+      operationId: projectsDeliverablesCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeliverableAddRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/{id}/deliverables/{deliverableId}:
+    patch:
+      operationId: projectsDeliverablesPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: deliverableId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeliverableRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: projectsDeliverablesDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: deliverableId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/{id}/deliverables/{deliverableId}/move:
+    post:
+      operationId: projectsDeliverablesMoveCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: deliverableId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeliverableMoveRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/{id}/duplicate:
+    post:
+      operationId: projectsDuplicateCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
           content:
             application/json:
               schema:
@@ -591,6 +863,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /projects/board:
+    get:
+      operationId: projectsBoardRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: type
+        schema:
+          enum:
+          - wedding
+          - corporate
+          - event
+          - commercial
+          - other
+          type: string
+          x-spec-enum-id: 8505c89efe87c8d8
+          minLength: 1
+        description: |-
+          * `wedding` - Wedding
+          * `corporate` - Corporate
+          * `event` - Event
+          * `commercial` - Commercial
+          * `other` - Other
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Board'
           description: ''
         default:
           description: The request was refused.
@@ -679,6 +1021,64 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
+    Board:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/BoardColumn'
+        count:
+          type: integer
+        totalValueMinor:
+          type: integer
+        overdueCount:
+          type: integer
+      required:
+      - columns
+      - count
+      - overdueCount
+      - totalValueMinor
+    BoardColumn:
+      type: object
+      properties:
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        count:
+          type: integer
+        totalValueMinor:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectCard'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - count
+      - nextCursor
+      - results
+      - status
+      - totalValueMinor
     Contact:
       type: object
       properties:
@@ -855,6 +1255,54 @@ components:
       - newLeadsMonth
       - newLeadsWeek
       - projectsByStatus
+    Deliverable:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          maxLength: 200
+        done:
+          type: boolean
+      required:
+      - done
+      - id
+      - text
+    DeliverableAddRequest:
+      type: object
+      properties:
+        texts:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          maxItems: 100
+          minItems: 1
+      required:
+      - texts
+    DeliverableMoveRequest:
+      type: object
+      properties:
+        afterId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+    DeliverableRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        done:
+          type: boolean
+      required:
+      - text
     Health:
       type: object
       properties:
@@ -1142,13 +1590,13 @@ components:
       required:
       - nextCursor
       - results
-    PaginatedProjectList:
+    PaginatedProjectCardList:
       type: object
       properties:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Project'
+            $ref: '#/components/schemas/ProjectCard'
         nextCursor:
           type:
           - string
@@ -1212,6 +1660,15 @@ components:
           - string
           - 'null'
           format: uuid
+    PatchedDeliverableRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        done:
+          type: boolean
     PatchedMeRequest:
       type: object
       properties:
@@ -1219,7 +1676,7 @@ components:
           type: string
           minLength: 1
           maxLength: 100
-    PatchedProjectRequest:
+    PatchedProjectUpdateRequest:
       type: object
       properties:
         contactId:
@@ -1298,21 +1755,15 @@ components:
       - name
     Project:
       type: object
+      description: A project as its details screen shows it.
       properties:
         id:
-          type: string
-          format: uuid
-          readOnly: true
-        workspaceId:
           type: string
           format: uuid
           readOnly: true
         contactId:
           type: string
           format: uuid
-        contactName:
-          type: string
-          readOnly: true
         title:
           type: string
           maxLength: 200
@@ -1362,17 +1813,53 @@ components:
           format: date
         valueMinor:
           type: integer
-          maximum: 1000000000000
-          minimum: 0
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
           format: int64
         assigneeIds:
           type: array
           items:
             type: string
             format: uuid
+          readOnly: true
+        contactName:
+          type: string
+        assignees:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectAssignee'
+        daysOverdue:
+          type: integer
+          readOnly: true
+          description: 0 unless the project is overdue.
+        deliverableCount:
+          type: integer
+          readOnly: true
+        doneDeliverableCount:
+          type: integer
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+        visibleContact:
+          oneOf:
+          - $ref: '#/components/schemas/ProjectClient'
+          - type: 'null'
+          readOnly: true
+          description: Null when the member may see only the client's name.
+        deliverables:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deliverable'
         notes:
           type: string
           maxLength: 10000
+        statusHistory:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectStatusChange'
+          readOnly: true
+          description: Newest first.
         createdAt:
           type: string
           format: date-time
@@ -1383,22 +1870,66 @@ components:
           readOnly: true
       required:
       - assigneeIds
+      - assignees
       - contactId
       - contactName
       - createdAt
+      - daysOverdue
+      - deliverableCount
+      - deliverables
+      - doneDeliverableCount
       - dueDate
       - id
       - notes
       - shootDate
       - status
+      - statusHistory
       - title
       - type
       - updatedAt
       - valueMinor
+      - visibleContact
       - workspaceId
-    ProjectMoveRequest:
+    ProjectAssignee:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+    ProjectCard:
+      type: object
+      description: A project as the board and lists show it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        contactId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - wedding
+          - corporate
+          - event
+          - commercial
+          - other
+          type: string
+          description: |-
+            * `wedding` - Wedding
+            * `corporate` - Corporate
+            * `event` - Event
+            * `commercial` - Commercial
+            * `other` - Other
+          x-spec-enum-id: 8505c89efe87c8d8
         status:
           enum:
           - inquiry
@@ -1418,14 +1949,72 @@ components:
             * `delivered` - Delivered
             * `archived` - Archived
           x-spec-enum-id: 15cc35b4c053f572
-        afterId:
+        shootDate:
           type:
           - string
           - 'null'
-          format: uuid
+          format: date
+        dueDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        valueMinor:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        contactName:
+          type: string
+        assignees:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectAssignee'
+        daysOverdue:
+          type: integer
+          readOnly: true
+          description: 0 unless the project is overdue.
+        deliverableCount:
+          type: integer
+          readOnly: true
+        doneDeliverableCount:
+          type: integer
+          readOnly: true
       required:
+      - assigneeIds
+      - assignees
+      - contactId
+      - contactName
+      - daysOverdue
+      - deliverableCount
+      - doneDeliverableCount
+      - dueDate
+      - id
+      - shootDate
       - status
-    ProjectRequest:
+      - title
+      - type
+      - valueMinor
+    ProjectClient:
+      type: object
+      properties:
+        phone:
+          type: string
+        email:
+          type: string
+        company:
+          type: string
+      required:
+      - company
+      - email
+      - phone
+    ProjectCreateRequest:
       type: object
       properties:
         contactId:
@@ -1492,9 +2081,100 @@ components:
         notes:
           type: string
           maxLength: 10000
+        deliverables:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeliverableRequest'
+          maxItems: 100
       required:
       - contactId
       - title
+    ProjectMoveRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        afterId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - status
+    ProjectStatusChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fromStatus:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        toStatus:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        actorName:
+          type:
+          - string
+          - 'null'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actorName
+      - createdAt
+      - fromStatus
+      - id
+      - toStatus
     RefreshTokenRequest:
       type: object
       properties:

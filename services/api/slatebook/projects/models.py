@@ -1,12 +1,32 @@
 from datetime import date
-from typing import Self
+from typing import Any, Self
 
 from django.db import models
 
 from slatebook.contacts.models import Contact, match_visible_contact
-from slatebook.core.models import BINARY_COLLATION
+from slatebook.contacts.search import MAX_TERM_COUNT
+from slatebook.core.models import BaseModel
 from slatebook.workspaces.access import Access
-from slatebook.workspaces.models import Member, WorkspaceModel
+from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
+
+# Below MySQL's max_sort_length of 1,024 bytes, beyond which ORDER BY ignores a key's suffix.
+MAX_POSITION_LENGTH = 800
+MAX_DELIVERABLE_COUNT = 100
+MAX_DELIVERABLE_LENGTH = 200
+MAX_TITLE_LENGTH = 200
+CLOSED_STATUSES = ["delivered", "archived"]
+
+
+class AsciiField(models.CharField[str, str]):
+    def get_prep_value(self, value: Any) -> Any:
+        """Raise ValueError for other text, which MySQL cannot compare with an ASCII column."""
+        if isinstance(value, str) and not value.isascii():
+            raise ValueError(f"{self.name} must be ASCII.")
+        return super().get_prep_value(value)
+
+
+def match_overdue(today: date) -> models.Q:
+    return models.Q(due_date__lt=today) & ~models.Q(status__in=CLOSED_STATUSES)
 
 
 class ProjectQuerySet(models.QuerySet["Project"]):
@@ -23,9 +43,19 @@ class ProjectQuerySet(models.QuerySet["Project"]):
         )
 
     def filter_overdue(self, today: date) -> Self:
-        return self.filter(due_date__lt=today).exclude(
-            status__in=[Project.Status.DELIVERED, Project.Status.ARCHIVED]
-        )
+        return self.filter(match_overdue(today))
+
+    def filter_by_search(self, text: str, *, member: Member) -> Self:
+        """Keep projects with each word of `text` in the title or the client's name or company."""
+        is_contact_visible = match_visible_contact(member, prefix="contact__")
+        projects = self
+        for word in text.split()[:MAX_TERM_COUNT]:
+            projects = projects.filter(
+                models.Q(title__icontains=word)
+                | models.Q(contact__full_name__icontains=word)
+                | (is_contact_visible & models.Q(contact__company__icontains=word))
+            )
+        return projects
 
 
 class Project(WorkspaceModel):
@@ -46,19 +76,46 @@ class Project(WorkspaceModel):
         ARCHIVED = "archived"
 
     contact = models.ForeignKey(Contact, models.CASCADE, related_name="projects")
-    title = models.CharField(max_length=200)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
     type = models.CharField(max_length=20, choices=Type, default=Type.OTHER)
     status = models.CharField(max_length=20, choices=Status, default=Status.INQUIRY)
     # A fractional index: the card's order within its status column.
-    position = models.CharField(max_length=255, db_collation=BINARY_COLLATION, editable=False)
+    position = AsciiField(max_length=MAX_POSITION_LENGTH, db_collation="ascii_bin", editable=False)
     shoot_date = models.DateField(null=True)
     due_date = models.DateField(null=True)
     value_minor = models.BigIntegerField(default=0)
     assignees = models.ManyToManyField(Member, related_name="+")
     notes = models.TextField(blank=True, max_length=10_000)
+    # Derived from the deliverables, so that a card needs no join.
+    deliverable_count = models.PositiveSmallIntegerField(default=0, editable=False)
+    done_deliverable_count = models.PositiveSmallIntegerField(default=0, editable=False)
     updated_at = models.DateTimeField(auto_now=True)
 
     objects = ProjectQuerySet.as_manager()
 
     class Meta:
-        indexes = [models.Index(fields=["workspace", "status", "position", "id"])]
+        indexes = [
+            models.Index(fields=["workspace", "status", "position", "id"]),
+            models.Index(fields=["workspace", "due_date"]),
+        ]
+
+    def get_days_overdue(self, today: date) -> int:
+        if self.due_date is None or self.status in CLOSED_STATUSES:
+            return 0
+        return max((today - self.due_date).days, 0)
+
+
+class Deliverable(BaseModel):
+    project = models.ForeignKey(Project, models.CASCADE, related_name="deliverables")
+    text = models.CharField(max_length=MAX_DELIVERABLE_LENGTH)
+    done = models.BooleanField(default=False)
+    order = models.PositiveIntegerField()
+
+    class Meta:
+        ordering = ["order"]
+
+
+class BoardLock(models.Model):
+    """Locked by every write to a project, so that concurrent drops get distinct positions."""
+
+    workspace = models.OneToOneField(Workspace, models.CASCADE, primary_key=True, related_name="+")

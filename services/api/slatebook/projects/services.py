@@ -1,24 +1,42 @@
+from collections.abc import Sequence
 from typing import Any
 
 from django.db import transaction
-from fractional_indexing import generate_key_between
+from rest_framework.generics import get_object_or_404
 
 from slatebook.contacts.activities import record_activity
 from slatebook.contacts.models import Activity
 from slatebook.core.errors import raise_field_error
-from slatebook.projects.models import Project
+from slatebook.projects.models import MAX_TITLE_LENGTH, Deliverable, Project
+from slatebook.projects.positions import allocate_position, lock_board
 from slatebook.realtime.events import publish_event
 from slatebook.workspaces.models import Member
+
+COPY_TITLE_SUFFIX = " (copy)"
+COPIED_FIELDS = ["contact", "type", "status", "shoot_date", "due_date", "value_minor", "notes"]
 
 
 @transaction.atomic
 def create_project(
-    *, actor: Member, assignees: list[Member] | None = None, **fields: Any
+    *,
+    actor: Member,
+    assignees: Sequence[Member] = (),
+    deliverables: Sequence[dict[str, Any]] = (),
+    after: Project | None = None,
+    **fields: Any,
 ) -> Project:
+    """Create a project below `after`, or at the top of its column."""
+    lock_board(actor.workspace_id)
     project = Project(workspace_id=actor.workspace_id, **fields)
-    project.position = compute_position(project, after=None)
+    project.position = allocate_position(project, after=after)
+    items = [
+        Deliverable(project=project, order=index, **item) for index, item in enumerate(deliverables)
+    ]
+    project.deliverable_count = len(items)
+    project.done_deliverable_count = sum(item.done for item in items)
     save_project(project)
-    project.assignees.set(assignees or [])
+    Deliverable.objects.bulk_create(items)
+    project.assignees.set(assignees)
     return project
 
 
@@ -26,7 +44,7 @@ def create_project(
 def update_project(
     *, project: Project, actor: Member, assignees: list[Member] | None = None, **changes: Any
 ) -> Project:
-    project = Project.objects.select_for_update().get(id=project.id)
+    project = lock_project(project)
     status = changes.pop("status", project.status)
     for field, value in changes.items():
         setattr(project, field, value)
@@ -43,9 +61,9 @@ def move_project(
     *, project: Project, actor: Member, status: str, after: Project | None = None
 ) -> Project:
     """Put `project` in the `status` column, below `after` or at the top."""
-    project = Project.objects.select_for_update().get(id=project.id)
+    project = lock_project(project)
     previous_status, project.status = project.status, status
-    project.position = compute_position(project, after=after)
+    project.position = allocate_position(project, after=after)
     save_project(project)
     if status != previous_status:
         record_activity(
@@ -61,12 +79,29 @@ def move_project(
     return project
 
 
-def compute_position(project: Project, *, after: Project | None) -> str:
-    column = Project.objects.filter(workspace_id=project.workspace_id, status=project.status)
-    lower = after.position if after and after.status == project.status else None
-    following = column.exclude(id=project.id).filter(position__gt=lower or "")
-    upper = following.order_by("position").values_list("position", flat=True).first()
-    return str(generate_key_between(lower, upper))
+def duplicate_project(*, project: Project, actor: Member) -> Project:
+    """Create a copy directly below `project`, with its deliverables unticked."""
+    return create_project(
+        actor=actor,
+        after=project,
+        title=project.title[: MAX_TITLE_LENGTH - len(COPY_TITLE_SUFFIX)] + COPY_TITLE_SUFFIX,
+        assignees=list(project.assignees.all()),
+        deliverables=[{"text": item.text} for item in project.deliverables.all()],
+        **{field: getattr(project, field) for field in COPIED_FIELDS},
+    )
+
+
+@transaction.atomic
+def delete_project(*, project: Project) -> None:
+    project = lock_project(project)
+    publish_project_change(project)
+    project.delete()
+
+
+def lock_project(project: Project) -> Project:
+    """Lock the board and return the project's current row. Raise 404 if it has been deleted."""
+    lock_board(project.workspace_id)
+    return get_object_or_404(Project.objects.all(), id=project.id)
 
 
 def save_project(project: Project) -> None:
@@ -75,4 +110,8 @@ def save_project(project: Project) -> None:
             "due_date", code="due_before_shoot", message="dueDate must not be before shootDate."
         )
     project.save()
+    publish_project_change(project)
+
+
+def publish_project_change(project: Project) -> None:
     publish_event("project:changed", workspace_id=project.workspace_id, record_id=project.id)

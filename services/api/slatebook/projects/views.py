@@ -7,50 +7,128 @@ from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.serializers import BaseSerializer
 
+from slatebook.projects import deliverables, serializers, services
+from slatebook.projects.board import build_board, filter_projects, order_cards
 from slatebook.projects.models import Project
-from slatebook.projects.serializers import (
-    ProjectMoveSerializer,
-    ProjectQuerySerializer,
-    ProjectSerializer,
-)
-from slatebook.projects.services import create_project, move_project, update_project
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.base_views import WorkspaceViewSet
 
+DELIVERABLE_PATH = "deliverables/<uuid:deliverable_id>"
 
-@extend_schema_view(list=extend_schema(parameters=[ProjectQuerySerializer]))
+
+@extend_schema_view(list=extend_schema(parameters=[serializers.ProjectQuerySerializer]))
 class ProjectViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[Project]):
-    queryset = (
-        Project.objects.filter(contact__deleted_at=None)
-        .select_related("contact")
-        .prefetch_related("assignees")
-        .order_by("position", "id")
-    )
-    serializer_class = ProjectSerializer
+    queryset = Project.objects.filter(contact__deleted_at=None).select_related("contact")
     required_access = dict.fromkeys(
-        ["list", "retrieve", "create", "partial_update", "move"], Access.PROJECTS
+        [
+            "list",
+            "get_board",
+            "retrieve",
+            "create",
+            "partial_update",
+            "destroy",
+            "move",
+            "duplicate",
+            "add_deliverables",
+            "update_deliverable",
+            "remove_deliverable",
+            "move_deliverable",
+        ],
+        Access.PROJECTS,
     )
+
+    def get_serializer_class(self) -> type[BaseSerializer[Project]]:
+        is_list = self.action == "list"
+        return serializers.ProjectCardSerializer if is_list else serializers.ProjectSerializer
 
     def filter_queryset(self, queryset: QuerySet[Any, Any]) -> QuerySet[Any, Any]:
-        return queryset.filter(**self.validate_query(ProjectQuerySerializer))
+        filters = self.validate_query(serializers.ProjectQuerySerializer)
+        ordering = filters.pop("ordering", "position")
+        projects = filter_projects(self.member, **filters)
+        return order_cards(projects, ordering).prefetch_related("assignees")
 
+    def render_project(self, project: Project, status: int = 200) -> Response:
+        return Response(self.get_serializer(project).data, status=status)
+
+    @extend_schema(
+        parameters=[serializers.BoardQuerySerializer], responses=serializers.BoardSerializer
+    )
+    @action(detail=False, url_path="board")
+    def get_board(self, request: Request) -> Response:
+        board = build_board(self.member, **self.validate_query(serializers.BoardQuerySerializer))
+        context = self.get_serializer_context()
+        return Response(serializers.BoardSerializer(board, context=context).data)
+
+    @extend_schema(request=serializers.ProjectCreateSerializer)
     def create(self, request: Request) -> Response:
-        project = create_project(actor=self.member, **self.validate_body(ProjectSerializer))
-        return Response(self.get_serializer(project).data, status=201)
+        fields = self.validate_body(serializers.ProjectCreateSerializer)
+        return self.render_project(services.create_project(actor=self.member, **fields), 201)
 
+    @extend_schema(request=serializers.ProjectUpdateSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        project = update_project(
-            project=self.get_object(), actor=self.member, **self.validate_body(ProjectSerializer)
-        )
-        return Response(self.get_serializer(project).data)
-
-    @extend_schema(request=ProjectMoveSerializer)
-    @action(detail=True, methods=["post"])
-    def move(self, request: Request, pk: UUID) -> Response:
-        project = move_project(
+        project = services.update_project(
             project=self.get_object(),
             actor=self.member,
-            **self.validate_body(ProjectMoveSerializer),
+            **self.validate_body(serializers.ProjectUpdateSerializer),
         )
-        return Response(self.get_serializer(project).data)
+        return self.render_project(project)
+
+    def destroy(self, request: Request, pk: UUID) -> Response:
+        services.delete_project(project=self.get_object())
+        return Response(status=204)
+
+    @extend_schema(request=serializers.ProjectMoveSerializer)
+    @action(detail=True, methods=["post"])
+    def move(self, request: Request, pk: UUID) -> Response:
+        project = services.move_project(
+            project=self.get_object(),
+            actor=self.member,
+            **self.validate_body(serializers.ProjectMoveSerializer),
+        )
+        return self.render_project(project)
+
+    @extend_schema(request=None, responses={201: serializers.ProjectSerializer})
+    @action(detail=True, methods=["post"])
+    def duplicate(self, request: Request, pk: UUID) -> Response:
+        project = services.duplicate_project(project=self.get_object(), actor=self.member)
+        return self.render_project(project, 201)
+
+    @extend_schema(
+        request=serializers.DeliverableAddSerializer, responses={201: serializers.ProjectSerializer}
+    )
+    @action(detail=True, methods=["post"], url_path="deliverables")
+    def add_deliverables(self, request: Request, pk: UUID) -> Response:
+        project = deliverables.add_deliverables(
+            project=self.get_object(), **self.validate_body(serializers.DeliverableAddSerializer)
+        )
+        return self.render_project(project, 201)
+
+    @extend_schema(request=serializers.DeliverableSerializer)
+    @action(detail=True, methods=["patch"], url_path=DELIVERABLE_PATH)
+    def update_deliverable(self, request: Request, pk: UUID, deliverable_id: UUID) -> Response:
+        project = deliverables.update_deliverable(
+            project=self.get_object(),
+            deliverable_id=deliverable_id,
+            **self.validate_body(serializers.DeliverableSerializer),
+        )
+        return self.render_project(project)
+
+    @extend_schema(responses={200: serializers.ProjectSerializer})
+    @update_deliverable.mapping.delete
+    def remove_deliverable(self, request: Request, pk: UUID, deliverable_id: UUID) -> Response:
+        project = deliverables.remove_deliverable(
+            project=self.get_object(), deliverable_id=deliverable_id
+        )
+        return self.render_project(project)
+
+    @extend_schema(request=serializers.DeliverableMoveSerializer)
+    @action(detail=True, methods=["post"], url_path=f"{DELIVERABLE_PATH}/move")
+    def move_deliverable(self, request: Request, pk: UUID, deliverable_id: UUID) -> Response:
+        project = deliverables.move_deliverable(
+            project=self.get_object(),
+            deliverable_id=deliverable_id,
+            **self.validate_body(serializers.DeliverableMoveSerializer),
+        )
+        return self.render_project(project)

@@ -1,0 +1,8 @@
+from django.apps import AppConfig
+
+
+class ProjectsConfig(AppConfig):
+    name = "slatebook.projects"
+
+    def ready(self) -> None:
+        from slatebook.projects import receivers  # noqa: F401

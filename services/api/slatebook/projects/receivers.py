@@ -1,0 +1,37 @@
+from typing import Any
+
+from django.db.models.signals import post_save
+from django.dispatch import receiver
+
+from slatebook.contacts.models import Contact
+from slatebook.contacts.signals import contact_deleted, contact_restored
+from slatebook.projects.models import Project
+from slatebook.projects.services import publish_project_change
+from slatebook.workspaces.models import Member
+from slatebook.workspaces.signals import member_removed
+
+
+@receiver(member_removed)
+def reassign_projects(member: Member, successor: Member, **kwargs: Any) -> None:
+    assignment_model = Project.assignees.through
+    projects = list(Project.objects.filter(assignees=member).only("workspace_id"))
+    assignment_model.objects.bulk_create(
+        [assignment_model(project_id=project.id, member_id=successor.id) for project in projects],
+        ignore_conflicts=True,
+    )
+    assignment_model.objects.filter(member_id=member.id).delete()
+    for project in projects:
+        publish_project_change(project)
+
+
+@receiver([contact_deleted, contact_restored])
+def publish_contact_projects(contact: Contact, **kwargs: Any) -> None:
+    for project in Project.objects.filter(contact=contact).only("workspace_id"):
+        publish_project_change(project)
+
+
+@receiver(post_save, sender=Contact)
+def publish_edited_contact_projects(instance: Contact, created: bool, **kwargs: Any) -> None:
+    """Cards show the contact's name, and the contact's owner decides who sees them."""
+    if not created:
+        publish_contact_projects(instance)

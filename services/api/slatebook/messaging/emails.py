@@ -1,0 +1,57 @@
+import smtplib
+from email.utils import parseaddr
+
+from django.conf import settings
+from django.core.mail import EmailMultiAlternatives
+
+from slatebook.core.emails import build_email
+from slatebook.messaging.addresses import get_workspace_address
+from slatebook.messaging.errors import DeliveryError
+from slatebook.messaging.models import Message
+from slatebook.messaging.video_links import get_or_create_video_url
+from slatebook.workspaces.models import Member
+
+MIN_PERMANENT_SMTP_CODE = 500
+
+
+def send_message_email(message: Message) -> None:
+    try:
+        build_message_email(message).send()
+    except smtplib.SMTPRecipientsRefused as error:
+        if all(code >= MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values()):
+            raise DeliveryError(Message.Error.RECIPIENT_REFUSED) from error
+        raise DeliveryError(Message.Error.TRANSPORT_UNAVAILABLE) from error
+    except OSError as error:
+        raise DeliveryError(Message.Error.TRANSPORT_UNAVAILABLE) from error
+
+
+def build_message_email(message: Message) -> EmailMultiAlternatives:
+    contact, asset = message.conversation.contact, message.media_asset
+    email = build_email(
+        to=contact.email,
+        subject=message.subject or f"A message from {message.workspace.name}",
+        template_name="emails/message",
+        context={
+            "body": message.body,
+            "video_url": get_or_create_video_url(contact=contact, asset=asset) if asset else "",
+        },
+        sender_name=message.workspace.name,
+        reply_to=get_reply_address(message),
+    )
+    # A stable ID lets mail systems drop the copy from an attempt that is repeated after a crash.
+    domain = parseaddr(settings.DEFAULT_FROM_EMAIL)[1].rpartition("@")[2]
+    email.extra_headers["Message-ID"] = f"<{message.id}.{message.retry_count}@{domain}>"
+    return email
+
+
+def get_reply_address(message: Message) -> str:
+    """Return the inbound address, else the sender's, the contact owner's or a workspace owner's."""
+    if inbound_address := get_workspace_address(message.workspace, Message.Channel.EMAIL):
+        return inbound_address
+    for member in (message.sender, message.conversation.contact.owner):
+        if member is not None and member.status == Member.Status.ACTIVE:
+            return member.email
+    owners = Member.objects.filter_active().filter(
+        workspace=message.workspace, role=Member.Role.OWNER
+    )
+    return owners.earliest("created_at").email

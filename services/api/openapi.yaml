@@ -289,6 +289,336 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /funnels:
+    get:
+      operationId: funnelsList
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - funnels
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFunnelList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: funnelsCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funnels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FunnelCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Funnel'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /funnels/{id}:
+    get:
+      operationId: funnelsRetrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funnels
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Funnel'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: funnelsPartialUpdate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funnels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFunnelUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Funnel'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: funnelsDestroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funnels
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /funnels/{id}/board:
+    get:
+      operationId: funnelsBoardRetrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 50
+          minimum: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: cff6b92b8ff4f9a6
+          default: open
+          minLength: 1
+        description: |-
+          * `open` - Open
+          * `won` - Won
+          * `lost` - Lost
+      tags:
+      - funnels
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FunnelBoard'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /funnels/{id}/reorder-stages:
+    post:
+      operationId: funnelsReorderStagesCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - funnels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StageOrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Funnel'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /health:
     get:
       operationId: healthRetrieve
@@ -386,6 +716,365 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /opportunities:
+    get:
+      operationId: opportunitiesList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: funnelId
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: stageId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: cff6b92b8ff4f9a6
+          minLength: 1
+        description: |-
+          * `open` - Open
+          * `won` - Won
+          * `lost` - Lost
+      - in: query
+        name: wonThisMonth
+        schema:
+          type: boolean
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpportunityList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: opportunitiesCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpportunityRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opportunity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /opportunities/{id}:
+    get:
+      operationId: opportunitiesRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opportunity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: opportunitiesPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOpportunityUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opportunity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: opportunitiesDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /opportunities/{id}/lose:
+    post:
+      operationId: opportunitiesLoseCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opportunity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /opportunities/{id}/reopen:
+    post:
+      operationId: opportunitiesReopenCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opportunity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /opportunities/{id}/win:
+    post:
+      operationId: opportunitiesWinCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Opportunity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /opportunities/totals:
+    get:
+      operationId: opportunitiesTotalsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: funnelId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: stageId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          x-spec-enum-id: cff6b92b8ff4f9a6
+          minLength: 1
+        description: |-
+          * `open` - Open
+          * `won` - Won
+          * `lost` - Lost
+      - in: query
+        name: wonThisMonth
+        schema:
+          type: boolean
+      tags:
+      - opportunities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpportunityTotals'
           description: ''
         default:
           description: The request was refused.
@@ -961,6 +1650,140 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /stages:
+    post:
+      operationId: stagesCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StageCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /stages/{id}:
+    patch:
+      operationId: stagesPartialUpdate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - stages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedStageRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: stagesDestroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: targetStageId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - stages
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /workspace:
     get:
       operationId: workspaceRetrieve
@@ -1303,6 +2126,125 @@ components:
           type: boolean
       required:
       - text
+    Funnel:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stage'
+        formSlug:
+          type: string
+        formUrl:
+          type: string
+          format: uri
+        defaultOwnerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        defaultOwnerName:
+          type:
+          - string
+          - 'null'
+        openCount:
+          type: integer
+        openValueMinor:
+          type: integer
+        formLeadsThisMonth:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - defaultOwnerId
+      - defaultOwnerName
+      - formLeadsThisMonth
+      - formSlug
+      - formUrl
+      - id
+      - name
+      - openCount
+      - openValueMinor
+      - stages
+      - workspaceId
+    FunnelBoard:
+      type: object
+      properties:
+        funnel:
+          $ref: '#/components/schemas/Funnel'
+        statusTotals:
+          $ref: '#/components/schemas/OpportunityStatusTotals'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/FunnelBoardStage'
+      required:
+      - funnel
+      - stages
+      - statusTotals
+    FunnelBoardStage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        order:
+          type: integer
+        count:
+          type: integer
+        totalMinor:
+          type: integer
+        opportunities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opportunity'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - count
+      - id
+      - name
+      - nextCursor
+      - opportunities
+      - order
+      - totalMinor
+    FunnelCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        defaultOwnerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        stageNames:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 20
+          minItems: 1
+      required:
+      - name
+      - stageNames
     Health:
       type: object
       properties:
@@ -1562,6 +2504,157 @@ components:
       - status
       - timezone
       - workspace
+    Opportunity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        funnelId:
+          type: string
+          format: uuid
+        funnelName:
+          type: string
+          readOnly: true
+        stageId:
+          type: string
+          format: uuid
+        stageName:
+          type: string
+          readOnly: true
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+          readOnly: true
+        contactCompany:
+          type: string
+          readOnly: true
+        contactEmail:
+          type: string
+          readOnly: true
+        contactPhone:
+          type: string
+          readOnly: true
+        valueMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        status:
+          enum:
+          - open
+          - won
+          - lost
+          type: string
+          description: |-
+            * `open` - Open
+            * `won` - Won
+            * `lost` - Lost
+          x-spec-enum-id: cff6b92b8ff4f9a6
+          readOnly: true
+        source:
+          enum:
+          - manual
+          - form
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `form` - Form
+          x-spec-enum-id: 099b160b7858fd7f
+          readOnly: true
+        eventDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        notes:
+          type: string
+          maxLength: 5000
+        stageEnteredAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - contactCompany
+      - contactEmail
+      - contactId
+      - contactName
+      - contactPhone
+      - createdAt
+      - eventDate
+      - funnelId
+      - funnelName
+      - id
+      - notes
+      - source
+      - stageEnteredAt
+      - stageId
+      - stageName
+      - status
+      - updatedAt
+      - valueMinor
+    OpportunityRequest:
+      type: object
+      properties:
+        funnelId:
+          type: string
+          format: uuid
+        stageId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        valueMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        eventDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        notes:
+          type: string
+          maxLength: 5000
+      required:
+      - contactId
+      - funnelId
+    OpportunityStatusTotals:
+      type: object
+      properties:
+        open:
+          $ref: '#/components/schemas/OpportunityTotals'
+        won:
+          $ref: '#/components/schemas/OpportunityTotals'
+        lost:
+          $ref: '#/components/schemas/OpportunityTotals'
+      required:
+      - lost
+      - open
+      - won
+    OpportunityTotals:
+      type: object
+      properties:
+        count:
+          type: integer
+        totalMinor:
+          type: integer
+      required:
+      - count
+      - totalMinor
     PaginatedContactList:
       type: object
       properties:
@@ -1576,6 +2669,20 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedFunnelList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Funnel'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedMemberList:
       type: object
       properties:
@@ -1583,6 +2690,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedOpportunityList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opportunity'
         nextCursor:
           type:
           - string
@@ -1669,6 +2790,18 @@ components:
           maxLength: 200
         done:
           type: boolean
+    PatchedFunnelUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        defaultOwnerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
     PatchedMeRequest:
       type: object
       properties:
@@ -1676,6 +2809,25 @@ components:
           type: string
           minLength: 1
           maxLength: 100
+    PatchedOpportunityUpdateRequest:
+      type: object
+      properties:
+        stageId:
+          type: string
+          format: uuid
+        valueMinor:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+        eventDate:
+          type:
+          - string
+          - 'null'
+          format: date
+        notes:
+          type: string
+          maxLength: 5000
     PatchedProjectUpdateRequest:
       type: object
       properties:
@@ -1743,6 +2895,13 @@ components:
         notes:
           type: string
           maxLength: 10000
+    PatchedStageRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
     PhoneRegion:
       type: object
       properties:
@@ -2213,6 +3372,47 @@ components:
           maxLength: 254
       required:
       - email
+    Stage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        order:
+          type: integer
+          readOnly: true
+      required:
+      - id
+      - name
+      - order
+    StageCreateRequest:
+      type: object
+      properties:
+        funnelId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - funnelId
+      - name
+    StageOrderRequest:
+      type: object
+      properties:
+        stageIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - stageIds
     TokenPair:
       type: object
       properties:

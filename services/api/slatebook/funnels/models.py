@@ -75,6 +75,12 @@ class OpportunityQuerySet(models.QuerySet["Opportunity"]):
         deleted = Contact.objects.filter(workspace_id=member.workspace_id, deleted_at__isnull=False)
         return opportunities.exclude(contact_id__in=deleted.values("id"))
 
+    def select_display_fields(self) -> Self:
+        return self.select_related("contact", "funnel", "stage")
+
+    def order_by_newest(self) -> Self:
+        return self.order_by("-created_at", "-id")
+
     def filter_open(self) -> Self:
         return self.filter(status=Opportunity.Status.OPEN)
 

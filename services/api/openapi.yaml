@@ -686,6 +686,114 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /media:
+    post:
+      operationId: mediaCreate
+      description: Start an upload. PUT the file's bytes to `uploadUrl`, with no access
+        token.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MediaCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaUpload'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /media/{id}:
+    get:
+      operationId: mediaRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaAsset'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /media/{id}/fail:
+    post:
+      operationId: mediaFailCreate
+      description: Report a cancelled or failed upload. A ready or failed asset is
+        returned unchanged.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MediaFailRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaAsset'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /members:
     get:
       operationId: membersList
@@ -2280,6 +2388,235 @@ components:
       - id
       - memberships
       - name
+    MediaAsset:
+      type: object
+      description: A video. `url` and `posterUrl` are null until it is ready, and
+        expire after an hour.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mime:
+          enum:
+          - video/mp4
+          - video/quicktime
+          type: string
+          description: |-
+            * `video/mp4` - Mp4
+            * `video/quicktime` - Mov
+          x-spec-enum-id: 73d04eb92a371b56
+        status:
+          enum:
+          - uploading
+          - ready
+          - failed
+          type: string
+          description: |-
+            * `uploading` - Uploading
+            * `ready` - Ready
+            * `failed` - Failed
+          x-spec-enum-id: 6758394a791d6f3e
+        isProcessing:
+          type: boolean
+          readOnly: true
+        errorCode:
+          enum:
+          - cancelled
+          - upload_failed
+          - upload_incomplete
+          - file_too_large
+          - unsupported_type
+          - unreadable_video
+          - processing_failed
+          - ''
+          type: string
+          description: |-
+            * `cancelled` - Cancelled
+            * `upload_failed` - Upload Failed
+            * `upload_incomplete` - Upload Incomplete
+            * `file_too_large` - File Too Large
+            * `unsupported_type` - Unsupported Type
+            * `unreadable_video` - Unreadable Video
+            * `processing_failed` - Processing Failed
+          x-spec-enum-id: ae6264c8f3305789
+          readOnly: true
+        sizeBytes:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        durationSec:
+          type:
+          - number
+          - 'null'
+          format: double
+        width:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: -2147483648
+        height:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: -2147483648
+        url:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        posterUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+      required:
+      - durationSec
+      - errorCode
+      - height
+      - id
+      - isProcessing
+      - mime
+      - posterUrl
+      - sizeBytes
+      - status
+      - url
+      - width
+    MediaCreateRequest:
+      type: object
+      properties:
+        mime:
+          enum:
+          - video/mp4
+          - video/quicktime
+          type: string
+          description: |-
+            * `video/mp4` - Mp4
+            * `video/quicktime` - Mov
+          x-spec-enum-id: 73d04eb92a371b56
+        sizeBytes:
+          type: integer
+          minimum: 1
+      required:
+      - mime
+      - sizeBytes
+    MediaFailRequest:
+      type: object
+      properties:
+        errorCode:
+          enum:
+          - cancelled
+          - upload_failed
+          type: string
+          description: |-
+            * `cancelled` - cancelled
+            * `upload_failed` - upload_failed
+          x-spec-enum-id: 939c5f21a8af64d6
+          default: upload_failed
+    MediaUpload:
+      type: object
+      description: A video. `url` and `posterUrl` are null until it is ready, and
+        expire after an hour.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mime:
+          enum:
+          - video/mp4
+          - video/quicktime
+          type: string
+          description: |-
+            * `video/mp4` - Mp4
+            * `video/quicktime` - Mov
+          x-spec-enum-id: 73d04eb92a371b56
+        status:
+          enum:
+          - uploading
+          - ready
+          - failed
+          type: string
+          description: |-
+            * `uploading` - Uploading
+            * `ready` - Ready
+            * `failed` - Failed
+          x-spec-enum-id: 6758394a791d6f3e
+        isProcessing:
+          type: boolean
+          readOnly: true
+        errorCode:
+          enum:
+          - cancelled
+          - upload_failed
+          - upload_incomplete
+          - file_too_large
+          - unsupported_type
+          - unreadable_video
+          - processing_failed
+          - ''
+          type: string
+          description: |-
+            * `cancelled` - Cancelled
+            * `upload_failed` - Upload Failed
+            * `upload_incomplete` - Upload Incomplete
+            * `file_too_large` - File Too Large
+            * `unsupported_type` - Unsupported Type
+            * `unreadable_video` - Unreadable Video
+            * `processing_failed` - Processing Failed
+          x-spec-enum-id: ae6264c8f3305789
+          readOnly: true
+        sizeBytes:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        durationSec:
+          type:
+          - number
+          - 'null'
+          format: double
+        width:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: -2147483648
+        height:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: -2147483648
+        url:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        posterUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        uploadUrl:
+          type: string
+          readOnly: true
+      required:
+      - durationSec
+      - errorCode
+      - height
+      - id
+      - isProcessing
+      - mime
+      - posterUrl
+      - sizeBytes
+      - status
+      - uploadUrl
+      - url
+      - width
     Member:
       type: object
       properties:

@@ -13,10 +13,11 @@ def create_application() -> socketio.ASGIApp:
     django_application = get_wsgi_application()
 
     # These modules import models, which requires the app registry loaded above.
+    from slatebook.media.streaming import create_media_routes
     from slatebook.realtime.server import socket_server
 
     django_mount = Mount("", WSGIMiddleware(django_application, DJANGO_THREAD_COUNT))  # type: ignore[arg-type]
-    return socketio.ASGIApp(socket_server, Starlette(routes=[django_mount]))
+    return socketio.ASGIApp(socket_server, Starlette(routes=[*create_media_routes(), django_mount]))
 
 
 application = create_application()

@@ -6,6 +6,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+from django.conf import global_settings
 
 django_stubs_ext.monkeypatch()
 
@@ -115,6 +116,27 @@ ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", 
 STATIC_URL = "/static/"
 WHITENOISE_USE_FINDERS = True
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+S3_BUCKET = env.str("S3_BUCKET", default="")
+if S3_BUCKET:
+    from boto3.s3.transfer import TransferConfig
+
+    STORAGES = {
+        **global_settings.STORAGES,
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {
+                "bucket_name": S3_BUCKET,
+                "endpoint_url": env.str("S3_ENDPOINT_URL", default="") or None,
+                "region_name": env.str("S3_REGION", default="us-east-1"),
+                "access_key": env.str("S3_ACCESS_KEY_ID"),
+                "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
+                "signature_version": "s3v4",
+                # By default a download stays in memory and an upload buffers ten 8 MB parts.
+                "max_memory_size": 1024 * 1024,
+                "transfer_config": TransferConfig(use_threads=False),
+            },
+        },
+    }
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],

@@ -13,6 +13,7 @@ os.environ.update(
     PUBLIC_URL="http://testserver",
     EMAIL_URL="memorymail://",
     EMAIL_FROM="slatebook@example.com",
+    S3_BUCKET="",
     REDIS_NAMESPACE=f"slatebook-test-{os.getpid()}",
 )
 

@@ -1,7 +1,10 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from slatebook.media.models import MediaAsset
 from slatebook.media.playback import build_playback_url, build_poster_url
+from slatebook.media.uploads import build_upload_url
 
 
 class MediaAssetSerializer(serializers.ModelSerializer[MediaAsset]):
@@ -35,3 +38,26 @@ class MediaAssetSerializer(serializers.ModelSerializer[MediaAsset]):
 
     def get_poster_url(self, asset: MediaAsset) -> str | None:
         return build_poster_url(asset) if asset.status == MediaAsset.Status.READY else None
+
+
+class MediaUploadSerializer(MediaAssetSerializer):
+    upload_url = serializers.SerializerMethodField()
+
+    class Meta:
+        model = MediaAsset
+        fields = [*MediaAssetSerializer.Meta.fields, "upload_url"]
+
+    def get_upload_url(self, asset: MediaAsset) -> str:
+        return build_upload_url(asset)
+
+
+class MediaCreateSerializer(serializers.Serializer[Any]):
+    mime = serializers.ChoiceField(MediaAsset.Mime.choices)
+    size_bytes = serializers.IntegerField(min_value=1)
+
+
+class MediaFailSerializer(serializers.Serializer[Any]):
+    error_code = serializers.ChoiceField(
+        [MediaAsset.ErrorCode.CANCELLED.value, MediaAsset.ErrorCode.UPLOAD_FAILED.value],
+        default=MediaAsset.ErrorCode.UPLOAD_FAILED.value,
+    )

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from slatebook.core.routers import create_router
+from slatebook.media import views
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("media", views.MediaViewSet)
+
+urlpatterns = router.urls

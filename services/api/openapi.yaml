@@ -258,6 +258,401 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations:
+    get:
+      operationId: conversationsList
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: awaitingReply
+        schema:
+          type: boolean
+          default: false
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: hideActivityOnly
+        schema:
+          type: boolean
+          default: false
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConversationList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: conversationsCreate
+      description: Return the contact's one conversation, created if needed.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpenConversationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}:
+    get:
+      operationId: conversationsRetrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}/device-sms:
+    post:
+      operationId: conversationsDeviceSmsCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordDeviceSmsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceSms'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}/mark-answered:
+    post:
+      operationId: conversationsMarkAnsweredCreate
+      description: Take the conversation off the list of those that await a reply.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}/messages:
+    get:
+      operationId: conversationsMessagesList
+      description: List messages and activity entries, newest first.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: conversationsMessagesCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}/read:
+    post:
+      operationId: conversationsReadCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/unread:
+    get:
+      operationId: conversationsUnreadRetrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadTotals'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /dashboard:
     get:
       operationId: dashboardRetrieve
@@ -824,6 +1219,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /messages/{id}:
+    get:
+      operationId: messagesRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /messages/{id}/retry:
+    post:
+      operationId: messagesRetryCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
           description: ''
         default:
           description: The request was refused.
@@ -1952,6 +2413,114 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
+    Activity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        contactId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - call
+          - note
+          - stage_change
+          - booking
+          - status_change
+          - form_submission
+          - device_sms
+          type: string
+          description: |-
+            * `call` - Call
+            * `note` - Note
+            * `stage_change` - Stage Change
+            * `booking` - Booking
+            * `status_change` - Status Change
+            * `form_submission` - Form Submission
+            * `device_sms` - Device Sms
+          x-spec-enum-id: 296149258538feea
+        actorId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        body:
+          type: string
+        subject:
+          enum:
+          - contact
+          - project
+          - opportunity
+          - appointment
+          type: string
+          description: |-
+            * `contact` - Contact
+            * `project` - Project
+            * `opportunity` - Opportunity
+            * `appointment` - Appointment
+          x-spec-enum-id: 7b3d0a9314df7f5f
+        subjectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        subjectName:
+          type: string
+          maxLength: 200
+        fromValue:
+          type: string
+          maxLength: 100
+        toValue:
+          type: string
+          maxLength: 100
+        scheduledAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        outcome:
+          enum:
+          - connected
+          - no_answer
+          - voicemail
+          - ''
+          type: string
+          description: |-
+            * `connected` - Connected
+            * `no_answer` - No Answer
+            * `voicemail` - Voicemail
+          x-spec-enum-id: df88905b03b270fa
+        workflowId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        workflowName:
+          type: string
+          maxLength: 100
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - actorId
+      - body
+      - contactId
+      - createdAt
+      - fromValue
+      - id
+      - kind
+      - outcome
+      - scheduledAt
+      - subject
+      - subjectId
+      - subjectName
+      - toValue
+      - workflowId
+      - workflowName
     Board:
       type: object
       properties:
@@ -2155,6 +2724,219 @@ components:
           - string
           - 'null'
           format: uuid
+    Conversation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        hasMessages:
+          type: boolean
+        isAwaitingReply:
+          type: boolean
+        unreadCount:
+          type: integer
+        lastMessageAt:
+          type: string
+          format: date-time
+        lastMessage:
+          oneOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          - type: 'null'
+      required:
+      - contactId
+      - contactName
+      - hasMessages
+      - id
+      - isAwaitingReply
+      - lastMessage
+      - lastMessageAt
+      - unreadCount
+      - workspaceId
+    ConversationContact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        firstName:
+          type: string
+          maxLength: 100
+        fullName:
+          type: string
+          readOnly: true
+        company:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 20
+      required:
+      - company
+      - email
+      - firstName
+      - fullName
+      - id
+      - phone
+      - type
+    ConversationDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        hasMessages:
+          type: boolean
+        isAwaitingReply:
+          type: boolean
+        unreadCount:
+          type: integer
+        lastMessageAt:
+          type: string
+          format: date-time
+        lastMessage:
+          oneOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          - type: 'null'
+        contact:
+          $ref: '#/components/schemas/ConversationContact'
+        currentProject:
+          oneOf:
+          - $ref: '#/components/schemas/ConversationProject'
+          - type: 'null'
+          readOnly: true
+        isChatWindowOpen:
+          type: boolean
+        chatWindowEndsAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        availableChannels:
+          type: array
+          items:
+            enum:
+            - sms
+            - email
+            - chat
+            type: string
+            description: |-
+              * `sms` - Sms
+              * `email` - Email
+              * `chat` - Chat
+            x-spec-enum-id: 0950d06ef5729dde
+          readOnly: true
+        defaultChannel:
+          enum:
+          - sms
+          - email
+          - chat
+          type: string
+          description: |-
+            * `sms` - Sms
+            * `email` - Email
+            * `chat` - Chat
+          x-spec-enum-id: 0950d06ef5729dde
+          readOnly: true
+        smsMode:
+          enum:
+          - gateway
+          - device
+          type: string
+          description: |-
+            * `gateway` - gateway
+            * `device` - device
+          x-spec-enum-id: '6757368720731329'
+          readOnly: true
+      required:
+      - availableChannels
+      - chatWindowEndsAt
+      - contact
+      - contactId
+      - contactName
+      - currentProject
+      - defaultChannel
+      - hasMessages
+      - id
+      - isAwaitingReply
+      - isChatWindowOpen
+      - lastMessage
+      - lastMessageAt
+      - smsMode
+      - unreadCount
+      - workspaceId
+    ConversationProject:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        status:
+          enum:
+          - inquiry
+          - booked
+          - pre_production
+          - shooting
+          - editing
+          - delivered
+          - archived
+          type: string
+          description: |-
+            * `inquiry` - Inquiry
+            * `booked` - Booked
+            * `pre_production` - Pre Production
+            * `shooting` - Shooting
+            * `editing` - Editing
+            * `delivered` - Delivered
+            * `archived` - Archived
+          x-spec-enum-id: 15cc35b4c053f572
+        shootDate:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - id
+      - shootDate
+      - status
+      - title
     Currency:
       type: object
       properties:
@@ -2234,6 +3016,17 @@ components:
           type: boolean
       required:
       - text
+    DeviceSms:
+      type: object
+      description: What the app fills into the phone's composer.
+      properties:
+        phone:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - phone
     Funnel:
       type: object
       properties:
@@ -2364,6 +3157,13 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    MarkReadRequest:
+      type: object
+      properties:
+        messageId:
+          type: string
+          format: uuid
+          description: The newest entry on screen. Later messages stay unread.
     Me:
       type: object
       properties:
@@ -2841,6 +3641,248 @@ components:
       - status
       - timezone
       - workspace
+    Message:
+      type: object
+      description: A message, or an activity entry, which has `activity` and no channel,
+        direction or status.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        conversationId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - message
+          - activity
+          type: string
+          description: |-
+            * `message` - Message
+            * `activity` - Activity
+          x-spec-enum-id: 2e8eec2a0f51ab47
+        channel:
+          enum:
+          - sms
+          - email
+          - chat
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `sms` - Sms
+            * `email` - Email
+            * `chat` - Chat
+          x-spec-enum-id: 0950d06ef5729dde
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `in` - In
+            * `out` - Out
+          x-spec-enum-id: 0f24e466029e9822
+        status:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - read
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `queued` - Queued
+            * `sent` - Sent
+            * `delivered` - Delivered
+            * `read` - Read
+            * `failed` - Failed
+          x-spec-enum-id: 757aa567e472748d
+        error:
+          enum:
+          - address_missing
+          - contact_deleted
+          - recipient_refused
+          - sms_not_configured
+          - status_timeout
+          - transport_unavailable
+          - undeliverable
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `address_missing` - Address Missing
+            * `contact_deleted` - Contact Deleted
+            * `recipient_refused` - Recipient Refused
+            * `sms_not_configured` - Sms Not Configured
+            * `status_timeout` - Status Timeout
+            * `transport_unavailable` - Transport Unavailable
+            * `undeliverable` - Undeliverable
+          x-spec-enum-id: d4ef110965ece7d8
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+        senderId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        senderName:
+          type:
+          - string
+          - 'null'
+        templateId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        templateName:
+          type: string
+          maxLength: 100
+        media:
+          oneOf:
+          - $ref: '#/components/schemas/MediaAsset'
+          - type: 'null'
+        mediaUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        activity:
+          oneOf:
+          - $ref: '#/components/schemas/Activity'
+          - type: 'null'
+        idempotencyKey:
+          type:
+          - string
+          - 'null'
+          maxLength: 128
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - activity
+      - body
+      - channel
+      - conversationId
+      - createdAt
+      - direction
+      - error
+      - id
+      - idempotencyKey
+      - kind
+      - media
+      - mediaUrl
+      - senderId
+      - senderName
+      - status
+      - subject
+      - templateId
+      - templateName
+    MessagePreview:
+      type: object
+      description: '`body` is shortened to one line.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - message
+          - activity
+          type: string
+          description: |-
+            * `message` - Message
+            * `activity` - Activity
+          x-spec-enum-id: 2e8eec2a0f51ab47
+        channel:
+          enum:
+          - sms
+          - email
+          - chat
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `sms` - Sms
+            * `email` - Email
+            * `chat` - Chat
+          x-spec-enum-id: 0950d06ef5729dde
+        direction:
+          enum:
+          - in
+          - out
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `in` - In
+            * `out` - Out
+          x-spec-enum-id: 0f24e466029e9822
+        status:
+          enum:
+          - queued
+          - sent
+          - delivered
+          - read
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `queued` - Queued
+            * `sent` - Sent
+            * `delivered` - Delivered
+            * `read` - Read
+            * `failed` - Failed
+          x-spec-enum-id: 757aa567e472748d
+        subject:
+          type: string
+          maxLength: 200
+        body:
+          type: string
+          readOnly: true
+        hasMedia:
+          type: boolean
+          readOnly: true
+        activity:
+          oneOf:
+          - $ref: '#/components/schemas/Activity'
+          - type: 'null'
+      required:
+      - activity
+      - body
+      - channel
+      - direction
+      - hasMedia
+      - id
+      - kind
+      - status
+      - subject
+    OpenConversationRequest:
+      type: object
+      properties:
+        contactId:
+          type: string
+          format: uuid
+      required:
+      - contactId
     Opportunity:
       type: object
       properties:
@@ -3006,6 +4048,20 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedConversationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedFunnelList:
       type: object
       properties:
@@ -3027,6 +4083,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedMessageList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
         nextCursor:
           type:
           - string
@@ -3671,6 +4741,38 @@ components:
       - fromStatus
       - id
       - toStatus
+    RecordDeviceSmsRequest:
+      type: object
+      description: Either `body`, or the `templateId` of an SMS template.
+      properties:
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        templateId:
+          type: string
+          format: uuid
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        appointmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        variables:
+          type: object
+          additionalProperties:
+            type: string
+            maxLength: 200
+      required:
+      - idempotencyKey
     RefreshTokenRequest:
       type: object
       properties:
@@ -3699,6 +4801,53 @@ components:
       - currencies
       - phoneRegions
       - timezones
+    SendMessageRequest:
+      type: object
+      description: Either `channel` and `body`, or `templateId`. `subject` applies
+        to e-mail.
+      properties:
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        templateId:
+          type: string
+          format: uuid
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        appointmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        variables:
+          type: object
+          additionalProperties:
+            type: string
+            maxLength: 200
+        channel:
+          enum:
+          - sms
+          - email
+          - chat
+          type: string
+          description: |-
+            * `sms` - Sms
+            * `email` - Email
+            * `chat` - Chat
+          x-spec-enum-id: 0950d06ef5729dde
+        subject:
+          type: string
+          maxLength: 200
+      required:
+      - idempotencyKey
     SignInCodeRequest:
       type: object
       properties:
@@ -3761,6 +4910,16 @@ components:
       required:
       - accessToken
       - refreshToken
+    UnreadTotals:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        conversationCount:
+          type: integer
+      required:
+      - conversationCount
+      - unreadCount
     VerifyCodeRequest:
       type: object
       properties:

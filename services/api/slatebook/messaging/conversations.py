@@ -58,7 +58,8 @@ def mirror_activity(*, activity: Activity, **kwargs: Any) -> None:
 
 
 def mark_answered(*, conversation: Conversation) -> None:
-    if Conversation.objects.filter(id=conversation.id).update(is_awaiting_reply=False):
+    awaiting = Conversation.objects.filter_awaiting_reply().filter(id=conversation.id)
+    if awaiting.update(is_awaiting_reply=False):
         publish_event(
             "conversation:changed",
             workspace_id=conversation.workspace_id,

@@ -7,11 +7,22 @@ from django.core.mail import EmailMultiAlternatives
 from slatebook.core.emails import build_email
 from slatebook.messaging.addresses import get_workspace_address
 from slatebook.messaging.errors import DeliveryError
-from slatebook.messaging.models import Message
+from slatebook.messaging.models import MAX_SUBJECT_LENGTH, Conversation, Message
 from slatebook.messaging.video_links import get_or_create_video_url
 from slatebook.workspaces.models import Member
 
 MIN_PERMANENT_SMTP_CODE = 500
+
+
+def build_default_subject(conversation: Conversation) -> str:
+    """Continue the thread of the contact's last e-mail, if there is one."""
+    emails = conversation.messages.filter(
+        channel=Message.Channel.EMAIL, direction=Message.Direction.IN
+    )
+    subject = emails.order_by("-created_at").values_list("subject", flat=True).first()
+    if not subject:
+        return f"A message from {conversation.workspace.name}"
+    return subject if subject.lower().startswith("re:") else f"Re: {subject}"[:MAX_SUBJECT_LENGTH]
 
 
 def send_message_email(message: Message) -> None:
@@ -29,7 +40,7 @@ def build_message_email(message: Message) -> EmailMultiAlternatives:
     contact, asset = message.conversation.contact, message.media_asset
     email = build_email(
         to=contact.email,
-        subject=message.subject or f"A message from {message.workspace.name}",
+        subject=message.subject,
         template_name="emails/message",
         context={
             "body": message.body,

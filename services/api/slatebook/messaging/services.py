@@ -13,6 +13,7 @@ from slatebook.messaging.conversations import (
     get_or_create_conversation,
     lock_conversation,
 )
+from slatebook.messaging.emails import build_default_subject
 from slatebook.messaging.models import Conversation, Message
 from slatebook.messaging.rules import validate_approval, validate_channel, validate_chat_window
 from slatebook.messaging.signals import message_received
@@ -138,13 +139,15 @@ def find_message_by_key(conversation: Conversation, direction: str, key: str) ->
 def queue_message(
     conversation: Conversation, *, channel: str, subject: str, **fields: Any
 ) -> Message:
+    is_email = channel == Message.Channel.EMAIL
+    subject = (subject or build_default_subject(conversation)) if is_email else ""
     message = append_message(
         conversation,
         direction=Message.Direction.OUT,
         status=Message.Status.QUEUED,
         next_attempt_at=timezone.now(),
         channel=channel,
-        subject=subject if channel == Message.Channel.EMAIL else "",
+        subject=subject,
         **fields,
     )
     enqueue_on_commit(deliver_message, str(message.id))

@@ -2353,6 +2353,478 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /templates:
+    get:
+      operationId: templatesList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: approval
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          minLength: 1
+        description: |-
+          * `pending` - Pending
+          * `approved` - Approved
+          * `rejected` - Rejected
+      - in: query
+        name: channel
+        schema:
+          enum:
+          - chat
+          - sms
+          - email
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+          minLength: 1
+        description: |-
+          * `chat` - Chat
+          * `sms` - Sms
+          * `email` - Email
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTemplateList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: templatesCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplateWriteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/{id}:
+    get:
+      operationId: templatesRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: templatesPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTemplateWriteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: templatesDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/{id}/approve:
+    post:
+      operationId: templatesApproveCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplateApproveRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/{id}/duplicate:
+    post:
+      operationId: templatesDuplicateCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/{id}/preview:
+    post:
+      operationId: templatesPreviewCreate
+      description: Fill in the template for a contact, with the sender's choices and
+        typed values.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplatePreviewInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TemplatePreview'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/{id}/reject:
+    post:
+      operationId: templatesRejectCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplateRejectRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/previews:
+    get:
+      operationId: templatesPreviewsList
+      description: 'The picker''s list: templates filled in for a contact, approved
+        ones first.'
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: appointmentId
+        schema:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      - in: query
+        name: approval
+        schema:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          x-spec-enum-id: e9436f319d54eebe
+          minLength: 1
+        description: |-
+          * `pending` - Pending
+          * `approved` - Approved
+          * `rejected` - Rejected
+      - in: query
+        name: channel
+        schema:
+          enum:
+          - chat
+          - sms
+          - email
+          type: string
+          x-spec-enum-id: 0950d06ef5729dde
+          minLength: 1
+        description: |-
+          * `chat` - Chat
+          * `sms` - Sms
+          * `email` - Email
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: projectId
+        schema:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTemplatePreviewList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /templates/variables:
+    get:
+      operationId: templatesVariablesRetrieve
+      description: The variables with example values, and each channel's body limit,
+        for the editor.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - templates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TemplateOptions'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /workspace:
     get:
       operationId: workspaceRetrieve
@@ -4132,6 +4604,34 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedTemplateList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Template'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedTemplatePreviewList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplatePreview'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PatchedContactRequest:
       type: object
       properties:
@@ -4309,6 +4809,36 @@ components:
           type: string
           minLength: 1
           maxLength: 100
+    PatchedTemplateWriteRequest:
+      type: object
+      properties:
+        channel:
+          enum:
+          - chat
+          - sms
+          - email
+          type: string
+          description: |-
+            * `chat` - Chat
+            * `sms` - Sms
+            * `email` - Email
+          x-spec-enum-id: 0950d06ef5729dde
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        mediaAssetId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        approve:
+          type: boolean
+          description: Approve in the same step. Owners only.
     PhoneRegion:
       type: object
       properties:
@@ -4899,6 +5429,362 @@ components:
           maxItems: 20
       required:
       - stageIds
+    Template:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        channel:
+          enum:
+          - chat
+          - sms
+          - email
+          type: string
+          description: |-
+            * `chat` - Chat
+            * `sms` - Sms
+            * `email` - Email
+          x-spec-enum-id: 0950d06ef5729dde
+        name:
+          type: string
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 10000
+        mediaAssetId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        media:
+          oneOf:
+          - $ref: '#/components/schemas/MediaAsset'
+          - type: 'null'
+          readOnly: true
+        approval:
+          enum:
+          - pending
+          - approved
+          - rejected
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `approved` - Approved
+            * `rejected` - Rejected
+          x-spec-enum-id: e9436f319d54eebe
+          readOnly: true
+        rejectionReason:
+          type: string
+          readOnly: true
+        providerTemplateId:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - approval
+      - body
+      - channel
+      - createdAt
+      - id
+      - media
+      - mediaAssetId
+      - name
+      - providerTemplateId
+      - rejectionReason
+      - updatedAt
+      - workspaceId
+    TemplateAppointmentChoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serviceName:
+          type: string
+        startUtc:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+          maxLength: 64
+      required:
+      - id
+      - serviceName
+      - startUtc
+      - timezone
+    TemplateApproveRequest:
+      type: object
+      properties:
+        updatedAt:
+          type: string
+          format: date-time
+          description: The `updatedAt` of the version that the owner read.
+    TemplateBodyLimits:
+      type: object
+      properties:
+        chat:
+          type: integer
+        sms:
+          type: integer
+        email:
+          type: integer
+      required:
+      - chat
+      - email
+      - sms
+    TemplateOptions:
+      type: object
+      properties:
+        variables:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateVariable'
+        maxBodyLengths:
+          $ref: '#/components/schemas/TemplateBodyLimits'
+      required:
+      - maxBodyLengths
+      - variables
+    TemplatePreview:
+      type: object
+      description: A template as one contact would receive it. Send with its `projectId`
+        and `appointmentId`.
+      properties:
+        missingVariables:
+          type: array
+          items:
+            enum:
+            - first_name
+            - last_name
+            - full_name
+            - company
+            - business_name
+            - sender_name
+            - project_title
+            - shoot_date
+            - due_date
+            - appointment_time
+            type: string
+            description: |-
+              * `first_name` - First Name
+              * `last_name` - Last Name
+              * `full_name` - Full Name
+              * `company` - Company
+              * `business_name` - Business Name
+              * `sender_name` - Sender Name
+              * `project_title` - Project Title
+              * `shoot_date` - Shoot Date
+              * `due_date` - Due Date
+              * `appointment_time` - Appointment Time
+            x-spec-enum-id: acfac2f0a445edf9
+        template:
+          $ref: '#/components/schemas/Template'
+        text:
+          type: string
+        segments:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateSegment'
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        appointmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        projectChoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateProjectChoice'
+        appointmentChoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateAppointmentChoice'
+      required:
+      - appointmentChoices
+      - appointmentId
+      - missingVariables
+      - projectChoices
+      - projectId
+      - segments
+      - template
+      - text
+    TemplatePreviewInputRequest:
+      type: object
+      description: The fields that a preview and a send share.
+      properties:
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        appointmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        variables:
+          type: object
+          additionalProperties:
+            type: string
+            maxLength: 200
+        contactId:
+          type: string
+          format: uuid
+      required:
+      - contactId
+    TemplateProjectChoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 200
+        shootDate:
+          type:
+          - string
+          - 'null'
+          format: date
+      required:
+      - id
+      - shootDate
+      - title
+    TemplateRejectRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    TemplateSegment:
+      type: object
+      properties:
+        text:
+          type: string
+        variable:
+          enum:
+          - first_name
+          - last_name
+          - full_name
+          - company
+          - business_name
+          - sender_name
+          - project_title
+          - shoot_date
+          - due_date
+          - appointment_time
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `first_name` - First Name
+            * `last_name` - Last Name
+            * `full_name` - Full Name
+            * `company` - Company
+            * `business_name` - Business Name
+            * `sender_name` - Sender Name
+            * `project_title` - Project Title
+            * `shoot_date` - Shoot Date
+            * `due_date` - Due Date
+            * `appointment_time` - Appointment Time
+          x-spec-enum-id: acfac2f0a445edf9
+        isMissing:
+          type: boolean
+      required:
+      - isMissing
+      - text
+      - variable
+    TemplateVariable:
+      type: object
+      properties:
+        name:
+          enum:
+          - first_name
+          - last_name
+          - full_name
+          - company
+          - business_name
+          - sender_name
+          - project_title
+          - shoot_date
+          - due_date
+          - appointment_time
+          type: string
+          description: |-
+            * `first_name` - First Name
+            * `last_name` - Last Name
+            * `full_name` - Full Name
+            * `company` - Company
+            * `business_name` - Business Name
+            * `sender_name` - Sender Name
+            * `project_title` - Project Title
+            * `shoot_date` - Shoot Date
+            * `due_date` - Due Date
+            * `appointment_time` - Appointment Time
+          x-spec-enum-id: acfac2f0a445edf9
+        example:
+          type: string
+      required:
+      - example
+      - name
+    TemplateWriteRequest:
+      type: object
+      properties:
+        channel:
+          enum:
+          - chat
+          - sms
+          - email
+          type: string
+          description: |-
+            * `chat` - Chat
+            * `sms` - Sms
+            * `email` - Email
+          x-spec-enum-id: 0950d06ef5729dde
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        mediaAssetId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        approve:
+          type: boolean
+          description: Approve in the same step. Owners only.
+      required:
+      - body
+      - channel
+      - name
     TokenPair:
       type: object
       properties:

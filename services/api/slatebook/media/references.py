@@ -1,4 +1,4 @@
-"""A registry of the records that hold videos. It decides who sees an asset and when it is unused."""
+"""A registry of the records that hold videos, which decides visibility and clean-up."""
 
 from collections.abc import Callable
 from typing import Any

@@ -6,6 +6,8 @@ from slatebook.media.models import MediaAsset
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, WorkspaceModel
 
+MAX_NAME_LENGTH = 100
+
 
 class TemplateQuerySet(models.QuerySet["Template"]):
     def filter_by_access(self, member: Member) -> Self:
@@ -30,7 +32,7 @@ class Template(WorkspaceModel):
         REJECTED = "rejected"
 
     channel = models.CharField(max_length=10, choices=Channel)
-    name = models.CharField(max_length=100)
+    name = models.CharField(max_length=MAX_NAME_LENGTH)
     body = models.TextField(max_length=10_000)
     media_asset = models.ForeignKey(MediaAsset, models.RESTRICT, null=True, related_name="+")
     approval = models.CharField(max_length=10, choices=Approval, default=Approval.PENDING)

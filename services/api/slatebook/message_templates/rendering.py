@@ -4,14 +4,14 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from slatebook.contacts.models import Contact
-from slatebook.core.errors import ApiError
+from slatebook.core.errors import ApiError, raise_field_error
 from slatebook.message_templates.models import Template
 from slatebook.message_templates.variables import (
     PLACEHOLDER_PATTERN,
-    ScheduledRecord,
     collect_record_values,
 )
 from slatebook.projects.models import Project
+from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.models import Member
 
 
@@ -52,15 +52,27 @@ def merge_values(
     return {**record_values, **{name: value for name, value in stripped_values.items() if value}}
 
 
+def check_record_contacts(
+    contact: Contact, *, project: Project | None, appointment: Appointment | None
+) -> None:
+    """One client's details must not be sent to another."""
+    for field, record in (("project_id", project), ("appointment_id", appointment)):
+        if record and record.contact_id != contact.id:
+            raise_field_error(
+                field, code="wrong_contact", message="The record belongs to another contact."
+            )
+
+
 def render_template(
     *,
     template: Template,
     contact: Contact,
     sender: Member | None,
     project: Project | None = None,
-    appointment: ScheduledRecord | None = None,
+    appointment: Appointment | None = None,
     variables: Mapping[str, str] | None = None,
 ) -> str:
+    check_record_contacts(contact, project=project, appointment=appointment)
     record_values = collect_record_values(
         contact=contact, sender=sender, project=project, appointment=appointment
     )

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from slatebook.core.routers import create_router
+from slatebook.message_templates import views
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("templates", views.TemplateViewSet)
+
+urlpatterns = router.urls

@@ -1,8 +1,7 @@
 """The variables of a template body, and their values for one recipient."""
 
 import re
-from datetime import date, datetime
-from typing import Protocol
+from datetime import date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date, format_datetime
@@ -10,6 +9,7 @@ from django.db import models
 
 from slatebook.contacts.models import Contact
 from slatebook.projects.models import Project
+from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.models import Member
 
 PLACEHOLDER_PATTERN = re.compile(r"\{\{([^{}]*)\}\}")
@@ -31,11 +31,6 @@ class Variable(models.TextChoices):
 
 PROJECT_VARIABLES = {Variable.PROJECT_TITLE, Variable.SHOOT_DATE, Variable.DUE_DATE}
 APPOINTMENT_VARIABLES = {Variable.APPOINTMENT_TIME}
-
-
-class ScheduledRecord(Protocol):
-    start_utc: datetime
-    timezone: str
 
 
 def list_variable_names(body: str) -> list[str]:
@@ -62,7 +57,7 @@ def collect_record_values(
     contact: Contact,
     sender: Member | None,
     project: Project | None,
-    appointment: ScheduledRecord | None,
+    appointment: Appointment | None,
 ) -> dict[str, str]:
     """Return the non-empty value of each variable. Without a `sender`, the business signs."""
     workspace = contact.workspace
@@ -84,3 +79,24 @@ def collect_record_values(
             appointment.start_utc, timezone=appointment.timezone, today=today
         )
     return {name: value for name, value in values.items() if value}
+
+
+def build_example_values(member: Member) -> dict[str, str]:
+    """Return a value for every variable, for the editor's preview, which has no recipient."""
+    workspace = member.workspace
+    shoot_date = workspace.get_today() + timedelta(weeks=4)
+    start = datetime.combine(shoot_date, time(15), ZoneInfo(workspace.timezone))
+    return collect_record_values(
+        contact=Contact(
+            workspace=workspace,
+            first_name="Alex",
+            last_name="Taylor",
+            full_name="Alex Taylor",
+            company="Taylor & Co",
+        ),
+        sender=member,
+        project=Project(
+            title="Brand film", shoot_date=shoot_date, due_date=shoot_date + timedelta(weeks=4)
+        ),
+        appointment=Appointment(start_utc=start, timezone=workspace.timezone),
+    )

@@ -26,6 +26,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/passkey/register/options:
+    post:
+      operationId: authPasskeyRegisterOptionsCreate
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyRegistrationOptions'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/passkey/register/verify:
+    post:
+      operationId: authPasskeyRegisterVerifyCreate
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyRegistrationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/passkey/sign-in/options:
+    post:
+      operationId: authPasskeySignInOptionsCreate
+      description: An endpoint that takes no access token.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeySignInOptions'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /auth/passkey/sign-in/verify:
+    post:
+      operationId: authPasskeySignInVerifyCreate
+      description: An endpoint that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeySignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /auth/refresh:
     post:
       operationId: authRefreshCreate
@@ -1035,6 +1131,63 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /invitations/{id}/accept:
+    post:
+      operationId: invitationsAcceptCreate
+      description: An endpoint for a signed-in user, outside any workspace.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcceptInvitationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /invitations/{id}/decline:
+    post:
+      operationId: invitationsDeclineCreate
+      description: An endpoint for a signed-in user, outside any workspace.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /me:
     get:
       operationId: meRetrieve
@@ -1075,6 +1228,141 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /me/delete:
+    post:
+      operationId: meDeleteCreate
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeleteAccountRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /me/deletion-preview:
+    get:
+      operationId: meDeletionPreviewRetrieve
+      description: An endpoint for a signed-in user, outside any workspace.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountDeletionPreview'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /me/membership:
+    patch:
+      operationId: meMembershipPartialUpdate
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberTimezoneRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /me/passkeys:
+    get:
+      operationId: mePasskeysList
+      description: An endpoint for a signed-in user, outside any workspace.
+      parameters:
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPasskeyList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /me/passkeys/{id}:
+    delete:
+      operationId: mePasskeysDestroy
+      description: An endpoint for a signed-in user, outside any workspace.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused.
           content:
@@ -1209,6 +1497,20 @@ paths:
           type: integer
           minimum: 1
           maximum: 200
+      - in: query
+        name: status
+        schema:
+          enum:
+          - invited
+          - active
+          - removed
+          type: string
+          x-spec-enum-id: c6276b47b99047c9
+          minLength: 1
+        description: |-
+          * `invited` - Invited
+          * `active` - Active
+          * `removed` - Removed
       tags:
       - members
       security:
@@ -1220,6 +1522,247 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedMemberList'
           description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: membersCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteMemberRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /members/{id}:
+    get:
+      operationId: membersRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: membersPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberAccessRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /members/{id}/removal-preview:
+    get:
+      operationId: membersRemovalPreviewRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: successorId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RemovalPreview'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /members/{id}/remove:
+    post:
+      operationId: membersRemoveCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RemoveMemberRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /members/{id}/resend:
+    post:
+      operationId: membersResendCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /members/{id}/revoke:
+    post:
+      operationId: membersRevokeCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused.
           content:
@@ -2848,7 +3391,42 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Workspace'
+                $ref: '#/components/schemas/WorkspaceSettings'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: workspacePartialUpdate
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspace
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkspaceSettingsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkspaceSettings'
           description: ''
         default:
           description: The request was refused.
@@ -2885,6 +3463,26 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
 components:
   schemas:
+    AcceptInvitationRequest:
+      type: object
+      properties:
+        timezone:
+          type: string
+          minLength: 1
+    AccountDeletionPreview:
+      type: object
+      properties:
+        deletedWorkspaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletedWorkspace'
+        leftWorkspaces:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeftWorkspace'
+      required:
+      - deletedWorkspaces
+      - leftWorkspaces
     Activity:
       type: object
       properties:
@@ -2993,6 +3591,113 @@ components:
       - toValue
       - workflowId
       - workflowName
+    AssertionCredentialRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        rawId:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        type:
+          enum:
+          - public-key
+          type: string
+          description: '* `public-key` - public-key'
+          x-spec-enum-id: 027fd6adb4f51752
+        response:
+          $ref: '#/components/schemas/AssertionResponseRequest'
+      required:
+      - id
+      - rawId
+      - response
+      - type
+    AssertionResponseRequest:
+      type: object
+      properties:
+        clientDataJSON:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        authenticatorData:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        signature:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        userHandle:
+          type:
+          - string
+          - 'null'
+          maxLength: 16384
+      required:
+      - authenticatorData
+      - clientDataJSON
+      - signature
+    AttestationCredentialRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        rawId:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        type:
+          enum:
+          - public-key
+          type: string
+          description: '* `public-key` - public-key'
+          x-spec-enum-id: 027fd6adb4f51752
+        response:
+          $ref: '#/components/schemas/AttestationResponseRequest'
+      required:
+      - id
+      - rawId
+      - response
+      - type
+    AttestationResponseRequest:
+      type: object
+      properties:
+        clientDataJSON:
+          type: string
+          minLength: 1
+          maxLength: 16384
+        attestationObject:
+          type: string
+          minLength: 1
+          maxLength: 16384
+      required:
+      - attestationObject
+      - clientDataJSON
+    AuthenticatorSelection:
+      type: object
+      properties:
+        residentKey:
+          enum:
+          - required
+          type: string
+          description: '* `required` - required'
+          x-spec-enum-id: 41fd367203623dbd
+        requireResidentKey:
+          type: boolean
+        userVerification:
+          enum:
+          - required
+          type: string
+          description: '* `required` - required'
+          x-spec-enum-id: 41fd367203623dbd
+      required:
+      - requireResidentKey
+      - residentKey
+      - userVerification
     Board:
       type: object
       properties:
@@ -3409,6 +4114,90 @@ components:
       - shootDate
       - status
       - title
+    CredentialCreationOptions:
+      type: object
+      properties:
+        rp:
+          $ref: '#/components/schemas/RelyingParty'
+        user:
+          $ref: '#/components/schemas/PasskeyUser'
+        challenge:
+          type: string
+        pubKeyCredParams:
+          type: array
+          items:
+            $ref: '#/components/schemas/CredentialParameter'
+        timeout:
+          type: integer
+        excludeCredentials:
+          type: array
+          items:
+            $ref: '#/components/schemas/CredentialDescriptor'
+        authenticatorSelection:
+          $ref: '#/components/schemas/AuthenticatorSelection'
+        attestation:
+          enum:
+          - none
+          type: string
+          description: '* `none` - none'
+          x-spec-enum-id: d2e3280f820f9fdf
+      required:
+      - attestation
+      - authenticatorSelection
+      - challenge
+      - excludeCredentials
+      - pubKeyCredParams
+      - rp
+      - timeout
+      - user
+    CredentialDescriptor:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+          description: '* `public-key` - public-key'
+          x-spec-enum-id: 027fd6adb4f51752
+        id:
+          type: string
+      required:
+      - id
+      - type
+    CredentialParameter:
+      type: object
+      properties:
+        type:
+          enum:
+          - public-key
+          type: string
+          description: '* `public-key` - public-key'
+          x-spec-enum-id: 027fd6adb4f51752
+        alg:
+          type: integer
+      required:
+      - alg
+      - type
+    CredentialRequestOptions:
+      type: object
+      properties:
+        rpId:
+          type: string
+        challenge:
+          type: string
+        timeout:
+          type: integer
+        userVerification:
+          enum:
+          - required
+          type: string
+          description: '* `required` - required'
+          x-spec-enum-id: 41fd367203623dbd
+      required:
+      - challenge
+      - rpId
+      - timeout
+      - userVerification
     Currency:
       type: object
       properties:
@@ -3440,6 +4229,35 @@ components:
       - newLeadsMonth
       - newLeadsWeek
       - projectsByStatus
+    DeleteAccountRequest:
+      type: object
+      properties:
+        confirmedWorkspaceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+    DeletedWorkspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        otherMemberCount:
+          type: integer
+        contactCount:
+          type: integer
+        projectCount:
+          type: integer
+      required:
+      - contactCount
+      - id
+      - name
+      - otherMemberCount
+      - projectCount
     Deliverable:
       type: object
       properties:
@@ -3629,6 +4447,168 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+        workspaceName:
+          type: string
+        inviterName:
+          type: string
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
+      - inviterName
+      - permissions
+      - role
+      - workspaceId
+      - workspaceName
+    InvitationRequest:
+      type: object
+      properties:
+        workspaceId:
+          type: string
+          format: uuid
+        workspaceName:
+          type: string
+          minLength: 1
+        inviterName:
+          type: string
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - permissions
+      - role
+      - workspaceId
+      - workspaceName
+    InviteMemberRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+          default: member
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    LeftWorkspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        successorName:
+          type: string
+      required:
+      - id
+      - name
+      - successorName
     MarkReadRequest:
       type: object
       properties:
@@ -3655,9 +4635,15 @@ components:
           items:
             $ref: '#/components/schemas/Membership'
           readOnly: true
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
+          readOnly: true
       required:
       - email
       - id
+      - invitations
       - memberships
       - name
     MediaAsset:
@@ -3957,9 +4943,34 @@ components:
             * `active` - Active
             * `removed` - Removed
           x-spec-enum-id: c6276b47b99047c9
+        invitationExpiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        isInvitationExpired:
+          type: boolean
+          readOnly: true
+        invitationEmailStatus:
+          enum:
+          - queued
+          - sent
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `queued` - Queued
+            * `sent` - Sent
+            * `failed` - Failed
+          x-spec-enum-id: fa21b7a8e05efd93
       required:
       - email
       - id
+      - invitationEmailStatus
+      - invitationExpiresAt
+      - isInvitationExpired
       - name
       - permissions
       - role
@@ -4035,11 +5046,36 @@ components:
             * `active` - Active
             * `removed` - Removed
           x-spec-enum-id: c6276b47b99047c9
+        invitationExpiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        isInvitationExpired:
+          type: boolean
+          readOnly: true
+        invitationEmailStatus:
+          enum:
+          - queued
+          - sent
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `queued` - Queued
+            * `sent` - Sent
+            * `failed` - Failed
+          x-spec-enum-id: fa21b7a8e05efd93
         workspace:
           $ref: '#/components/schemas/Workspace'
       required:
       - email
       - id
+      - invitationEmailStatus
+      - invitationExpiresAt
+      - isInvitationExpired
       - name
       - permissions
       - role
@@ -4104,6 +5140,25 @@ components:
             * `active` - Active
             * `removed` - Removed
           x-spec-enum-id: c6276b47b99047c9
+        invitationExpiresAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        invitationEmailStatus:
+          enum:
+          - queued
+          - sent
+          - failed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `queued` - Queued
+            * `sent` - Sent
+            * `failed` - Failed
+          x-spec-enum-id: fa21b7a8e05efd93
         workspace:
           $ref: '#/components/schemas/WorkspaceRequest'
       required:
@@ -4590,6 +5645,20 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedPasskeyList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Passkey'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedProjectCardList:
       type: object
       properties:
@@ -4632,6 +5701,92 @@ components:
       required:
       - nextCursor
       - results
+    Passkey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastUsedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+    PasskeyRegistrationOptions:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        publicKey:
+          $ref: '#/components/schemas/CredentialCreationOptions'
+      required:
+      - challengeId
+      - publicKey
+    PasskeyRegistrationRequest:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          $ref: '#/components/schemas/AttestationCredentialRequest'
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - challengeId
+      - credential
+      - name
+    PasskeySignInOptions:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        publicKey:
+          $ref: '#/components/schemas/CredentialRequestOptions'
+      required:
+      - challengeId
+      - publicKey
+    PasskeySignInRequest:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          $ref: '#/components/schemas/AssertionCredentialRequest'
+      required:
+      - challengeId
+      - credential
+    PasskeyUser:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
+      - name
     PatchedContactRequest:
       type: object
       properties:
@@ -4716,6 +5871,46 @@ components:
           type: string
           minLength: 1
           maxLength: 100
+    PatchedMemberAccessRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+          default: member
+        permissions:
+          type: array
+          items:
+            enum:
+            - contacts.all
+            - contacts.assigned
+            - projects
+            - funnels
+            - conversations
+            - calendar
+            - settings
+            type: string
+            description: |-
+              * `contacts.all` - Contacts All
+              * `contacts.assigned` - Contacts Assigned
+              * `projects` - Projects
+              * `funnels` - Funnels
+              * `conversations` - Conversations
+              * `calendar` - Calendar
+              * `settings` - Settings
+            x-spec-enum-id: cd8c4b439db9c0fe
+    PatchedMemberTimezoneRequest:
+      type: object
+      properties:
+        timezone:
+          type: string
+          minLength: 1
     PatchedOpportunityUpdateRequest:
       type: object
       properties:
@@ -4839,6 +6034,24 @@ components:
         approve:
           type: boolean
           description: Approve in the same step. Owners only.
+    PatchedWorkspaceSettingsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        timezone:
+          type: string
+          minLength: 1
+        currency:
+          type: string
+          minLength: 1
+          maxLength: 3
+        phoneRegion:
+          type: string
+          minLength: 1
+          maxLength: 2
     PhoneRegion:
       type: object
       properties:
@@ -5271,6 +6484,30 @@ components:
       - fromStatus
       - id
       - toStatus
+    ReassignmentClash:
+      type: object
+      description: An appointment that the successor cannot take over.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serviceName:
+          type: string
+        contactName:
+          type: string
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+      required:
+      - contactName
+      - endUtc
+      - id
+      - serviceName
+      - startUtc
     RecordDeviceSmsRequest:
       type: object
       description: Either `body`, or the `templateId` of an SMS template.
@@ -5331,6 +6568,42 @@ components:
       - currencies
       - phoneRegions
       - timezones
+    RelyingParty:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+    RemovalPreview:
+      type: object
+      properties:
+        contactCount:
+          type: integer
+        projectCount:
+          type: integer
+        appointmentCount:
+          type: integer
+        clashes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReassignmentClash'
+      required:
+      - appointmentCount
+      - clashes
+      - contactCount
+      - projectCount
+    RemoveMemberRequest:
+      type: object
+      properties:
+        successorId:
+          type: string
+          format: uuid
+      required:
+      - successorId
     SendMessageRequest:
       type: object
       description: Either `channel` and `body`, or `templateId`. `subject` applies
@@ -5875,6 +7148,43 @@ components:
       required:
       - currency
       - name
+      - timezone
+    WorkspaceSettings:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        timezone:
+          type: string
+        currency:
+          type: string
+          maxLength: 3
+        currencyDigits:
+          type: integer
+          readOnly: true
+        phoneRegion:
+          type: string
+          maxLength: 2
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        isCurrencyLocked:
+          type: boolean
+          readOnly: true
+      required:
+      - createdAt
+      - currency
+      - currencyDigits
+      - id
+      - isCurrencyLocked
+      - name
+      - phoneRegion
       - timezone
     ErrorEnvelope:
       type: object

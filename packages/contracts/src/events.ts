@@ -12,6 +12,7 @@ export type RealtimeEventName =
   | 'message:new'
   | 'message:status'
   | 'notification:new'
+  | 'notification:read'
   | 'opportunity:changed'
   | 'project:changed'
   | 'resource:changed'

@@ -33,3 +33,24 @@ class RefreshToken(BaseModel):
     session = models.ForeignKey(Session, models.CASCADE, related_name="refresh_tokens")
     token_hash = models.CharField(max_length=64, unique=True)
     expires_at = models.DateTimeField(db_index=True)
+    # The token that was exchanged for this one. Not a foreign key: it is deleted first.
+    predecessor_id = models.UUIDField(null=True)
+
+
+class Passkey(BaseModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="passkeys")
+    name = models.CharField(max_length=100)
+    credential_id = models.BinaryField()
+    # A credential ID has up to 1,023 bytes, so lookups use its SHA-256 digest.
+    credential_id_hash = models.CharField(max_length=64, unique=True)
+    public_key = models.BinaryField()
+    sign_count = models.PositiveBigIntegerField()
+    last_used_at = models.DateTimeField(null=True)
+
+
+class PasskeyChallenge(BaseModel):
+    """A WebAuthn challenge. `user` is set for a registration and null for a sign-in."""
+
+    user = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
+    challenge = models.BinaryField()
+    expires_at = models.DateTimeField(db_index=True)

@@ -1,6 +1,7 @@
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
@@ -11,6 +12,7 @@ from slatebook.core.errors import ApiError
 from slatebook.core.tokens import hash_token
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+MAX_SUCCESSOR_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -28,8 +30,9 @@ def start_session(*, user: User) -> TokenPair:
 def refresh_session(*, refresh_token: str) -> TokenPair:
     """Issue a successor of `refresh_token`.
 
-    Using a token revokes every other token of its session. So a token stays valid until its
-    successor is first used, and a client that lost the response can repeat the request.
+    Using a token revokes every token of its session except itself and its successors. So a client
+    that lost the response can repeat the request, and the first request, if it reaches the server
+    late, does not revoke the token that the repeat returned.
     """
     tokens = RefreshToken.objects.filter(
         token_hash=hash_token(refresh_token), expires_at__gt=timezone.now()
@@ -41,17 +44,21 @@ def refresh_session(*, refresh_token: str) -> TokenPair:
         raise ApiError(
             status=401, code="refresh_token_invalid", message="refreshToken is expired or revoked."
         )
-    session.refresh_tokens.exclude(id=token.id).delete()
-    return issue_tokens(session)
+    successors = session.refresh_tokens.filter(predecessor_id=token.id).order_by("-created_at")
+    kept_ids = [token.id, *successors.values_list("id", flat=True)[: MAX_SUCCESSOR_COUNT - 1]]
+    session.refresh_tokens.exclude(id__in=kept_ids).delete()
+    return issue_tokens(session, predecessor_id=token.id)
 
 
 def end_session(*, refresh_token: str) -> None:
     Session.objects.filter(refresh_tokens__token_hash=hash_token(refresh_token)).delete()
 
 
-def issue_tokens(session: Session) -> TokenPair:
+def issue_tokens(session: Session, *, predecessor_id: UUID | None = None) -> TokenPair:
     refresh_token = secrets.token_urlsafe(32)
     session.refresh_tokens.create(
-        token_hash=hash_token(refresh_token), expires_at=timezone.now() + REFRESH_TOKEN_LIFETIME
+        token_hash=hash_token(refresh_token),
+        expires_at=timezone.now() + REFRESH_TOKEN_LIFETIME,
+        predecessor_id=predecessor_id,
     )
     return TokenPair(str(AccessToken.for_user(session.user)), refresh_token)

@@ -18,13 +18,8 @@ THROTTLE_WINDOW = timedelta(hours=1)
 
 def send_sign_in_code(*, email: str) -> None:
     """E-mail a new code, which replaces earlier ones. It is sent inline so Redis never holds it."""
-    recent_codes = SignInCode.objects.filter(
-        email=email, created_at__gte=timezone.now() - THROTTLE_WINDOW
-    )
-    if recent_codes.count() >= settings.SIGN_IN_CODES_PER_ADDRESS:
-        raise Throttled
     code = f"{secrets.randbelow(10**6):06d}"
-    stored_code = SignInCode.objects.create(email=email, code_hash=hash_token(f"{email}:{code}"))
+    stored_code = store_sign_in_code(email=email, code=code)
     try:
         build_email(
             to=email,
@@ -37,6 +32,20 @@ def send_sign_in_code(*, email: str) -> None:
         raise ApiError(
             status=503, code="email_unavailable", message="The SMTP server refused the message."
         ) from error
+
+
+def store_sign_in_code(*, email: str, code: str) -> SignInCode:
+    recent_codes = SignInCode.objects.filter(
+        email=email, created_at__gte=timezone.now() - THROTTLE_WINDOW
+    )
+    if recent_codes.count() >= settings.SIGN_IN_CODES_PER_ADDRESS:
+        raise Throttled
+    stored_code = SignInCode.objects.create(email=email, code_hash=hash_token(f"{email}:{code}"))
+    # Concurrent requests all pass the first count. This one includes their rows.
+    if recent_codes.count() > settings.SIGN_IN_CODES_PER_ADDRESS:
+        stored_code.delete()
+        raise Throttled
+    return stored_code
 
 
 def verify_sign_in_code(*, email: str, code: str) -> User:

@@ -1,8 +1,13 @@
+from typing import cast
+
 from django.conf import settings
 from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
+from slatebook.accounts.models import User
 from slatebook.accounts.serializers import (
     RefreshTokenSerializer,
     SignInCodeSerializer,
@@ -14,6 +19,16 @@ from slatebook.accounts.sign_in_codes import send_sign_in_code, verify_sign_in_c
 from slatebook.core.serializers import validate_input
 from slatebook.core.throttling import IpRateThrottle
 from slatebook.core.views import PublicView
+
+
+class UserView(APIView):
+    """An endpoint for a signed-in user, outside any workspace."""
+
+    permission_classes = [IsAuthenticated]
+
+    @property
+    def user(self) -> User:
+        return cast(User, self.request.user)
 
 
 class SignInThrottle(IpRateThrottle):

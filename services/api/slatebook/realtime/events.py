@@ -22,6 +22,7 @@ EventName = Literal[
     "message:new",
     "message:status",
     "notification:new",
+    "notification:read",
     "opportunity:changed",
     "project:changed",
     "resource:changed",

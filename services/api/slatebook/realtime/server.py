@@ -8,10 +8,10 @@ from django.conf import settings
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
+from slatebook.realtime.authorizations import SocketAuthorizations
 from slatebook.realtime.database import run_with_database
 from slatebook.realtime.events import get_channel_name, get_member_room, get_workspace_room
 from slatebook.workspaces.membership import find_active_member
-from slatebook.workspaces.models import Member
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
@@ -21,23 +21,24 @@ socket_server = socketio.AsyncServer(
     cors_allowed_origins=[],
     max_http_buffer_size=16 * 1024,
 )
-
-
-def authenticate_member(auth: Any) -> Member | None:
-    try:
-        user_id = AccessToken(str(auth["token"]))["user_id"]  # type: ignore[arg-type]
-        workspace_id = UUID(str(auth["workspaceId"]))
-    except (KeyError, TypeError, ValueError, TokenError):
-        return None
-    return find_active_member(user_id=user_id, workspace_id=workspace_id)
+authorizations = SocketAuthorizations(socket_server)
 
 
 async def handle_connect(sid: str, environ: dict[str, Any], auth: Any = None) -> None:
-    member = await run_with_database(authenticate_member, auth)
+    try:
+        token = AccessToken(str(auth["token"]))  # type: ignore[arg-type]
+        workspace_id = UUID(str(auth["workspaceId"]))
+    except (KeyError, TypeError, ValueError, TokenError) as error:
+        raise socketio.exceptions.ConnectionRefusedError("unauthorized") from error
+    member = await run_with_database(
+        find_active_member, user_id=token["user_id"], workspace_id=workspace_id
+    )
     if member is None:
-        raise socketio.exceptions.ConnectionRefusedError("unauthorized")
+        raise socketio.exceptions.ConnectionRefusedError("workspace_not_found")
+    authorizations.add_socket(sid, member_id=member.id, expiry_timestamp=token["exp"])
     await socket_server.enter_room(sid, get_workspace_room(member.workspace_id))
     await socket_server.enter_room(sid, get_member_room(member.id))
 
 
 socket_server.on("connect", handle_connect)
+socket_server.on("disconnect", authorizations.remove_socket)

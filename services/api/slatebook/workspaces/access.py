@@ -28,6 +28,7 @@ class Access(Enum):
     CALENDAR = auto()
     SETTINGS = auto()
     TEMPLATES = auto()
+    CATALOG = auto()
 
 
 # A member who is not an owner needs any one of the permissions.
@@ -41,4 +42,5 @@ GRANTING_PERMISSIONS: dict[Access, set[str]] = {
     Access.CALENDAR: {Permission.CALENDAR},
     Access.SETTINGS: {Permission.SETTINGS},
     Access.TEMPLATES: {Permission.CONVERSATIONS, Permission.SETTINGS},
+    Access.CATALOG: {Permission.CALENDAR, Permission.SETTINGS},
 }

@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 from rest_framework import serializers
 from rest_framework.relations import MANY_RELATION_KWARGS
 
+from slatebook.workspaces.access import Permission
 from slatebook.workspaces.models import Member
 from slatebook.workspaces.regions import TIMEZONE_NAMES
 
@@ -42,6 +43,18 @@ class AccessibleRelatedField(serializers.PrimaryKeyRelatedField[Any]):
 
 class ActiveMemberField(AccessibleRelatedField):
     queryset = Member.objects.filter_active()
+
+
+class PermissionListField(serializers.ListField):
+    """Drops repeats and sorts, so that equal sets of permissions are equal lists."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(child=serializers.ChoiceField(Permission.choices), **kwargs)
+
+    def to_internal_value(self, data: Any) -> list[str]:
+        if isinstance(data, list) and len(data) > len(Permission):
+            self.fail("max_length", max_length=len(Permission))
+        return sorted(set(super().to_internal_value(data)))
 
 
 class TimezoneField(serializers.CharField):

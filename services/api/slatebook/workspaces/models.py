@@ -31,11 +31,22 @@ class WorkspaceModel(BaseModel):
 
 class MemberQuerySet(models.QuerySet["Member"]):
     def filter_by_access(self, member: "Member") -> Self:
-        """Every member sees the team, removed members included: history names them."""
-        return self.filter(workspace_id=member.workspace_id)
+        """Every member sees whoever has joined, since history names them. Owners see invitees."""
+        team = self.filter(workspace_id=member.workspace_id)
+        if member.has_access(Access.OWNER):
+            return team
+        return team.exclude(status=Member.Status.INVITED, user=None)
 
     def filter_active(self) -> Self:
         return self.filter(status=Member.Status.ACTIVE)
+
+    def filter_active_owners(self) -> Self:
+        return self.filter_active().filter(role=Member.Role.OWNER)
+
+    def filter_pending_invitations(self) -> Self:
+        return self.filter(
+            status=Member.Status.INVITED, invitation_expires_at__gt=django_timezone.now()
+        )
 
 
 class Member(WorkspaceModel):
@@ -48,6 +59,11 @@ class Member(WorkspaceModel):
         ACTIVE = "active"
         REMOVED = "removed"
 
+    class EmailStatus(models.TextChoices):
+        QUEUED = "queued"
+        SENT = "sent"
+        FAILED = "failed"
+
     user = models.ForeignKey(User, models.SET_NULL, null=True, related_name="memberships")
     name = models.CharField(max_length=100, blank=True)
     email = models.EmailField(db_collation=BINARY_COLLATION, db_index=True)
@@ -55,6 +71,12 @@ class Member(WorkspaceModel):
     permissions = models.JSONField(default=list)
     timezone = models.CharField(max_length=64)
     status = models.CharField(max_length=10, choices=Status)
+    # These three are set only while `status` is invited.
+    inviter_name = models.CharField(max_length=254, blank=True)
+    invitation_expires_at = models.DateTimeField(null=True)
+    invitation_email_status = models.CharField(  # noqa: DJ001
+        max_length=10, choices=EmailStatus, null=True, db_index=True
+    )
 
     objects = MemberQuerySet.as_manager()
 
@@ -62,6 +84,15 @@ class Member(WorkspaceModel):
         constraints = [
             models.UniqueConstraint(fields=["workspace", "email"], name="unique_member_email")
         ]
+
+    @property
+    def is_active_owner(self) -> bool:
+        return self.status == Member.Status.ACTIVE and self.role == Member.Role.OWNER
+
+    @property
+    def is_invitation_expired(self) -> bool:
+        expires_at = self.invitation_expires_at
+        return expires_at is not None and expires_at <= django_timezone.now()
 
     def has_access(self, access: Access) -> bool:
         if access is Access.MEMBER or self.role == Member.Role.OWNER:

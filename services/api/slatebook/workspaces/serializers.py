@@ -3,9 +3,9 @@ from typing import Any
 from babel.numbers import get_currency_precision
 from rest_framework import serializers
 
-from slatebook.workspaces.access import Permission
-from slatebook.workspaces.fields import TimezoneField
+from slatebook.workspaces.fields import PermissionListField, TimezoneField
 from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.record_counts import has_stored_amounts
 from slatebook.workspaces.regions import CURRENCY_CODES, PHONE_REGIONS
 
 
@@ -40,10 +40,21 @@ class WorkspaceSerializer(serializers.ModelSerializer[Workspace]):
         return code
 
 
+class WorkspaceSettingsSerializer(WorkspaceSerializer):
+    is_currency_locked = serializers.SerializerMethodField()
+
+    class Meta(WorkspaceSerializer.Meta):
+        fields = [*WorkspaceSerializer.Meta.fields, "is_currency_locked"]
+
+    def get_is_currency_locked(self, workspace: Workspace) -> bool:
+        return has_stored_amounts(workspace)
+
+
 class MemberSerializer(serializers.ModelSerializer[Member]):
     workspace_id = serializers.UUIDField(read_only=True)
     user_id = serializers.UUIDField(read_only=True, allow_null=True)
-    permissions = serializers.ListField(child=serializers.ChoiceField(Permission.choices))
+    permissions = PermissionListField()
+    is_invitation_expired = serializers.BooleanField(read_only=True)
 
     class Meta:
         model = Member
@@ -57,6 +68,9 @@ class MemberSerializer(serializers.ModelSerializer[Member]):
             "permissions",
             "timezone",
             "status",
+            "invitation_expires_at",
+            "is_invitation_expired",
+            "invitation_email_status",
         ]
 
 
@@ -67,11 +81,8 @@ class MembershipSerializer(MemberSerializer):
         fields = [*MemberSerializer.Meta.fields, "workspace"]
 
 
-class MeSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField(read_only=True)
-    email = serializers.EmailField(read_only=True)
-    name = serializers.CharField(max_length=100)
-    memberships = MembershipSerializer(many=True, read_only=True)
+class MemberTimezoneSerializer(serializers.Serializer[Any]):
+    timezone = TimezoneField()
 
 
 class CurrencySerializer(serializers.Serializer[Any]):

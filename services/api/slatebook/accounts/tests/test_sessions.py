@@ -28,6 +28,21 @@ def test_using_the_successor_revokes_the_token(anonymous_client, tokens):
     assert send_refresh(anonymous_client, tokens.refresh_token).status_code == 401
 
 
+def test_late_duplicate_request_does_not_revoke_the_successor(anonymous_client, tokens):
+    successor = send_refresh(anonymous_client, tokens.refresh_token).json()["refreshToken"]
+    send_refresh(anonymous_client, tokens.refresh_token)
+    assert send_refresh(anonymous_client, successor).status_code == 200
+
+
+def test_using_a_successor_revokes_its_siblings(anonymous_client, tokens):
+    first, second = (
+        send_refresh(anonymous_client, tokens.refresh_token).json()["refreshToken"]
+        for _ in range(2)
+    )
+    send_refresh(anonymous_client, first)
+    assert send_refresh(anonymous_client, second).status_code == 401
+
+
 def test_sign_out_revokes_the_whole_session(anonymous_client, tokens):
     successor = send_refresh(anonymous_client, tokens.refresh_token).json()["refreshToken"]
     anonymous_client.post("/auth/sign-out", {"refreshToken": tokens.refresh_token})

@@ -15,6 +15,7 @@ class RequestParts:
     path_ids: dict = field(default_factory=dict)
     body: dict = field(default_factory=dict)
     query: dict = field(default_factory=dict)
+    raw_body: bytes = b""
 
 
 @dataclass

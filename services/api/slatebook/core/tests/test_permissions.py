@@ -37,7 +37,7 @@ def get_granting_permissions(case):
 
 def send_request(client, case, parts):
     url = f"{case.path.format(**parts.path_ids)}?{urlencode(parts.query)}"
-    body = json.dumps(parts.body, cls=DjangoJSONEncoder)
+    body = parts.raw_body or json.dumps(parts.body, cls=DjangoJSONEncoder)
     return client.generic(case.method, url, body, content_type="application/json")
 
 

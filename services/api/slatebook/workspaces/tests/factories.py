@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import factory
+from django.utils.timezone import now
 
 from slatebook.accounts.models import User
 from slatebook.workspaces.models import Member, Workspace
@@ -38,3 +41,13 @@ class MemberFactory(factory.django.DjangoModelFactory):
 class OwnerFactory(MemberFactory):
     name = "Maya Osei"
     role = Member.Role.OWNER
+
+
+class InvitationFactory(MemberFactory):
+    user = None
+    name = ""
+    email = factory.Sequence(lambda index: f"invitee{index}@example.com")
+    status = Member.Status.INVITED
+    inviter_name = "Maya Osei"
+    invitation_expires_at = factory.LazyFunction(lambda: now() + timedelta(days=7))
+    invitation_email_status = Member.EmailStatus.SENT

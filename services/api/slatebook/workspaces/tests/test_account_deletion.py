@@ -1,0 +1,91 @@
+from django.apps import apps
+
+from slatebook.accounts.models import User
+from slatebook.accounts.sessions import start_session
+from slatebook.contacts.tests.factories import create_owned_contact
+from slatebook.core.tests.api_client import create_client
+from slatebook.core.tests.permission_table import PUBLIC, USER
+from slatebook.core.tests.test_permissions import CASES, send_request
+from slatebook.projects.tests.factories import create_owned_project
+from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.tests.factories import InvitationFactory, MemberFactory, OwnerFactory
+
+
+def delete_account(member, *confirmed_workspaces):
+    body = {"confirmedWorkspaceIds": [workspace.id for workspace in confirmed_workspaces]}
+    return create_client(member).post("/me/delete", body)
+
+
+def create_records_of_every_route(member):
+    """Send the request of each workspace route that creates records, from the permission table."""
+    for case in CASES:
+        if case.requires not in (PUBLIC, USER) and case.method == "POST":
+            send_request(create_client(member), case, case.build_request(member))
+
+
+def count_rows_by_model():
+    models = apps.get_models(include_auto_created=True)
+    return {model: model._base_manager.count() for model in models if model is not User}
+
+
+def test_preview_tells_a_sole_owner_what_is_deleted(owner, owner_client, workspace):
+    MemberFactory(workspace=workspace)
+    create_owned_project(owner)
+    assert owner_client.get("/me/deletion-preview").json()["deletedWorkspaces"] == [
+        {
+            "id": str(workspace.id),
+            "name": "Northlight Films",
+            "otherMemberCount": 1,
+            "contactCount": 1,
+            "projectCount": 1,
+        }
+    ]
+
+
+def test_preview_names_the_successor(workspace):
+    preview = create_client(MemberFactory(workspace=workspace)).get("/me/deletion-preview").json()
+    assert [row["successorName"] for row in preview["leftWorkspaces"]] == ["Maya Osei"]
+
+
+def test_sole_owner_must_confirm_every_workspace(owner, workspace):
+    OwnerFactory(user=owner.user)
+    assert delete_account(owner, workspace).json()["code"] == "workspace_deletion_unconfirmed"
+    assert Workspace.objects.count() == 2
+
+
+def test_workspace_with_another_owner_is_kept_even_if_confirmed(owner, workspace):
+    other_owner = OwnerFactory(workspace=workspace)
+    delete_account(owner, workspace)
+    assert Member.objects.filter_active().get() == other_owner
+
+
+def test_owner_takes_over_a_deleted_members_contacts(owner, workspace):
+    ana = MemberFactory(workspace=workspace)
+    contact = create_owned_contact(ana)
+    delete_account(ana)
+    contact.refresh_from_db()
+    assert contact.owner == owner
+
+
+def test_history_keeps_the_name_but_not_the_address(workspace):
+    ana = MemberFactory(workspace=workspace)
+    InvitationFactory(email=ana.email)
+    delete_account(ana)
+    assert Member.objects.get(id=ana.id).name == "Ana Silva"
+    assert not Member.objects.filter(email=ana.email).exists()
+
+
+def test_tokens_of_a_deleted_account_are_refused(owner, owner_client, workspace):
+    body = {"refreshToken": start_session(user=owner.user).refresh_token}
+    delete_account(owner, workspace)
+    assert owner_client.get("/me").status_code == 401
+    assert create_client().post("/auth/refresh", body).status_code == 401
+
+
+def test_workspace_deletion_cascades_through_every_app_and_no_further(owner):
+    create_records_of_every_route(owner)
+    expected_counts = count_rows_by_model()
+    deleted_owner = OwnerFactory()
+    create_records_of_every_route(deleted_owner)
+    assert delete_account(deleted_owner, deleted_owner.workspace).status_code == 204
+    assert count_rows_by_model() == expected_counts

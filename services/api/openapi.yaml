@@ -199,6 +199,204 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /contact-imports:
+    get:
+      operationId: contactImportsList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - contact-imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContactImportList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: contactImportsCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: fileName
+        schema:
+          type: string
+          maxLength: 255
+      tags:
+      - contact-imports
+      requestBody:
+        content:
+          text/csv:
+            schema:
+              type: string
+              format: binary
+          text/vcard:
+            schema:
+              type: string
+              format: binary
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        '422':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportFileError'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contact-imports/{id}:
+    get:
+      operationId: contactImportsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contact-imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contact-imports/{id}/refused-rows:
+    get:
+      operationId: contactImportsRefusedRowsList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - contact-imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRefusedRowList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contact-imports/{id}/start:
+    post:
+      operationId: contactImportsStartCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contact-imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportStartRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactImport'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /contacts:
     get:
       operationId: contactsList
@@ -220,10 +418,32 @@ paths:
           minimum: 1
           maximum: 200
       - in: query
+        name: newLeadDays
+        schema:
+          enum:
+          - 7
+          - 30
+          type: integer
+          x-spec-enum-id: e3c9d683548d5c47
+        description: |-
+          * `7` - 7
+          * `30` - 30
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: search
         schema:
           type: string
           maxLength: 200
+      - in: query
+        name: tag
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 50
       - in: query
         name: type
         schema:
@@ -276,7 +496,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: '#/components/schemas/ContactDetail'
           description: ''
         default:
           description: The request was refused.
@@ -309,7 +529,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: '#/components/schemas/ContactDetail'
           description: ''
         default:
           description: The request was refused.
@@ -346,7 +566,332 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Contact'
+                $ref: '#/components/schemas/ContactDetail'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: contactsDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}/activities:
+    get:
+      operationId: contactsActivitiesList
+      description: The timeline of the contact in the path.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedActivityList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}/calls:
+    post:
+      operationId: contactsCallsCreate
+      description: The timeline of the contact in the path.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}/deletion-summary:
+    get:
+      operationId: contactsDeletionSummaryRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionSummary'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}/notes:
+    post:
+      operationId: contactsNotesCreate
+      description: The timeline of the contact in the path.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}/restore:
+    post:
+      operationId: contactsRestoreCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactRestoration'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/duplicates:
+    get:
+      operationId: contactsDuplicatesRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: email
+        schema:
+          type: string
+          default: ''
+          maxLength: 254
+      - in: query
+        name: excludeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: phone
+        schema:
+          type: string
+          default: ''
+          maxLength: 40
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuplicateContacts'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/export:
+    get:
+      operationId: contactsExportRetrieve
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/tags:
+    get:
+      operationId: contactsTagsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagSuggestions'
           description: ''
         default:
           description: The request was refused.
@@ -743,6 +1288,235 @@ paths:
               schema:
                 $ref: '#/components/schemas/UnreadTotals'
           description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /custom-fields:
+    get:
+      operationId: customFieldsList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - custom-fields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomFieldList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: customFieldsCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFieldRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomField'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /custom-fields/{id}:
+    get:
+      operationId: customFieldsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomField'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: customFieldsPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCustomFieldUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomField'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: customFieldsDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /custom-fields/{id}/usage:
+    get:
+      operationId: customFieldsUsageRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomFieldUsage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /custom-fields/reorder:
+    post:
+      operationId: customFieldsReorderCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - custom-fields
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFieldOrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused.
           content:
@@ -1829,6 +2603,92 @@ paths:
               schema:
                 $ref: '#/components/schemas/Message'
           description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notes/{id}:
+    patch:
+      operationId: notesPartialUpdate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNoteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: notesDestroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notes
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused.
           content:
@@ -3517,6 +4377,11 @@ components:
           - string
           - 'null'
           format: uuid
+        actorName:
+          type:
+          - string
+          - 'null'
+          readOnly: true
         body:
           type: string
         subject:
@@ -3577,6 +4442,7 @@ components:
           readOnly: true
       required:
       - actorId
+      - actorName
       - body
       - contactId
       - createdAt
@@ -3756,6 +4622,79 @@ components:
       - results
       - status
       - totalValueMinor
+    CallRequest:
+      type: object
+      properties:
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 64
+        outcome:
+          enum:
+          - connected
+          - no_answer
+          - voicemail
+          type: string
+          description: |-
+            * `connected` - Connected
+            * `no_answer` - No Answer
+            * `voicemail` - Voicemail
+          x-spec-enum-id: df88905b03b270fa
+        body:
+          type: string
+          maxLength: 10000
+        workflowId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+      required:
+      - idempotencyKey
+      - outcome
+    ColumnMappingRequest:
+      type: object
+      properties:
+        index:
+          type: integer
+          minimum: 0
+        target:
+          enum:
+          - ignore
+          - first_name
+          - last_name
+          - full_name
+          - email
+          - phone
+          - company
+          - type
+          - tags
+          - owner
+          - custom_field
+          type: string
+          description: |-
+            * `ignore` - Ignore
+            * `first_name` - First Name
+            * `last_name` - Last Name
+            * `full_name` - Full Name
+            * `email` - Email
+            * `phone` - Phone
+            * `company` - Company
+            * `type` - Type
+            * `tags` - Tags
+            * `owner` - Owner
+            * `custom_field` - Custom Field
+          x-spec-enum-id: 03052f8b01e061d1
+        customFieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - index
+      - target
     Contact:
       type: object
       properties:
@@ -3822,6 +4761,13 @@ components:
           - string
           - 'null'
           format: uuid
+        customValues:
+          type: object
+          additionalProperties:
+            type:
+            - string
+            - number
+            - 'null'
         createdAt:
           type: string
           format: date-time
@@ -3833,6 +4779,7 @@ components:
       required:
       - company
       - createdAt
+      - customValues
       - email
       - firstName
       - fullName
@@ -3845,6 +4792,232 @@ components:
       - type
       - updatedAt
       - workspaceId
+    ContactDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        firstName:
+          type: string
+          maxLength: 100
+        lastName:
+          type: string
+          maxLength: 100
+        fullName:
+          type: string
+          readOnly: true
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        company:
+          type: string
+          maxLength: 200
+        type:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        source:
+          enum:
+          - manual
+          - form
+          - import
+          - message
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `form` - Form
+            * `import` - Import
+            * `message` - Message
+          x-spec-enum-id: 889e4c03b9c32ab3
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 50
+          maxItems: 30
+        ownerId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        customValues:
+          type: object
+          additionalProperties:
+            type:
+            - string
+            - number
+            - 'null'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        ownerName:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        videos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactVideo'
+          readOnly: true
+      required:
+      - company
+      - createdAt
+      - customValues
+      - email
+      - firstName
+      - fullName
+      - id
+      - lastName
+      - ownerId
+      - ownerName
+      - phone
+      - source
+      - tags
+      - type
+      - updatedAt
+      - videos
+      - workspaceId
+    ContactImport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fileName:
+          type: string
+          maxLength: 255
+        format:
+          enum:
+          - csv
+          - vcard
+          type: string
+          description: |-
+            * `csv` - Csv
+            * `vcard` - Vcard
+          x-spec-enum-id: 4e46be846879755a
+        status:
+          enum:
+          - preview
+          - running
+          - completed
+          - failed
+          type: string
+          description: |-
+            * `preview` - Preview
+            * `running` - Running
+            * `completed` - Completed
+            * `failed` - Failed
+          x-spec-enum-id: e5462a6e95c410bf
+        errorCode:
+          enum:
+          - access_lost
+          - processing_failed
+          - ''
+          type: string
+          description: |-
+            * `access_lost` - Access Lost
+            * `processing_failed` - Processing Failed
+          x-spec-enum-id: 2b886ac9c4a3147e
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        defaultType:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          - ''
+          type: string
+          description: |-
+            * `day_first` - Day First
+            * `month_first` - Month First
+          x-spec-enum-id: 5924aed76ef7a43b
+        decimalSeparator:
+          enum:
+          - point
+          - comma
+          - ''
+          type: string
+          description: |-
+            * `point` - Point
+            * `comma` - Comma
+          x-spec-enum-id: 52205d63b1a6f734
+        rowCount:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        processedCount:
+          type: integer
+        createdCount:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        matchedCount:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        refusedCount:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - columns
+      - createdAt
+      - createdCount
+      - dateOrder
+      - decimalSeparator
+      - defaultType
+      - errorCode
+      - fileName
+      - format
+      - id
+      - matchedCount
+      - processedCount
+      - refusedCount
+      - rowCount
+      - status
     ContactRequest:
       type: object
       properties:
@@ -3901,6 +5074,36 @@ components:
           - string
           - 'null'
           format: uuid
+        customValues:
+          type: object
+          additionalProperties:
+            type:
+            - string
+            - number
+            - 'null'
+    ContactRestoration:
+      type: object
+      properties:
+        contact:
+          $ref: '#/components/schemas/ContactDetail'
+        unrestoredAppointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnrestoredAppointment'
+      required:
+      - contact
+      - unrestoredAppointments
+    ContactVideo:
+      type: object
+      properties:
+        fieldId:
+          type: string
+          format: uuid
+        asset:
+          $ref: '#/components/schemas/MediaAsset'
+      required:
+      - asset
+      - fieldId
     Conversation:
       type: object
       properties:
@@ -4211,6 +5414,110 @@ components:
       - code
       - digits
       - name
+    CustomField:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          maxLength: 60
+        kind:
+          enum:
+          - text
+          - number
+          - date
+          - select
+          - video
+          type: string
+          description: |-
+            * `text` - Text
+            * `number` - Number
+            * `date` - Date
+            * `select` - Select
+            * `video` - Video
+          x-spec-enum-id: c10a3d4e444c7f25
+        options:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 100
+        required:
+          type: boolean
+        position:
+          type: integer
+          readOnly: true
+      required:
+      - id
+      - kind
+      - label
+      - options
+      - position
+      - required
+      - workspaceId
+    CustomFieldOrderRequest:
+      type: object
+      properties:
+        fieldIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - fieldIds
+    CustomFieldRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+        kind:
+          enum:
+          - text
+          - number
+          - date
+          - select
+          - video
+          type: string
+          description: |-
+            * `text` - Text
+            * `number` - Number
+            * `date` - Date
+            * `select` - Select
+            * `video` - Video
+          x-spec-enum-id: c10a3d4e444c7f25
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 100
+        required:
+          type: boolean
+      required:
+      - kind
+      - label
+    CustomFieldUsage:
+      type: object
+      properties:
+        contactCount:
+          type: integer
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/OptionUsage'
+      required:
+      - contactCount
+      - options
     Dashboard:
       type: object
       properties:
@@ -4258,6 +5565,34 @@ components:
       - name
       - otherMemberCount
       - projectCount
+    DeletionSummary:
+      type: object
+      description: A value is null if the member lacks the permission for those records.
+      properties:
+        projectCount:
+          type:
+          - integer
+          - 'null'
+        opportunityCount:
+          type:
+          - integer
+          - 'null'
+        futureAppointmentCount:
+          type:
+          - integer
+          - 'null'
+        hasConversation:
+          type:
+          - boolean
+          - 'null'
+        runningWorkflowCount:
+          type: integer
+      required:
+      - futureAppointmentCount
+      - hasConversation
+      - opportunityCount
+      - projectCount
+      - runningWorkflowCount
     Deliverable:
       type: object
       properties:
@@ -4317,6 +5652,36 @@ components:
       required:
       - body
       - phone
+    DuplicateContact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        matchedField:
+          enum:
+          - email
+          - phone
+          type: string
+          description: |-
+            * `email` - email
+            * `phone` - phone
+          x-spec-enum-id: 204486a925de9121
+      required:
+      - fullName
+      - id
+      - matchedField
+    DuplicateContacts:
+      type: object
+      properties:
+        duplicates:
+          type: array
+          items:
+            $ref: '#/components/schemas/DuplicateContact'
+      required:
+      - duplicates
     Funnel:
       type: object
       properties:
@@ -4447,6 +5812,125 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    ImportColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        header:
+          type: string
+          description: Blank if the file has no header row.
+        samples:
+          type: array
+          items:
+            type: string
+        target:
+          enum:
+          - ignore
+          - first_name
+          - last_name
+          - full_name
+          - email
+          - phone
+          - company
+          - type
+          - tags
+          - owner
+          - custom_field
+          type: string
+          description: |-
+            * `ignore` - Ignore
+            * `first_name` - First Name
+            * `last_name` - Last Name
+            * `full_name` - Full Name
+            * `email` - Email
+            * `phone` - Phone
+            * `company` - Company
+            * `type` - Type
+            * `tags` - Tags
+            * `owner` - Owner
+            * `custom_field` - Custom Field
+          x-spec-enum-id: 03052f8b01e061d1
+        customFieldId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - customFieldId
+      - header
+      - index
+      - samples
+      - target
+    ImportFileError:
+      type: object
+      properties:
+        code:
+          enum:
+          - empty_file
+          - unsupported_file
+          - unreadable_file
+          - too_many_columns
+          type: string
+          description: |-
+            * `empty_file` - empty_file
+            * `unsupported_file` - unsupported_file
+            * `unreadable_file` - unreadable_file
+            * `too_many_columns` - too_many_columns
+          x-spec-enum-id: c22d0b3ef683fe26
+        message:
+          type: string
+        details:
+          $ref: '#/components/schemas/ImportFileErrorDetails'
+      required:
+      - code
+      - details
+      - message
+    ImportFileErrorDetails:
+      type: object
+      properties:
+        lineNumber:
+          type:
+          - integer
+          - 'null'
+      required:
+      - lineNumber
+    ImportStartRequest:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnMappingRequest'
+        defaultType:
+          enum:
+          - lead
+          - client
+          type: string
+          description: |-
+            * `lead` - Lead
+            * `client` - Client
+          x-spec-enum-id: dd9b5eab9358d6f5
+        dateOrder:
+          enum:
+          - day_first
+          - month_first
+          - ''
+          type: string
+          description: |-
+            * `day_first` - Day First
+            * `month_first` - Month First
+          x-spec-enum-id: 5924aed76ef7a43b
+        decimalSeparator:
+          enum:
+          - point
+          - comma
+          - ''
+          type: string
+          description: |-
+            * `point` - Point
+            * `comma` - Comma
+          x-spec-enum-id: 52205d63b1a6f734
     Invitation:
       type: object
       properties:
@@ -5402,6 +6886,15 @@ components:
       - kind
       - status
       - subject
+    NoteRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - body
     OpenConversationRequest:
       type: object
       properties:
@@ -5561,6 +7054,44 @@ components:
       required:
       - count
       - totalMinor
+    OptionUsage:
+      type: object
+      properties:
+        name:
+          type: string
+        contactCount:
+          type: integer
+      required:
+      - contactCount
+      - name
+    PaginatedActivityList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Activity'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedContactImportList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContactImport'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedContactList:
       type: object
       properties:
@@ -5572,9 +7103,17 @@ components:
           type:
           - string
           - 'null'
+        total:
+          type:
+          - integer
+          - 'null'
+        isTotalCapped:
+          type: boolean
       required:
+      - isTotalCapped
       - nextCursor
       - results
+      - total
     PaginatedConversationList:
       type: object
       properties:
@@ -5582,6 +7121,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Conversation'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedCustomFieldList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomField'
         nextCursor:
           type:
           - string
@@ -5666,6 +7219,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ProjectCard'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedRefusedRowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RefusedRow'
         nextCursor:
           type:
           - string
@@ -5843,6 +7410,49 @@ components:
           - string
           - 'null'
           format: uuid
+        customValues:
+          type: object
+          additionalProperties:
+            type:
+            - string
+            - number
+            - 'null'
+    PatchedCustomFieldUpdateRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+        kind:
+          enum:
+          - text
+          - number
+          - date
+          - select
+          - video
+          type: string
+          description: |-
+            * `text` - Text
+            * `number` - Number
+            * `date` - Date
+            * `select` - Select
+            * `video` - Video
+          x-spec-enum-id: c10a3d4e444c7f25
+        options:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 100
+        required:
+          type: boolean
+        renamedOptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/RenamedOptionRequest'
+          maxItems: 100
     PatchedDeliverableRequest:
       type: object
       properties:
@@ -5911,6 +7521,13 @@ components:
         timezone:
           type: string
           minLength: 1
+    PatchedNoteRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 10000
     PatchedOpportunityUpdateRequest:
       type: object
       properties:
@@ -6549,6 +8166,60 @@ components:
           maxLength: 200
       required:
       - refreshToken
+    RefusedRow:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        name:
+          type: string
+          maxLength: 100
+        reason:
+          enum:
+          - name_required
+          - address_required
+          - invalid_email
+          - invalid_phone
+          - invalid_type
+          - invalid_number
+          - ambiguous_number
+          - invalid_date
+          - ambiguous_date
+          - unknown_option
+          - too_long
+          - too_many_tags
+          - extra_cells
+          type: string
+          description: |-
+            * `name_required` - Name Required
+            * `address_required` - Address Required
+            * `invalid_email` - Invalid Email
+            * `invalid_phone` - Invalid Phone
+            * `invalid_type` - Invalid Type
+            * `invalid_number` - Invalid Number
+            * `ambiguous_number` - Ambiguous Number
+            * `invalid_date` - Invalid Date
+            * `ambiguous_date` - Ambiguous Date
+            * `unknown_option` - Unknown Option
+            * `too_long` - Too Long
+            * `too_many_tags` - Too Many Tags
+            * `extra_cells` - Extra Cells
+          x-spec-enum-id: 184dd2884d04b86c
+        header:
+          type: string
+          maxLength: 100
+        value:
+          type: string
+          maxLength: 100
+      required:
+      - header
+      - name
+      - reason
+      - rowNumber
+      - value
     RegionalOptions:
       type: object
       properties:
@@ -6604,6 +8275,20 @@ components:
           format: uuid
       required:
       - successorId
+    RenamedOptionRequest:
+      type: object
+      properties:
+        oldName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        newName:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - newName
+      - oldName
     SendMessageRequest:
       type: object
       description: Either `channel` and `body`, or `templateId`. `subject` applies
@@ -6702,6 +8387,15 @@ components:
           maxItems: 20
       required:
       - stageIds
+    TagSuggestions:
+      type: object
+      properties:
+        tags:
+          type: array
+          items:
+            type: string
+      required:
+      - tags
     Template:
       type: object
       properties:
@@ -7079,6 +8773,21 @@ components:
       required:
       - conversationCount
       - unreadCount
+    UnrestoredAppointment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        serviceName:
+          type: string
+        startUtc:
+          type: string
+          format: date-time
+      required:
+      - id
+      - serviceName
+      - startUtc
     VerifyCodeRequest:
       type: object
       properties:

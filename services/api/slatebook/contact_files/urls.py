@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from slatebook.contact_files import views
+from slatebook.core.routers import create_router
+
+router = create_router()
+router.register("contact-imports", views.ContactImportViewSet)
+
+urlpatterns = [path("contacts/export", views.ContactExportView.as_view()), *router.urls]

@@ -16,5 +16,22 @@ def record_activity(
         workspace_id=contact.workspace_id, contact=contact, kind=kind, actor=actor, **fields
     )
     activity_recorded.send(Activity, activity=activity)
-    publish_event("activity:changed", workspace_id=contact.workspace_id, record_id=activity.id)
+    publish_activity_change(activity)
     return activity
+
+
+@transaction.atomic
+def update_note(*, note: Activity, body: str) -> None:
+    note.body = body
+    note.save(update_fields=["body"])
+    publish_activity_change(note)
+
+
+@transaction.atomic
+def delete_note(*, note: Activity) -> None:
+    publish_activity_change(note)
+    note.delete()
+
+
+def publish_activity_change(activity: Activity) -> None:
+    publish_event("activity:changed", workspace_id=activity.workspace_id, record_id=activity.id)

@@ -9,6 +9,10 @@ from slatebook.core.models import BINARY_COLLATION
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
 
+MAX_TAG_COUNT = 30
+MAX_TAG_LENGTH = 50
+COMMON_TERM_TOKEN_COUNT = 3000
+
 
 def match_visible_contact(member: Member, *, prefix: str = "") -> models.Q:
     """Return the condition for a contact that `member` may see, reached through `prefix`."""
@@ -30,11 +34,22 @@ class ContactQuerySet(models.QuerySet["Contact"]):
         return self.filter(counts_as_new_lead=True, created_at__gte=start)
 
     def filter_by_search(self, text: str, *, workspace: Workspace) -> Self:
-        """Keep contacts that have a search token starting with each term of `text`."""
+        """Keep contacts that have a search token starting with each term of `text`.
+
+        The contacts of a rare term are read through the token index and sorted. A common term is
+        tested on each contact in list order, which fills a page early; the scalar subquery keeps
+        the optimizer from turning that test into a join.
+        """
         contacts = self
-        for term in split_search_terms(text):
-            tokens = ContactSearchToken.objects.filter(workspace=workspace, token__istartswith=term)
-            contacts = contacts.filter(id__in=tokens.values("contact_id"))
+        for index, term in enumerate(split_search_terms(text)):
+            tokens = ContactSearchToken.objects.filter(token__istartswith=term)
+            contact_ids = tokens.filter(workspace=workspace).values("contact_id")
+            if contact_ids[:COMMON_TERM_TOKEN_COUNT].count() < COMMON_TERM_TOKEN_COUNT:
+                contacts = contacts.filter(id__in=contact_ids)
+            else:
+                match = tokens.filter(contact_id=models.OuterRef("id")).values("id")[:1]
+                contacts = contacts.alias(**{f"term_{index}": models.Subquery(match)})
+                contacts = contacts.filter(**{f"term_{index}__isnull": False})
         return contacts
 
 
@@ -59,6 +74,8 @@ class Contact(WorkspaceModel):
     type = models.CharField(max_length=10, choices=Type, default=Type.LEAD)
     source = models.CharField(max_length=10, choices=Source, default=Source.MANUAL)
     tags = models.JSONField(default=list)
+    # Keyed by custom field ID. An empty field has no key.
+    custom_values = models.JSONField(default=dict)
     owner = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
     # Set once: the contact was created as a lead and not by an import.
     counts_as_new_lead = models.BooleanField(default=False, editable=False)
@@ -71,7 +88,8 @@ class Contact(WorkspaceModel):
         indexes = [
             models.Index(fields=["workspace", "deleted_at", "full_name", "id"]),
             models.Index(fields=["owner", "deleted_at", "full_name", "id"]),
-            models.Index(fields=["workspace", "counts_as_new_lead", "created_at"]),
+            models.Index(fields=["workspace", "deleted_at", "type", "full_name", "id"]),
+            models.Index(fields=["workspace", "counts_as_new_lead", "deleted_at", "created_at"]),
             models.Index(fields=["workspace", "email"]),
             models.Index(fields=["workspace", "phone"]),
         ]
@@ -85,7 +103,62 @@ class ContactSearchToken(models.Model):
     token = models.CharField(max_length=MAX_TOKEN_LENGTH)
 
     class Meta:
-        indexes = [models.Index(fields=["workspace", "token", "contact"])]
+        indexes = [
+            models.Index(fields=["workspace", "token", "contact"]),
+            models.Index(fields=["contact", "token"]),
+        ]
+
+
+class ContactTag(models.Model):
+    """The index of `Contact.tags`, for contacts that are not deleted."""
+
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="+", db_index=False)
+    contact = models.ForeignKey(Contact, models.CASCADE, related_name="tag_rows", db_index=False)
+    name = models.CharField(max_length=MAX_TAG_LENGTH)
+    # A copy of the contact's name, so that one index both filters by tag and sorts the list.
+    full_name = models.CharField(max_length=201)
+
+    class Meta:
+        indexes = [models.Index(fields=["workspace", "name", "full_name", "contact"])]
+        constraints = [
+            models.UniqueConstraint(fields=["contact", "name"], name="unique_contact_tag")
+        ]
+
+
+class CustomFieldQuerySet(models.QuerySet["CustomField"]):
+    def filter_by_access(self, member: Member) -> Self:
+        return self.filter(workspace_id=member.workspace_id)
+
+
+class CustomField(WorkspaceModel):
+    class Kind(models.TextChoices):
+        TEXT = "text"
+        NUMBER = "number"
+        DATE = "date"
+        SELECT = "select"
+        VIDEO = "video"
+
+    label = models.CharField(max_length=60)
+    kind = models.CharField(max_length=10, choices=Kind)
+    options = models.JSONField(default=list)
+    required = models.BooleanField(default=False)
+    position = models.PositiveIntegerField(default=0, editable=False)
+
+    objects = CustomFieldQuerySet.as_manager()
+
+    class Meta:
+        ordering = ["position", "id"]
+        constraints = [
+            models.UniqueConstraint(fields=["workspace", "label"], name="unique_custom_field_label")
+        ]
+
+
+class ContactVideo(models.Model):
+    """The index of the video values in `Contact.custom_values`. It decides who sees an asset."""
+
+    contact = models.ForeignKey(Contact, models.CASCADE, related_name="videos")
+    field = models.ForeignKey(CustomField, models.CASCADE, related_name="+")
+    asset = models.ForeignKey("media.MediaAsset", models.RESTRICT, related_name="+")
 
 
 # The access that a member needs, beyond seeing the contact, for activities about each subject.

@@ -2,11 +2,11 @@ from typing import Any
 
 from django.db import transaction
 
-from slatebook.contacts.models import Contact, ContactSearchToken
-from slatebook.contacts.search import build_search_tokens
+from slatebook.contacts.events import publish_contact_change
+from slatebook.contacts.indexing import create_index_rows, delete_index_rows
+from slatebook.contacts.models import MAX_TAG_COUNT, Contact
 from slatebook.contacts.signals import contact_address_replaced, contact_created
 from slatebook.core.errors import raise_field_error
-from slatebook.realtime.events import publish_event
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace
 
@@ -26,8 +26,19 @@ def create_contact(*, workspace: Workspace, actor: Member | None, **fields: Any)
 
 
 @transaction.atomic
-def update_contact(*, contact: Contact, **changes: Any) -> Contact:
+def bulk_create_contacts(contacts: list[Contact]) -> None:
+    """Insert contacts of one workspace that passed `prepare_contact`. Sends no signal or event."""
+    Contact.objects.bulk_create(contacts)
+    create_index_rows(contacts)
+
+
+@transaction.atomic
+def update_contact(
+    *, contact: Contact, custom_values: dict[str, Any] | None = None, **changes: Any
+) -> Contact:
+    """Apply `changes`, and merge `custom_values` key by key; a None value clears its field."""
     contact = Contact.objects.select_for_update().get(id=contact.id)
+    contact.custom_values |= custom_values or {}
     previous_addresses = {contact.email, contact.phone} - {""}
     for field, value in changes.items():
         setattr(contact, field, value)
@@ -40,8 +51,6 @@ def update_contact(*, contact: Contact, **changes: Any) -> Contact:
 @transaction.atomic
 def add_contact_tag(*, contact: Contact, tag: str) -> Contact:
     contact = Contact.objects.select_for_update().get(id=contact.id)
-    if tag.casefold() in map(str.casefold, contact.tags):
-        return contact
     return update_contact(contact=contact, tags=[*contact.tags, tag])
 
 
@@ -57,24 +66,41 @@ def find_contact_by_address(
 
 
 def save_contact(contact: Contact) -> None:
-    contact.full_name = f"{contact.first_name} {contact.last_name}".strip()
+    prepare_contact(contact)
+    is_new = contact._state.adding
+    contact.save()
+    if not is_new:
+        delete_index_rows(contact)
+    create_index_rows([contact])
+    publish_contact_change(contact)
+
+
+def prepare_contact(contact: Contact) -> None:
+    """Set the derived fields, and raise a field error if `contact` is incomplete."""
+    contact.full_name = build_full_name(contact.first_name, contact.last_name)
+    contact.tags = deduplicate_labels(contact.tags)
+    contact.custom_values = {
+        field_id: value for field_id, value in contact.custom_values.items() if value is not None
+    }
     if not contact.full_name:
         raise_field_error(
             "first_name", code="name_required", message="firstName or lastName is required."
         )
     if not (contact.email or contact.phone):
         raise_field_error("email", code="address_required", message="email or phone is required.")
-    contact.save()
-    replace_search_tokens(contact)
-    publish_event("contact:changed", workspace_id=contact.workspace_id, record_id=contact.id)
+    if len(contact.tags) > MAX_TAG_COUNT:
+        raise_field_error(
+            "tags", code="max_length", message=f"A contact is limited to {MAX_TAG_COUNT} tags."
+        )
 
 
-def replace_search_tokens(contact: Contact) -> None:
-    tokens = build_search_tokens(
-        texts=[contact.full_name, contact.company, contact.email], phone=contact.phone
-    )
-    contact.search_tokens.all().delete()
-    ContactSearchToken.objects.bulk_create(
-        ContactSearchToken(workspace_id=contact.workspace_id, contact=contact, token=token)
-        for token in tokens
-    )
+def build_full_name(first_name: str, last_name: str) -> str:
+    return f"{first_name} {last_name}".strip()
+
+
+def deduplicate_labels(labels: list[str]) -> list[str]:
+    """Keep the first spelling of labels that differ only in case."""
+    labels_by_key: dict[str, str] = {}
+    for label in labels:
+        labels_by_key.setdefault(label.casefold(), label)
+    return list(labels_by_key.values())

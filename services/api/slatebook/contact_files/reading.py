@@ -1,0 +1,23 @@
+import re
+
+from charset_normalizer import from_bytes
+
+from slatebook.contact_files.csv_reader import read_csv
+from slatebook.contact_files.tables import Table, raise_file_error
+from slatebook.contact_files.vcard_reader import read_vcards
+
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+
+
+def read_table(content: bytes) -> Table:
+    """Read a CSV or vCard file. The content decides which: pickers report unreliable MIME types."""
+    if not content:
+        raise_file_error("empty_file", "The request body is empty or has no Content-Length.")
+    text = str(from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best() or "\0")
+    if "\0" in text:
+        raise_file_error("unsupported_file", "The file is not CSV or vCard text.")
+    is_vcard = re.match(r"\s*BEGIN:VCARD", text, re.IGNORECASE)
+    table = read_vcards(text) if is_vcard else read_csv(text)
+    if not table.rows:
+        raise_file_error("empty_file", "The file has no data rows.")
+    return table

@@ -1,0 +1,94 @@
+"""The queries behind the contact list, tag suggestions and the duplicate warning."""
+
+from typing import Any, cast
+from uuid import UUID
+
+from django.db.models import Case, F, Q, QuerySet, Value, When
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from slatebook.contacts.models import Contact, ContactTag, match_visible_contact
+from slatebook.core.pagination import KeysetPagination
+from slatebook.core.phone_numbers import normalize_phone
+from slatebook.workspaces.access import Access
+from slatebook.workspaces.models import Member
+
+MAX_TOTAL = 5000
+MAX_TAG_SUGGESTION_COUNT = 100
+MAX_DUPLICATE_COUNT = 5
+
+
+def list_contacts(
+    *, member: Member, search: str = "", tag: str = "", new_lead_days: int = 0, **filters: Any
+) -> QuerySet[Contact]:
+    """Return the visible contacts that match, by name; new leads come newest first."""
+    contacts = (
+        Contact.objects.filter_by_access(member)
+        .filter(**filters)
+        .filter_by_search(search, workspace=member.workspace)
+    )
+    if tag:
+        contacts = contacts.filter(tag_rows__workspace_id=member.workspace_id, tag_rows__name=tag)
+    if new_lead_days:
+        return contacts.filter_new_leads(new_lead_days).order_by("-created_at", "-id")
+    if tag:
+        # The same order as below, on the columns of the tag index.
+        return cast(
+            QuerySet[Contact],
+            contacts.annotate(
+                sort_name=F("tag_rows__full_name"), sort_id=F("tag_rows__contact_id")
+            ).order_by("sort_name", "sort_id"),
+        )
+    return contacts.order_by("full_name", "id")
+
+
+class ContactPagination(KeysetPagination):
+    """Adds a total to the first page of a list that is not a search, counted up to `MAX_TOTAL`."""
+
+    row_count: int | None = None
+
+    def paginate_queryset(
+        self, queryset: Any, request: Request, view: APIView | None = None
+    ) -> list[Any]:
+        if not (request.query_params.get("cursor") or request.query_params.get("search")):
+            self.row_count = queryset.order_by().values("id")[: MAX_TOTAL + 1].count()
+        return super().paginate_queryset(queryset, request, view)
+
+    def get_paginated_response(self, data: Any) -> Response:
+        response = super().get_paginated_response(data)
+        is_capped = (self.row_count or 0) > MAX_TOTAL
+        response.data["total"] = MAX_TOTAL if is_capped else self.row_count
+        response.data["is_total_capped"] = is_capped
+        return response
+
+    def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
+        page_schema = super().get_paginated_response_schema(schema)
+        page_schema["properties"]["total"] = {"type": ["integer", "null"]}
+        page_schema["properties"]["is_total_capped"] = {"type": "boolean"}
+        return page_schema
+
+
+def list_tag_suggestions(*, member: Member, search: str = "") -> list[str]:
+    tags = ContactTag.objects.filter(workspace_id=member.workspace_id)
+    if search:
+        tags = tags.filter(name__istartswith=search)
+    if not member.has_access(Access.ALL_CONTACTS):
+        tags = tags.filter(match_visible_contact(member, prefix="contact__"))
+    names = tags.order_by("name").values_list("name", flat=True).distinct()
+    return list(names[:MAX_TAG_SUGGESTION_COUNT])
+
+
+def list_duplicates(
+    *, member: Member, email: str, phone: str, exclude_id: UUID | None = None
+) -> list[Any]:
+    normalized_phone = normalize_phone(phone, region=member.workspace.phone_region)
+    same_email = Q(email=email.lower()) if email else Q(pk__in=[])
+    same_phone = Q(phone=normalized_phone) if normalized_phone else Q(pk__in=[])
+    duplicates = (
+        Contact.objects.filter_by_access(member)
+        .filter(same_email | same_phone)
+        .exclude(id__in=[exclude_id] if exclude_id else [])
+        .annotate(matched_field=Case(When(same_email, then=Value("email")), default=Value("phone")))
+    )
+    return list(duplicates.order_by("created_at")[:MAX_DUPLICATE_COUNT])

@@ -5,12 +5,14 @@ from django.db import transaction
 
 from slatebook.accounts.models import User
 from slatebook.core.errors import ApiError
+from slatebook.core.tasks import enqueue_on_commit
 from slatebook.realtime.revocation import publish_revocation
 from slatebook.scheduling.locking import retry_on_deadlock
-from slatebook.workspaces.invitations import discard_invitation
+from slatebook.workspaces.invitations import CLEARED_INVITATION_FIELDS, discard_invitation
 from slatebook.workspaces.locking import lock_team
-from slatebook.workspaces.models import Member, MemberQuerySet
+from slatebook.workspaces.models import Member, MemberQuerySet, Workspace
 from slatebook.workspaces.record_counts import count_workspace_records
+from slatebook.workspaces.tasks import delete_pending_workspaces
 from slatebook.workspaces.team import end_membership, find_other_owner, save_member
 
 
@@ -53,11 +55,20 @@ def delete_account(*, user: User, confirmed_workspace_ids: list[UUID]) -> None:
         if successor:
             end_membership(member=member, successor=successor)
         else:
-            member.workspace.delete()
-            publish_revocation()
+            schedule_workspace_deletion(member.workspace_id)
     for invitation in Member.objects.filter(email=user.email, status=Member.Status.INVITED):
         discard_invitation(invitation)
     for member in user.memberships.all():
         # History keeps the name. The address is unique per workspace, so it cannot be blank.
         save_member(member, email=f"{member.id}@deleted.invalid")
     user.delete()
+
+
+def schedule_workspace_deletion(workspace_id: UUID) -> None:
+    """End every membership and invitation now, and leave the records to the worker."""
+    Member.objects.filter(workspace_id=workspace_id).update(
+        status=Member.Status.REMOVED, **CLEARED_INVITATION_FIELDS
+    )
+    Workspace.objects.filter(id=workspace_id).update(is_pending_deletion=True)
+    publish_revocation()
+    enqueue_on_commit(delete_pending_workspaces)

@@ -15,6 +15,8 @@ class Workspace(BaseModel):
     timezone = models.CharField(max_length=64)
     currency = models.CharField(max_length=3)
     phone_region = models.CharField(max_length=2)
+    # Set when its members lose access. The worker then deletes the row and every record.
+    is_pending_deletion = models.BooleanField(default=False, db_index=True)
 
     def get_today(self) -> date:
         return django_timezone.localdate(timezone=ZoneInfo(self.timezone))

@@ -7,7 +7,7 @@ from django.db import transaction
 
 from slatebook.core.emails import build_email
 from slatebook.core.tasks import schedule_periodic_task
-from slatebook.workspaces.models import Member, MemberQuerySet
+from slatebook.workspaces.models import Member, MemberQuerySet, Workspace
 from slatebook.workspaces.team import save_member
 
 logger = logging.getLogger(__name__)
@@ -54,4 +54,14 @@ def enqueue_queued_invitation_emails() -> None:
         send_invitation_email.delay(str(member_id))
 
 
+@shared_task
+@transaction.atomic
+def delete_pending_workspaces() -> None:
+    """Runs in the worker because a large workspace takes longer than a client's request timeout."""
+    pending = Workspace.objects.filter(is_pending_deletion=True)
+    for workspace in pending.select_for_update(skip_locked=True):
+        workspace.delete()
+
+
+schedule_periodic_task(delete_pending_workspaces, interval=timedelta(minutes=1))
 schedule_periodic_task(enqueue_queued_invitation_emails, interval=timedelta(minutes=1))

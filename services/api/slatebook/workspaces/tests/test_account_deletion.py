@@ -1,3 +1,5 @@
+from unittest import mock
+
 from django.apps import apps
 
 from slatebook.accounts.models import User
@@ -8,6 +10,7 @@ from slatebook.core.tests.permission_table import PUBLIC, USER
 from slatebook.core.tests.test_permissions import CASES, send_request
 from slatebook.projects.tests.factories import create_owned_project
 from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.tasks import delete_pending_workspaces
 from slatebook.workspaces.tests.factories import InvitationFactory, MemberFactory, OwnerFactory
 
 
@@ -80,6 +83,20 @@ def test_tokens_of_a_deleted_account_are_refused(owner, owner_client, workspace)
     delete_account(owner, workspace)
     assert owner_client.get("/me").status_code == 401
     assert create_client().post("/auth/refresh", body).status_code == 401
+
+
+def test_members_lose_access_before_the_worker_runs(owner, workspace):
+    ana_client = create_client(MemberFactory(workspace=workspace))
+    with mock.patch.object(delete_pending_workspaces, "delay"):
+        delete_account(owner, workspace)
+    assert ana_client.get("/workspace").json()["code"] == "workspace_not_found"
+
+
+def test_periodic_task_completes_a_deletion_that_redis_lost(owner, workspace):
+    with mock.patch.object(delete_pending_workspaces, "delay", side_effect=ConnectionError):
+        assert delete_account(owner, workspace).status_code == 204
+    delete_pending_workspaces()
+    assert not Workspace.objects.exists()
 
 
 def test_workspace_deletion_cascades_through_every_app_and_no_further(owner):

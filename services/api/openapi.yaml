@@ -1042,6 +1042,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}/chat-link:
+    get:
+      operationId: conversationsChatLinkRetrieve
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatLink'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /conversations/{id}/chat-link/reset:
+    post:
+      operationId: conversationsChatLinkResetCreate
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - conversations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatLink'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /conversations/{id}/device-sms:
     post:
       operationId: conversationsDeviceSmsCreate
@@ -4654,6 +4728,31 @@ components:
       required:
       - idempotencyKey
       - outcome
+    ChatLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        isMuted:
+          type: boolean
+          description: The contact has turned notices off.
+        noticeChannel:
+          enum:
+          - email
+          - sms
+          - null
+          type:
+          - string
+          - 'null'
+          description: Null when no notice can reach the contact, so a member has
+            to share the link.
+          x-spec-enum-id: a718e613965537ee
+          readOnly: true
+      required:
+      - isMuted
+      - noticeChannel
+      - url
     ColumnMappingRequest:
       type: object
       properties:

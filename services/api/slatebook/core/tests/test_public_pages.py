@@ -11,6 +11,11 @@ from slatebook.core.tests.api_client import get_openapi_schema
 PUBLIC_PAGES = {
     "/.well-known/apple-app-site-association",
     "/.well-known/assetlinks.json",
+    "/chat/{}",
+    "/chat/{}/messages",
+    "/chat/{}/messages/{}",
+    "/chat/{}/notices",
+    "/chat/{}/receipts",
     "/f/{}",
     "/f/{}/thanks",
     "/v/{}",

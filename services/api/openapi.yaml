@@ -792,6 +792,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /contacts/{id}/workflow-runs:
+    get:
+      operationId: contactsWorkflowRunsList
+      description: The runs of the contact in the path, newest first.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: status
+        schema:
+          enum:
+          - running
+          - completed
+          - failed
+          - stopped
+          type: string
+          x-spec-enum-id: 2974e97f65aa4443
+          minLength: 1
+        description: |-
+          * `running` - Running
+          * `completed` - Completed
+          * `failed` - Failed
+          * `stopped` - Stopped
+      tags:
+      - contacts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkflowRunList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: contactsWorkflowRunsCreate
+      description: The runs of the contact in the path, newest first.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartRunRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /contacts/duplicates:
     get:
       operationId: contactsDuplicatesRetrieve
@@ -2769,6 +2868,203 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /notification-preferences:
+    get:
+      operationId: notificationPreferencesRetrieve
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notification-preferences
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: notificationPreferencesPartialUpdate
+      description: |-
+        Resolves `self.member` and refuses every handler that `required_access` does not list.
+
+        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notification-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationPreferencesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notifications:
+    get:
+      operationId: notificationsList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notifications/{id}:
+    get:
+      operationId: notificationsRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notifications/{id}/read:
+    post:
+      operationId: notificationsReadCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /notifications/read-all:
+    post:
+      operationId: notificationsReadAllCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /opportunities:
     get:
       operationId: opportunitiesList
@@ -4302,6 +4598,309 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /workflow-runs/{id}/retry:
+    post:
+      operationId: workflowRunsRetryCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflow-runs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /workflow-runs/{id}/stop:
+    post:
+      operationId: workflowRunsStopCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflow-runs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkflowRun'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /workflows:
+    get:
+      operationId: workflowsList
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - workflows
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWorkflowList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: workflowsCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkflowRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /workflows/{id}:
+    get:
+      operationId: workflowsRetrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: workflowsPartialUpdate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkflowRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workflow'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: workflowsDestroy
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workflows
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /workspace:
     get:
       operationId: workspaceRetrieve
@@ -4531,6 +5130,37 @@ components:
       - toValue
       - workflowId
       - workflowName
+    AddTagStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - add_tag
+          type: string
+          description: '* `add_tag` - add_tag'
+          x-spec-enum-id: 992a79ed82fffa3d
+        tag:
+          type: string
+          maxLength: 50
+      required:
+      - tag
+      - type
+    AddTagStepRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - add_tag
+          type: string
+          description: '* `add_tag` - add_tag'
+          x-spec-enum-id: 992a79ed82fffa3d
+        tag:
+          type: string
+          minLength: 1
+          maxLength: 50
+      required:
+      - tag
+      - type
     AssertionCredentialRequest:
       type: object
       properties:
@@ -4579,6 +5209,58 @@ components:
       - authenticatorData
       - clientDataJSON
       - signature
+    AssignOwnerStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - assign_owner
+          type: string
+          description: '* `assign_owner` - assign_owner'
+          x-spec-enum-id: b5d75a3de2302abd
+        memberId:
+          type: string
+          format: uuid
+        memberName:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        problem:
+          enum:
+          - template_deleted
+          - template_not_approved
+          - member_removed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `template_deleted` - template_deleted
+            * `template_not_approved` - template_not_approved
+            * `member_removed` - member_removed
+          x-spec-enum-id: 15d4c9d71dbd14d0
+          readOnly: true
+      required:
+      - memberId
+      - memberName
+      - problem
+      - type
+    AssignOwnerStepRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - assign_owner
+          type: string
+          description: '* `assign_owner` - assign_owner'
+          x-spec-enum-id: b5d75a3de2302abd
+        memberId:
+          type: string
+          format: uuid
+      required:
+      - memberId
+      - type
     AttestationCredentialRequest:
       type: object
       properties:
@@ -5635,6 +6317,38 @@ components:
       - newLeadsMonth
       - newLeadsWeek
       - projectsByStatus
+    DelayStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - delay
+          type: string
+          description: '* `delay` - delay'
+          x-spec-enum-id: 74edc5139e66e7a0
+        minutes:
+          type: integer
+          maximum: 1051200
+          minimum: 1
+      required:
+      - minutes
+      - type
+    DelayStepRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - delay
+          type: string
+          description: '* `delay` - delay'
+          x-spec-enum-id: 74edc5139e66e7a0
+        minutes:
+          type: integer
+          maximum: 1051200
+          minimum: 1
+      required:
+      - minutes
+      - type
     DeleteAccountRequest:
       type: object
       properties:
@@ -6994,6 +7708,186 @@ components:
           maxLength: 10000
       required:
       - body
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - new_lead
+          - form_submission
+          - new_message
+          - booking
+          - workflow
+          type: string
+          description: |-
+            * `new_lead` - New Lead
+            * `form_submission` - Form Submission
+            * `new_message` - New Message
+            * `booking` - Booking
+            * `workflow` - Workflow
+          x-spec-enum-id: 174424727c8efed4
+        contactName:
+          type: string
+        subjectName:
+          type: string
+          maxLength: 100
+        body:
+          type: string
+          maxLength: 500
+        appointmentStartUtc:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        eventCount:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        recordType:
+          enum:
+          - contact
+          - conversation
+          - appointment
+          type: string
+          description: |-
+            * `contact` - Contact
+            * `conversation` - Conversation
+            * `appointment` - Appointment
+          x-spec-enum-id: 1830ed223ddabbc5
+        recordId:
+          type: string
+          format: uuid
+        readAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - appointmentStartUtc
+      - body
+      - contactName
+      - createdAt
+      - eventCount
+      - id
+      - kind
+      - readAt
+      - recordId
+      - recordType
+      - subjectName
+    NotificationPage:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+    NotificationPreferences:
+      type: object
+      properties:
+        newLeadInApp:
+          type: boolean
+        newLeadEmail:
+          type: boolean
+        newMessageInApp:
+          type: boolean
+        newMessageEmail:
+          type: boolean
+        bookingInApp:
+          type: boolean
+        bookingEmail:
+          type: boolean
+      required:
+      - bookingEmail
+      - bookingInApp
+      - newLeadEmail
+      - newLeadInApp
+      - newMessageEmail
+      - newMessageInApp
+    NotifyMemberStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - notify_member
+          type: string
+          description: '* `notify_member` - notify_member'
+          x-spec-enum-id: 6af89b340be7d6c1
+        memberId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: Null is the contact's owner.
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+        memberName:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        problem:
+          enum:
+          - template_deleted
+          - template_not_approved
+          - member_removed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `template_deleted` - template_deleted
+            * `template_not_approved` - template_not_approved
+            * `member_removed` - member_removed
+          x-spec-enum-id: 15d4c9d71dbd14d0
+          readOnly: true
+      required:
+      - memberId
+      - memberName
+      - note
+      - problem
+      - type
+    NotifyMemberStepRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - notify_member
+          type: string
+          description: '* `notify_member` - notify_member'
+          x-spec-enum-id: 6af89b340be7d6c1
+        memberId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: Null is the contact's owner.
+        note:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - type
     OpenConversationRequest:
       type: object
       properties:
@@ -7367,6 +8261,34 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedWorkflowList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Workflow'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedWorkflowRunList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowRun'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     Passkey:
       type: object
       properties:
@@ -7627,6 +8549,21 @@ components:
           type: string
           minLength: 1
           maxLength: 10000
+    PatchedNotificationPreferencesRequest:
+      type: object
+      properties:
+        newLeadInApp:
+          type: boolean
+        newLeadEmail:
+          type: boolean
+        newMessageInApp:
+          type: boolean
+        newMessageEmail:
+          type: boolean
+        bookingInApp:
+          type: boolean
+        bookingEmail:
+          type: boolean
     PatchedOpportunityUpdateRequest:
       type: object
       properties:
@@ -7750,6 +8687,33 @@ components:
         approve:
           type: boolean
           description: Approve in the same step. Owners only.
+    PatchedWorkflowRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        trigger:
+          enum:
+          - manual
+          - call_logged
+          - form_submitted
+          - appointment_booked
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `call_logged` - Call Logged
+            * `form_submitted` - Form Submitted
+            * `appointment_booked` - Appointment Booked
+          x-spec-enum-id: 37c0ac45b647202c
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepRequest'
+          maxItems: 30
+        stopOnReply:
+          type: boolean
     PatchedWorkspaceSettingsRequest:
       type: object
       properties:
@@ -8435,6 +9399,58 @@ components:
           maxLength: 200
       required:
       - idempotencyKey
+    SendTemplateStep:
+      type: object
+      properties:
+        type:
+          enum:
+          - send_template
+          type: string
+          description: '* `send_template` - send_template'
+          x-spec-enum-id: 3b368ca46e0f0bd3
+        templateId:
+          type: string
+          format: uuid
+        templateName:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        problem:
+          enum:
+          - template_deleted
+          - template_not_approved
+          - member_removed
+          - null
+          type:
+          - string
+          - 'null'
+          description: |-
+            * `template_deleted` - template_deleted
+            * `template_not_approved` - template_not_approved
+            * `member_removed` - member_removed
+          x-spec-enum-id: 15d4c9d71dbd14d0
+          readOnly: true
+      required:
+      - problem
+      - templateId
+      - templateName
+      - type
+    SendTemplateStepRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - send_template
+          type: string
+          description: '* `send_template` - send_template'
+          x-spec-enum-id: 3b368ca46e0f0bd3
+        templateId:
+          type: string
+          format: uuid
+      required:
+      - templateId
+      - type
     SignInCodeRequest:
       type: object
       properties:
@@ -8486,6 +9502,14 @@ components:
           maxItems: 20
       required:
       - stageIds
+    StartRunRequest:
+      type: object
+      properties:
+        workflowId:
+          type: string
+          format: uuid
+      required:
+      - workflowId
     TagSuggestions:
       type: object
       properties:
@@ -8862,6 +9886,13 @@ components:
       required:
       - accessToken
       - refreshToken
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     UnreadTotals:
       type: object
       properties:
@@ -8902,6 +9933,252 @@ components:
       required:
       - code
       - email
+    Workflow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        trigger:
+          enum:
+          - manual
+          - call_logged
+          - form_submitted
+          - appointment_booked
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `call_logged` - Call Logged
+            * `form_submitted` - Form Submitted
+            * `appointment_booked` - Appointment Booked
+          x-spec-enum-id: 37c0ac45b647202c
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStep'
+          maxItems: 30
+        stopOnReply:
+          type: boolean
+        runningCount:
+          type: integer
+          readOnly: true
+          description: Running runs on contacts that the member may see.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - name
+      - runningCount
+      - steps
+      - stopOnReply
+      - trigger
+      - updatedAt
+    WorkflowRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        trigger:
+          enum:
+          - manual
+          - call_logged
+          - form_submitted
+          - appointment_booked
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `call_logged` - Call Logged
+            * `form_submitted` - Form Submitted
+            * `appointment_booked` - Appointment Booked
+          x-spec-enum-id: 37c0ac45b647202c
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStepRequest'
+          maxItems: 30
+        stopOnReply:
+          type: boolean
+      required:
+      - name
+    WorkflowRun:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        workflowId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        workflowName:
+          type: string
+          maxLength: 100
+        trigger:
+          enum:
+          - manual
+          - call_logged
+          - form_submitted
+          - appointment_booked
+          type: string
+          description: |-
+            * `manual` - Manual
+            * `call_logged` - Call Logged
+            * `form_submitted` - Form Submitted
+            * `appointment_booked` - Appointment Booked
+          x-spec-enum-id: 37c0ac45b647202c
+        contactId:
+          type: string
+          format: uuid
+        startedByName:
+          type:
+          - string
+          - 'null'
+        status:
+          enum:
+          - running
+          - completed
+          - failed
+          - stopped
+          type: string
+          description: |-
+            * `running` - Running
+            * `completed` - Completed
+            * `failed` - Failed
+            * `stopped` - Stopped
+          x-spec-enum-id: 2974e97f65aa4443
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkflowStep'
+        currentStepIndex:
+          type: integer
+          maximum: 65535
+          minimum: 0
+        dueAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        stopOnReply:
+          type: boolean
+        stopReason:
+          enum:
+          - stopped_by_member
+          - contact_replied
+          - contact_deleted
+          - workflow_deleted
+          - appointment_cancelled
+          - ''
+          type: string
+          description: |-
+            * `stopped_by_member` - Stopped By Member
+            * `contact_replied` - Contact Replied
+            * `contact_deleted` - Contact Deleted
+            * `workflow_deleted` - Workflow Deleted
+            * `appointment_cancelled` - Appointment Cancelled
+          x-spec-enum-id: e9e6bd04da60a2db
+        errorCode:
+          enum:
+          - template_deleted
+          - template_not_approved
+          - template_variable_missing
+          - channel_unavailable
+          - sms_not_configured
+          - member_removed
+          - member_lacks_access
+          - tag_limit_reached
+          - internal_error
+          - ''
+          type: string
+          description: |-
+            * `template_deleted` - Template Deleted
+            * `template_not_approved` - Template Not Approved
+            * `template_variable_missing` - Template Variable Missing
+            * `channel_unavailable` - Channel Unavailable
+            * `sms_not_configured` - Sms Not Configured
+            * `member_removed` - Member Removed
+            * `member_lacks_access` - Member Lacks Access
+            * `tag_limit_reached` - Tag Limit Reached
+            * `internal_error` - Internal Error
+          x-spec-enum-id: 21970e99ec9f5816
+        missingVariables:
+          type: array
+          items:
+            type: string
+        canRetry:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        finishedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - canRetry
+      - contactId
+      - createdAt
+      - currentStepIndex
+      - dueAt
+      - errorCode
+      - finishedAt
+      - id
+      - missingVariables
+      - startedByName
+      - status
+      - steps
+      - stopOnReply
+      - stopReason
+      - trigger
+      - workflowId
+      - workflowName
+    WorkflowStep:
+      oneOf:
+      - $ref: '#/components/schemas/DelayStep'
+      - $ref: '#/components/schemas/SendTemplateStep'
+      - $ref: '#/components/schemas/AddTagStep'
+      - $ref: '#/components/schemas/AssignOwnerStep'
+      - $ref: '#/components/schemas/NotifyMemberStep'
+      discriminator:
+        propertyName: type
+        mapping:
+          delay: '#/components/schemas/DelayStep'
+          send_template: '#/components/schemas/SendTemplateStep'
+          add_tag: '#/components/schemas/AddTagStep'
+          assign_owner: '#/components/schemas/AssignOwnerStep'
+          notify_member: '#/components/schemas/NotifyMemberStep'
+    WorkflowStepRequest:
+      oneOf:
+      - $ref: '#/components/schemas/DelayStepRequest'
+      - $ref: '#/components/schemas/SendTemplateStepRequest'
+      - $ref: '#/components/schemas/AddTagStepRequest'
+      - $ref: '#/components/schemas/AssignOwnerStepRequest'
+      - $ref: '#/components/schemas/NotifyMemberStepRequest'
+      discriminator:
+        propertyName: type
+        mapping:
+          delay: '#/components/schemas/DelayStepRequest'
+          send_template: '#/components/schemas/SendTemplateStepRequest'
+          add_tag: '#/components/schemas/AddTagStepRequest'
+          assign_owner: '#/components/schemas/AssignOwnerStepRequest'
+          notify_member: '#/components/schemas/NotifyMemberStepRequest'
     Workspace:
       type: object
       properties:

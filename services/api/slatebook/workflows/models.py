@@ -3,6 +3,7 @@ from typing import Self
 from django.db import models
 
 from slatebook.contacts.models import Contact, match_visible_contact
+from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, WorkspaceModel
 
@@ -13,6 +14,14 @@ class StepType(models.TextChoices):
     ADD_TAG = "add_tag"
     ASSIGN_OWNER = "assign_owner"
     NOTIFY_MEMBER = "notify_member"
+
+
+class StepProblem(models.TextChoices):
+    """Why a saved step would fail for every contact."""
+
+    TEMPLATE_DELETED = "template_deleted"
+    TEMPLATE_NOT_APPROVED = "template_not_approved"
+    MEMBER_REMOVED = "member_removed"
 
 
 class WorkflowQuerySet(models.QuerySet["Workflow"]):
@@ -66,10 +75,21 @@ class WorkflowRun(WorkspaceModel):
         WORKFLOW_DELETED = "workflow_deleted"
         APPOINTMENT_CANCELLED = "appointment_cancelled"
 
+    class ErrorCode(models.TextChoices):
+        TEMPLATE_DELETED = "template_deleted"
+        TEMPLATE_NOT_APPROVED = "template_not_approved"
+        TEMPLATE_VARIABLE_MISSING = "template_variable_missing"
+        CHANNEL_UNAVAILABLE = "channel_unavailable"
+        SMS_NOT_CONFIGURED = "sms_not_configured"
+        MEMBER_REMOVED = "member_removed"
+        MEMBER_LACKS_ACCESS = "member_lacks_access"
+        TAG_LIMIT_REACHED = "tag_limit_reached"
+        INTERNAL_ERROR = "internal_error"
+
     workflow = models.ForeignKey(Workflow, models.SET_NULL, null=True, related_name="runs")
     contact = models.ForeignKey(Contact, models.CASCADE, related_name="workflow_runs")
     # The appointment whose booking started the run.
-    appointment_id = models.UUIDField(null=True)
+    appointment = models.ForeignKey(Appointment, models.SET_NULL, null=True, related_name="+")
     started_by = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
 
     # Copied from the workflow at the start, so an edit does not change a run in progress.
@@ -83,9 +103,12 @@ class WorkflowRun(WorkspaceModel):
     current_step_index = models.PositiveSmallIntegerField(default=0)
     # When the current step is due: for a delay, its end. Null unless the run is running.
     due_at = models.DateTimeField(null=True, db_index=True)
+    # The appointment's ID, else the contact's, while running; then null. MySQL has no partial
+    # unique index, so this column is what refuses a second concurrent run.
+    running_key = models.UUIDField(null=True)
     finished_at = models.DateTimeField(null=True)
     stop_reason = models.CharField(max_length=30, choices=StopReason, blank=True)
-    error_code = models.CharField(max_length=40, blank=True)
+    error_code = models.CharField(max_length=40, choices=ErrorCode, blank=True)
     missing_variables = models.JSONField(default=list)
 
     objects = WorkflowRunQuerySet.as_manager()
@@ -95,3 +118,10 @@ class WorkflowRun(WorkspaceModel):
             models.Index(fields=["contact", "created_at", "id"]),
             models.Index(fields=["workflow", "status"]),
         ]
+        constraints = [
+            models.UniqueConstraint(fields=["workflow", "running_key"], name="unique_running_run")
+        ]
+
+    @property
+    def can_retry(self) -> bool:
+        return self.status == WorkflowRun.Status.FAILED and self.workflow_id is not None

@@ -3,8 +3,8 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime, time, timedelta
+from itertools import islice
 from typing import Self
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
@@ -37,6 +37,25 @@ class Slot:
 
 
 @dataclass(frozen=True)
+class Proposal:
+    """The slot, members and resources that a new or an existing appointment would occupy."""
+
+    appointment: Appointment
+    slot: Slot
+    members: Sequence[Member]
+    resources: Sequence[Resource]
+
+    @classmethod
+    def from_appointment(cls, appointment: Appointment) -> Self:
+        members, resources = list(appointment.members.all()), list(appointment.resources.all())
+        return cls(appointment, Slot.from_appointment(appointment), members, resources)
+
+    def occupies_same_as(self, other: "Proposal") -> bool:
+        participants = {*self.members, *self.resources}
+        return self.slot == other.slot and participants == {*other.members, *other.resources}
+
+
+@dataclass(frozen=True)
 class Clash:
     """A member or a resource, and the existing appointment that occupies it."""
 
@@ -44,76 +63,64 @@ class Clash:
     appointment: Appointment
 
 
-def find_clashes(
-    *,
-    workspace_id: UUID,
-    slot: Slot,
-    members: Sequence[Member],
-    resources: Sequence[Resource] = (),
-    ignored_id: UUID | None = None,
-) -> list[Clash]:
-    """Return the clashes of `slot` in start order. A write must hold the calendar lock."""
-    candidates = (
-        Appointment.objects.filter(workspace_id=workspace_id)
+class ClashError(Exception):
+    def __init__(self, proposal: Proposal, clashes: list[Clash]) -> None:
+        super().__init__(f"{proposal.slot} has {len(clashes)} clashes.")
+        self.proposal = proposal
+        self.clashes = clashes
+
+
+def find_clashes(proposal: Proposal) -> list[Clash]:
+    """Return the clashes of `proposal` in start order. A write must hold the calendar lock."""
+    slot, appointment = proposal.slot, proposal.appointment
+    nearby_appointments = (
+        Appointment.objects.filter(workspace_id=appointment.workspace_id)
         .filter_overlapping(slot.start_utc - MAX_BUFFER, slot.end_utc + MAX_BUFFER)
         .exclude_cancelled()
-        .exclude(id__in=[ignored_id] if ignored_id else [])
+        .exclude(id=appointment.id)
         .order_by("start_utc", "id")
     )
-    appointments = [
-        other for other in candidates if slot.clashes_with(Slot.from_appointment(other))
+    overlapping_appointments = [
+        other for other in nearby_appointments if slot.clashes_with(Slot.from_appointment(other))
     ]
     member_bookings = Appointment.members.through.objects.filter(
-        appointment__in=appointments, member__in=members
+        appointment__in=overlapping_appointments
     )
     resource_bookings = Appointment.resources.through.objects.filter(
-        appointment__in=appointments, resource__in=resources
+        appointment__in=overlapping_appointments
     )
     bookings = {
         *member_bookings.values_list("appointment_id", "member_id"),
         *resource_bookings.values_list("appointment_id", "resource_id"),
     }
-    participants: list[Member | Resource] = [*members, *resources]
+    participants: list[Member | Resource] = [*proposal.members, *proposal.resources]
     return [
-        Clash(participant, appointment)
-        for appointment in appointments
+        Clash(participant, other)
+        for other in overlapping_appointments
         for participant in participants
-        if (appointment.id, participant.id) in bookings
+        if (other.id, participant.id) in bookings
     ]
 
 
-def suggest_slots(
-    *,
-    workspace_id: UUID,
-    slot: Slot,
-    zone: ZoneInfo,
-    members: Sequence[Member],
-    resources: Sequence[Resource],
-    ignored_id: UUID | None,
-) -> list[Slot]:
-    """Return the next future slots as long as `slot` in which every participant is free."""
+def suggest_slots(proposal: Proposal) -> list[Slot]:
+    """Return the next future slots of the same length in which every participant is free."""
+    slot = proposal.slot
     duration = slot.end_utc - slot.start_utc
     earliest = max(slot.start_utc, timezone.now())
     search_window = Slot(earliest, earliest + SUGGESTION_HORIZON + duration, slot.buffer_min)
-    clashes = find_clashes(
-        workspace_id=workspace_id,
-        slot=search_window,
-        members=members,
-        resources=resources,
-        ignored_id=ignored_id,
+    clashes = find_clashes(replace(proposal, slot=search_window))
+    busy_slots = [Slot.from_appointment(clash.appointment) for clash in clashes]
+    candidates = (
+        Slot(start, start + duration, slot.buffer_min)
+        for start in iterate_daytime_starts(earliest, ZoneInfo(proposal.appointment.timezone))
     )
-    busy_slots = {Slot.from_appointment(clash.appointment) for clash in clashes}
-    suggestions = []
-    for start in iterate_daytime_starts(after=earliest, zone=zone):
-        candidate = replace(slot, start_utc=start, end_utc=start + duration)
-        if not any(candidate.clashes_with(busy_slot) for busy_slot in busy_slots):
-            suggestions.append(candidate)
-        if len(suggestions) == SUGGESTION_COUNT:
-            break
-    return suggestions
+    free_slots = (
+        candidate for candidate in candidates if not any(map(candidate.clashes_with, busy_slots))
+    )
+    return list(islice(free_slots, SUGGESTION_COUNT))
 
 
-def iterate_daytime_starts(*, after: datetime, zone: ZoneInfo) -> Iterator[datetime]:
+def iterate_daytime_starts(after: datetime, zone: ZoneInfo) -> Iterator[datetime]:
     """Yield, in UTC, each daytime hour and half hour of `zone` within the horizon."""
     # Steps are added in UTC, so a skipped or repeated local hour needs no special case.
     start = after.astimezone(zone).replace(minute=0, second=0, microsecond=0).astimezone(UTC)

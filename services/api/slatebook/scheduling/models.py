@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 from typing import Self
+from uuid import UUID
 
 from django.db import models
 from django.utils import timezone as django_timezone
@@ -58,8 +59,13 @@ class Service(CatalogItem):
         indexes = [models.Index(fields=["workspace", "created_at", "id"])]
 
 
-def match_booked_member(member_id: object) -> models.Q:
+def match_booked_member(member_id: UUID) -> models.Q:
     bookings = Appointment.members.through.objects.filter(member_id=member_id)
+    return models.Q(models.Exists(bookings.filter(appointment_id=models.OuterRef("id"))))
+
+
+def match_booked_resource(resource_id: UUID) -> models.Q:
+    bookings = Appointment.resources.through.objects.filter(resource_id=resource_id)
     return models.Q(models.Exists(bookings.filter(appointment_id=models.OuterRef("id"))))
 
 
@@ -77,6 +83,16 @@ class AppointmentQuerySet(models.QuerySet["Appointment"]):
         if not member.has_access(Access.CALENDAR):
             return self.none()
         return self.filter(match_visible_appointment(member), workspace_id=member.workspace_id)
+
+    def filter_by_access_or_busy(self, member: Member) -> Self:
+        """Add the appointments that show only as busy. `is_visible` is false on those."""
+        if not member.has_access(Access.CALENDAR):
+            return self.none()
+        is_visible = match_visible_appointment(member)
+        return self.filter(
+            is_visible | ~models.Q(status=Appointment.Status.CANCELLED),
+            workspace_id=member.workspace_id,
+        ).annotate(is_visible=models.Case(models.When(is_visible, then=True), default=False))
 
     def filter_ending_after(self, start: datetime) -> Self:
         return self.filter(start_utc__gt=start - MAX_DURATION, end_utc__gt=start)

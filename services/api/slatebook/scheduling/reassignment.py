@@ -4,10 +4,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from slatebook.realtime.events import publish_event
-from slatebook.scheduling.clashes import Slot, find_clashes
+from slatebook.scheduling.clashes import Proposal, Slot, find_clashes
 from slatebook.scheduling.locking import lock_calendar
 from slatebook.scheduling.models import Appointment, AppointmentQuerySet
+from slatebook.scheduling.services import save_appointment
 from slatebook.workspaces.models import Member
 
 
@@ -33,12 +33,7 @@ def list_reassignment_clashes(*, member: Member, successor: Member) -> list[Appo
     return [
         appointment
         for appointment in appointments.select_related("service", "contact")
-        if find_clashes(
-            workspace_id=member.workspace_id,
-            slot=Slot.from_appointment(appointment),
-            members=[successor],
-            ignored_id=appointment.id,
-        )
+        if find_clashes(Proposal(appointment, Slot.from_appointment(appointment), [successor], []))
     ]
 
 
@@ -50,7 +45,4 @@ def reassign_appointments(*, member: Member, successor: Member, **kwargs: Any) -
         appointment.members.remove(member)
         if appointment not in clashing_appointments:
             appointment.members.add(successor)
-        appointment.save(update_fields=["updated_at"])
-        publish_event(
-            "appointment:changed", workspace_id=member.workspace_id, record_id=appointment.id
-        )
+        save_appointment(appointment)

@@ -1,5 +1,9 @@
 """Appointments as the API returns them."""
 
+from collections.abc import Sequence
+from typing import Any
+
+from drf_spectacular.utils import PolymorphicProxySerializer
 from rest_framework import serializers
 
 from slatebook.scheduling.models import Appointment, Resource
@@ -73,3 +77,20 @@ class AppointmentSerializer(BusyAppointmentSerializer):
             "created_at",
             "updated_at",
         ]
+
+
+CALENDAR_ENTRY_SCHEMA = PolymorphicProxySerializer(
+    component_name="CalendarEntry",
+    serializers={"full": AppointmentSerializer, "busy": BusyAppointmentSerializer},
+    resource_type_field_name="visibility",
+    many=True,
+)
+
+
+def serialize_calendar_entries(appointments: Sequence[Any]) -> list[dict[str, Any]]:
+    """Serialize rows of `filter_by_access_or_busy`, each by its `is_visible` annotation."""
+    full_serializer, busy_serializer = AppointmentSerializer(), BusyAppointmentSerializer()
+    return [
+        (full_serializer if row.is_visible else busy_serializer).to_representation(row)
+        for row in appointments
+    ]

@@ -1,0 +1,91 @@
+"""Races between requests that each run on their own database connection."""
+
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+from threading import Barrier
+from unittest.mock import Mock
+
+import pytest
+from django.db import OperationalError, connection
+
+from slatebook.contacts.tests.factories import create_owned_contact
+from slatebook.core.tests.api_client import create_client
+from slatebook.scheduling.locking import MYSQL_DEADLOCK_ERROR, retry_on_deadlock
+from slatebook.scheduling.models import Appointment
+from slatebook.scheduling.tests.api import build_booking_body, parse_time, patch_appointment
+from slatebook.scheduling.tests.factories import create_appointment, create_resource
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+def send_concurrently(senders):
+    """Call each sender in its own thread, and return the sorted response statuses."""
+    barrier = Barrier(len(senders), timeout=60)
+
+    def send_request(sender):
+        try:
+            connection.ensure_connection()
+            barrier.wait()
+            return sender().status_code
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(senders)) as executor:
+        return sorted(executor.map(send_request, senders))
+
+
+def build_booking_sender(actor, clock_time="10:00", **options):
+    body = build_booking_body(actor, clock_time, **options)
+    return partial(create_client(actor).post, "/appointments", body)
+
+
+def test_one_of_50_requests_for_a_slot_is_booked(ana, mailoutbox):
+    statuses = send_concurrently([build_booking_sender(ana) for _ in range(50)])
+    assert statuses == [201] + [409] * 49
+    assert (Appointment.objects.count(), len(mailoutbox)) == (1, 1)
+
+
+def test_overlapping_requests_for_a_member_book_one(ana):
+    senders = [build_booking_sender(ana, "10:00"), build_booking_sender(ana, "10:30")]
+    assert send_concurrently(senders) == [201, 409]
+    assert Appointment.objects.count() == 1
+
+
+def test_overlapping_requests_for_a_resource_book_one(ana, ben):
+    resource_ids = [create_resource(ana).id]
+    senders = [
+        build_booking_sender(ana, "10:00", resourceIds=resource_ids),
+        build_booking_sender(ben, "10:30", resourceIds=resource_ids),
+    ]
+    assert send_concurrently(senders) == [201, 409]
+    assert Appointment.objects.count() == 1
+
+
+def test_members_who_book_each_other_both_succeed(ana, ben):
+    senders = [build_booking_sender(ana, members=[ben]), build_booking_sender(ben, members=[ana])]
+    assert send_concurrently(senders) == [201, 201]
+
+
+def test_move_reactivation_and_booking_compete_for_one_slot(ana):
+    moved = create_appointment(ana)
+    cancelled = create_appointment(ana, start_utc=parse_time("10:00"), status="cancelled")
+    senders = [
+        partial(patch_appointment, ana, moved.id, startUtc=parse_time("10:00")),
+        partial(patch_appointment, ana, cancelled.id, status="scheduled"),
+        build_booking_sender(ana),
+    ]
+    assert send_concurrently(senders)[1:] == [409, 409]
+    assert Appointment.objects.exclude_cancelled().filter(start_utc=parse_time("10:00")).count() == 1
+
+
+def test_contact_deleted_during_bookings_keeps_no_active_appointment(owner):
+    contact = create_owned_contact(owner)
+    senders = [build_booking_sender(owner, f"{hour}:00", contact=contact) for hour in range(10, 15)]
+    delete_contact = partial(create_client(owner).delete, f"/contacts/{contact.id}")
+    assert max(send_concurrently([*senders, delete_contact])) < 500
+    assert not Appointment.objects.exclude_cancelled().exists()
+
+
+def test_deadlock_is_retried():
+    write = Mock(side_effect=[OperationalError(MYSQL_DEADLOCK_ERROR, "Deadlock found"), "saved"])
+    assert retry_on_deadlock(write)() == "saved"

@@ -17,7 +17,9 @@ CANCELLATION_EMAIL_DELAY = timedelta(seconds=30)
 
 def cancel_contact_appointments(*, contact: Contact, actor: Member | None, **kwargs: Any) -> None:
     lock_calendar(contact.workspace_id)
-    for appointment in Appointment.objects.filter(contact=contact).filter_future().exclude_cancelled():
+    for appointment in (
+        Appointment.objects.filter(contact=contact).filter_future().exclude_cancelled()
+    ):
         appointment.status_before_deletion = appointment.status
         change_status(appointment, Appointment.Status.CANCELLED, actor=actor)
         if appointment.is_contact_notified:

@@ -39,7 +39,7 @@ def build_appointment_email(pending_email: PendingEmail) -> EmailMultiAlternativ
 
 
 def format_interval(appointment: Appointment) -> str:
-    """Return, for example, "Tuesday 15 June 2027, 10:00–12:00 (London time)"."""
+    """Return the start and end as text, in the appointment's timezone and labelled with it."""
     zone = ZoneInfo(appointment.timezone)
     start, end = appointment.start_utc.astimezone(zone), appointment.end_utc.astimezone(zone)
     city = appointment.timezone.rpartition("/")[2].replace("_", " ")

@@ -70,7 +70,9 @@ def validate_not_archived(proposal: Proposal, *, previous: Proposal | None = Non
     if not (is_service_kept or Service.objects.filter(id=service_id, is_archived=False).exists()):
         raise_field_error("service_id", code="archived", message="serviceId is archived.")
     kept_resources = previous.resources if previous else []
-    validate_resources_not_archived([row for row in proposal.resources if row not in kept_resources])
+    validate_resources_not_archived(
+        [row for row in proposal.resources if row not in kept_resources]
+    )
 
 
 def count_missing_members(proposal: Proposal) -> int:

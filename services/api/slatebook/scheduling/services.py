@@ -90,7 +90,9 @@ def build_appointment(workspace: Workspace) -> Appointment:
 
 def lock_contact_and_calendar(contact: Contact) -> Contact:
     """Take the locks in the order in which deleting a contact does, and return the contact."""
-    live_contact = Contact.objects.select_for_update().filter(id=contact.id, deleted_at=None).first()
+    live_contact = (
+        Contact.objects.select_for_update().filter(id=contact.id, deleted_at=None).first()
+    )
     if live_contact is None:
         raise NotFound(f"Contact {contact.id} is deleted.")
     lock_calendar(contact.workspace_id)

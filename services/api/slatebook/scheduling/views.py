@@ -72,7 +72,9 @@ class AppointmentViewSet(WorkspaceViewSet[Appointment]):
         return super().handle_exception(exc)
 
     def build_response(self, appointment: Appointment, *, status: int = 200) -> Response:
-        detailed_appointment = Appointment.objects.select_details(self.member).get(id=appointment.id)
+        detailed_appointment = Appointment.objects.select_details(self.member).get(
+            id=appointment.id
+        )
         return Response(AppointmentSerializer(detailed_appointment).data, status=status)
 
     @extend_schema(parameters=[AppointmentQuerySerializer], responses=CALENDAR_ENTRY_SCHEMA)

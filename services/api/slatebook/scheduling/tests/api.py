@@ -13,7 +13,9 @@ def parse_time(clock_time, *, day=15):
     return datetime.fromisoformat(f"2027-06-{day:02}T{clock_time}Z")
 
 
-def build_booking_body(actor, clock_time="10:00", *, service=None, contact=None, members=None, **fields):
+def build_booking_body(
+    actor, clock_time="10:00", *, service=None, contact=None, members=None, **fields
+):
     return {
         "serviceId": str((service or create_service(actor)).id),
         "contactId": str((contact or create_owned_contact(actor)).id),
@@ -24,7 +26,9 @@ def build_booking_body(actor, clock_time="10:00", *, service=None, contact=None,
 
 
 def post_booking(actor, clock_time="10:00", **options):
-    return create_client(actor).post("/appointments", build_booking_body(actor, clock_time, **options))
+    return create_client(actor).post(
+        "/appointments", build_booking_body(actor, clock_time, **options)
+    )
 
 
 def post_availability_check(actor, clock_time="10:00", **options):

@@ -1,5 +1,7 @@
 from datetime import timedelta
+from functools import partial
 
+import pytest
 from django.db import transaction
 from hypothesis import given
 from hypothesis import strategies as st
@@ -66,7 +68,9 @@ def test_conflict_response_carries_the_availability(ana):
 
 def list_minutes(start, end, padding_min=0):
     origin, minute = parse_time("00:00"), timedelta(minutes=1)
-    return set(range((start - origin) // minute - padding_min, (end - origin) // minute + padding_min))
+    return set(
+        range((start - origin) // minute - padding_min, (end - origin) // minute + padding_min)
+    )
 
 
 def find_clashes_by_brute_force(bookings, start, end, buffer_min, participants):
@@ -95,32 +99,36 @@ def test_clashes_and_suggestions_agree_with_brute_force(owner, ana, ben):
     services = {minutes: create_service(owner, buffer_min=minutes) for minutes in (0, 15, 45)}
     contact = create_owned_contact(owner, email="", phone="+442079460958")
 
-    def check_request(bookings, start_tick, tick_count, buffer_min, member_indexes, resource_indexes):
+    def check_request(
+        bookings, start_tick, tick_count, buffer_min, member_indexes, resource_indexes
+    ):
         start = parse_time("08:00") + timedelta(minutes=start_tick * TICK_MINUTES)
         end = start + timedelta(minutes=tick_count * TICK_MINUTES)
         members = [all_members[index] for index in member_indexes]
         resources = [all_resources[index] for index in resource_indexes]
         participants = {*members, *resources}
         expected = find_clashes_by_brute_force(bookings, start, end, buffer_min, participants)
-        try:
-            appointment = book_appointment(
-                actor=owner,
-                contact=contact,
-                service=services[buffer_min],
-                start_utc=start,
-                end_utc=end,
-                members=members,
-                resources=resources,
+        book_request = partial(
+            book_appointment,
+            actor=owner,
+            contact=contact,
+            service=services[buffer_min],
+            start_utc=start,
+            end_utc=end,
+            members=members,
+            resources=resources,
+        )
+        if not expected:
+            bookings.append((book_request(), participants))
+            return
+        with pytest.raises(ClashError) as raised:
+            book_request()
+        clashes = {(clash.appointment.id, clash.participant) for clash in raised.value.clashes}
+        assert clashes == expected
+        for slot in suggest_slots(raised.value.proposal):
+            assert not find_clashes_by_brute_force(
+                bookings, slot.start_utc, slot.end_utc, buffer_min, participants
             )
-        except ClashError as error:
-            assert {(clash.appointment.id, clash.participant) for clash in error.clashes} == expected
-            for slot in suggest_slots(error.proposal):
-                assert not find_clashes_by_brute_force(
-                    bookings, slot.start_utc, slot.end_utc, buffer_min, participants
-                )
-        else:
-            assert not expected
-            bookings.append((appointment, participants))
 
     @given(st.lists(REQUEST_STRATEGY, min_size=2, max_size=8))
     def check_requests(requests):

@@ -62,7 +62,9 @@ def test_overlap_names_the_member_and_the_time(ana):
 
 
 def test_each_member_of_a_shared_appointment_is_busy(ana, ben):
-    create_appointment(ana, start_utc=parse_time("10:00"), end_utc=parse_time("12:00"), members=[ana, ben])
+    create_appointment(
+        ana, start_utc=parse_time("10:00"), end_utc=parse_time("12:00"), members=[ana, ben]
+    )
     assert get_clash_names(post_booking(ben, "11:00")) == ["Ben Carter"]
 
 
@@ -106,7 +108,9 @@ def test_every_status_but_cancelled_blocks_the_slot(ana, status):
 
 
 def test_repeated_member_counts_once(ana):
-    response = post_booking(ana, service=create_service(ana, required_members=2), members=[ana, ana])
+    response = post_booking(
+        ana, service=create_service(ana, required_members=2), members=[ana, ana]
+    )
     assert get_field_error_codes(response) == {"memberIds": "too_few_members"}
 
 
@@ -148,7 +152,11 @@ def test_booking_records_an_activity(ana):
 
 def test_booking_publishes_an_event(ana, published_events):
     appointment_id = post_booking(ana).json()["id"]
-    expected_event = ("appointment:changed", {"id": appointment_id}, f"workspace:{ana.workspace_id}")
+    expected_event = (
+        "appointment:changed",
+        {"id": appointment_id},
+        f"workspace:{ana.workspace_id}",
+    )
     assert expected_event in published_events
 
 

@@ -34,7 +34,9 @@ def test_inverted_range_is_refused(owner_client):
 
 @pytest.mark.parametrize(("order", "step"), [("asc", 1), ("desc", -1)])
 def test_pages_follow_the_start_time(owner, owner_client, order, step):
-    appointments = [create_appointment(owner, start_utc=parse_time("10:00", day=day)) for day in (3, 4, 5)]
+    appointments = [
+        create_appointment(owner, start_utc=parse_time("10:00", day=day)) for day in (3, 4, 5)
+    ]
     first_page = owner_client.get("/appointments", {"order": order, "limit": 2})
     remaining_ids = list_ids(owner, order=order, cursor=first_page.json()["nextCursor"])
     expected_ids = [str(appointment.id) for appointment in appointments[::step]]
@@ -46,7 +48,12 @@ def test_filter_keeps_only_matching_appointments(owner, ana, name):
     project, drone = create_owned_project(ana), create_resource(ana)
     expected = create_appointment(ana, contact=project.contact, project=project, resources=[drone])
     create_appointment(owner)
-    records = {"memberId": ana, "resourceId": drone, "contactId": project.contact, "projectId": project}
+    records = {
+        "memberId": ana,
+        "resourceId": drone,
+        "contactId": project.contact,
+        "projectId": project,
+    }
     assert list_ids(owner, **{name: records[name].id}) == [str(expected.id)]
 
 

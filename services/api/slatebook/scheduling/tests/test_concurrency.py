@@ -75,7 +75,9 @@ def test_move_reactivation_and_booking_compete_for_one_slot(ana):
         build_booking_sender(ana),
     ]
     assert send_concurrently(senders)[1:] == [409, 409]
-    assert Appointment.objects.exclude_cancelled().filter(start_utc=parse_time("10:00")).count() == 1
+    assert (
+        Appointment.objects.exclude_cancelled().filter(start_utc=parse_time("10:00")).count() == 1
+    )
 
 
 def test_contact_deleted_during_bookings_keeps_no_active_appointment(owner):

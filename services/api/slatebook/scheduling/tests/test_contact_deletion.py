@@ -7,7 +7,7 @@ from slatebook.core.tests.api_client import create_client
 from slatebook.scheduling.tasks import enqueue_due_appointment_emails
 from slatebook.scheduling.tests.api import NOW, parse_time, post_booking
 from slatebook.scheduling.tests.factories import create_appointment
-from slatebook.scheduling.tests.test_emails import parse_event, simulate_smtp_outage
+from slatebook.scheduling.tests.mail import parse_event, simulate_smtp_outage
 
 
 @pytest.fixture
@@ -63,7 +63,9 @@ def test_cancellation_email_waits_for_the_undo_period(owner, contact, mailoutbox
     assert list_email_states(mailoutbox) == ["Booked", "Cancelled"]
 
 
-def test_queued_confirmation_does_not_announce_the_deletion_early(owner, contact, mailoutbox, clock):
+def test_queued_confirmation_does_not_announce_the_deletion_early(
+    owner, contact, mailoutbox, clock
+):
     with simulate_smtp_outage():
         post_booking(owner, contact=contact)
     clock.shift(timedelta(minutes=1))
@@ -81,7 +83,9 @@ def test_contact_who_was_never_notified_gets_no_cancellation(owner, contact, mai
 
 def test_undo_restores_the_previous_statuses(owner, contact):
     for day, status in [(15, "confirmed"), (16, "cancelled"), (17, "scheduled")]:
-        create_appointment(owner, contact=contact, start_utc=parse_time("10:00", day=day), status=status)
+        create_appointment(
+            owner, contact=contact, start_utc=parse_time("10:00", day=day), status=status
+        )
     delete_contact(contact)
     restore_contact(contact)
     assert list_statuses(contact) == ["confirmed", "cancelled", "scheduled"]
@@ -109,6 +113,10 @@ def test_undo_names_an_appointment_whose_slot_was_taken(owner, contact):
     delete_contact(contact)
     post_booking(owner, "10:30")
     assert restore_contact(contact).json()["unrestoredAppointments"] == [
-        {"id": appointment_id, "serviceName": "Studio interview", "startUtc": "2027-06-15T10:00:00Z"}
+        {
+            "id": appointment_id,
+            "serviceName": "Studio interview",
+            "startUtc": "2027-06-15T10:00:00Z",
+        }
     ]
     assert list_statuses(contact) == ["cancelled"]

@@ -60,7 +60,11 @@ def test_understaffed_appointment_can_be_marked_done(ana):
 def test_status_change_is_saved_and_recorded(ana, appointment, status):
     assert patch_appointment(ana, appointment.id, status=status).json()["status"] == status
     activity = Activity.objects.get(subject_id=appointment.id)
-    assert (activity.kind, activity.from_value, activity.to_value) == ("status_change", "scheduled", status)
+    assert (activity.kind, activity.from_value, activity.to_value) == (
+        "status_change",
+        "scheduled",
+        status,
+    )
 
 
 def test_move_records_the_new_start(ana, appointment):

@@ -1,9 +1,7 @@
 from datetime import timedelta
-from email import message_from_bytes, policy
 from unittest.mock import patch
 
 import pytest
-from icalendar import Calendar
 from kombu.exceptions import OperationalError
 
 from slatebook.contacts.tests.factories import create_owned_contact
@@ -11,24 +9,7 @@ from slatebook.scheduling import tasks
 from slatebook.scheduling.models import PendingEmail
 from slatebook.scheduling.tests.api import parse_time, patch_appointment, post_booking
 from slatebook.scheduling.tests.factories import create_service
-
-
-def simulate_smtp_outage():
-    target = "django.core.mail.backends.locmem.EmailBackend.send_messages"
-    return patch(target, side_effect=ConnectionRefusedError)
-
-
-def parse_attachment(email):
-    message = message_from_bytes(email.message().as_bytes(), policy=policy.default)
-    [attachment] = message.iter_attachments()
-    calendar = Calendar.from_ical(attachment.get_content())
-    assert attachment.get_content_type() == "text/calendar"
-    assert attachment.get_param("method") == calendar["method"]
-    return calendar
-
-
-def parse_event(email):
-    return parse_attachment(email).events[0]
+from slatebook.scheduling.tests.mail import parse_attachment, parse_event, simulate_smtp_outage
 
 
 def test_confirmation_shows_local_time_and_no_internal_notes(ana, mailoutbox):

@@ -33,7 +33,7 @@ def lock_calendar(workspace_id: UUID) -> None:
 def retry_on_deadlock(function: Callable[Params, Result]) -> Callable[Params, Result]:
     """Run an atomic `function` again if MySQL rolls it back to resolve a deadlock.
 
-    Removing a member locks the member row before the calendar; a booking needs them in reverse.
+    A booking locks its contact before the calendar; removing a member locks them in reverse.
     """
 
     @wraps(function)

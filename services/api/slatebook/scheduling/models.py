@@ -1,8 +1,9 @@
 from datetime import datetime, timedelta
-from typing import Self
+from typing import Any, Self
 from uuid import UUID
 
 from django.db import models
+from django.db.models.lookups import Exact
 from django.utils import timezone as django_timezone
 
 from slatebook.contacts.models import Contact, match_visible_contact
@@ -59,23 +60,33 @@ class Service(CatalogItem):
         indexes = [models.Index(fields=["workspace", "created_at", "id"])]
 
 
+def match_related_row(rows: models.QuerySet[Any]) -> models.Q:
+    """Return EXISTS(`rows`) in a form that the optimizer cannot turn into a join.
+
+    With a join it reads and sorts the whole history instead of one page of the start index.
+    """
+    exists = models.Case(models.When(models.Exists(rows), then=1), default=0)
+    return models.Q(Exact(exists, 1))
+
+
 def match_booked_member(member_id: UUID) -> models.Q:
-    bookings = Appointment.members.through.objects.filter(member_id=member_id)
-    return models.Q(models.Exists(bookings.filter(appointment_id=models.OuterRef("id"))))
+    bookings = Appointment.members.through.objects.filter(appointment_id=models.OuterRef("id"))
+    return match_related_row(bookings.filter(member_id=member_id))
 
 
 def match_booked_resource(resource_id: UUID) -> models.Q:
-    bookings = Appointment.resources.through.objects.filter(resource_id=resource_id)
-    return models.Q(models.Exists(bookings.filter(appointment_id=models.OuterRef("id"))))
+    bookings = Appointment.resources.through.objects.filter(appointment_id=models.OuterRef("id"))
+    return match_related_row(bookings.filter(resource_id=resource_id))
 
 
 def match_visible_appointment(member: Member) -> models.Q:
     """Return the condition for an appointment that `member` sees in full, not just as busy."""
-    has_visible_contact = match_visible_contact(member, prefix="contact__")
+    contact = Contact.objects.filter(id=models.OuterRef("contact_id"))
+    has_visible_contact = match_related_row(contact.filter(match_visible_contact(member)))
     if member.has_access(Access.ALL_CONTACTS):
         return has_visible_contact
-    is_booked = match_booked_member(member.id) & models.Q(contact__deleted_at=None)
-    return has_visible_contact | is_booked
+    has_live_contact = match_related_row(contact.filter(deleted_at=None))
+    return has_visible_contact | (match_booked_member(member.id) & has_live_contact)
 
 
 class AppointmentQuerySet(models.QuerySet["Appointment"]):
@@ -108,15 +119,19 @@ class AppointmentQuerySet(models.QuerySet["Appointment"]):
         return self.exclude(status=Appointment.Status.CANCELLED)
 
     def select_details(self, member: Member) -> Self:
-        """Load everything that `AppointmentSerializer` shows to `member`, in three queries."""
+        """Load what `AppointmentSerializer` shows to `member`, with no join in the main query."""
+        contact = Contact.objects.filter(id=models.OuterRef("contact_id"))
         project = Project.objects.filter_by_access(member).filter(id=models.OuterRef("project_id"))
-        return (
-            self.select_related("service", "contact")
-            .prefetch_related(
-                models.Prefetch("members", Member.objects.order_by("created_at")),
-                models.Prefetch("resources", Resource.objects.order_by("created_at")),
-            )
-            .annotate(project_title=models.Subquery(project.values("title")))
+        members = Member.objects.only("name", "status").order_by("created_at")
+        return self.prefetch_related(
+            "service",
+            models.Prefetch("members", members, "booked_members"),
+            models.Prefetch(
+                "resources", Resource.objects.order_by("created_at"), "booked_resources"
+            ),
+        ).annotate(
+            contact_name=models.Subquery(contact.values("full_name")),
+            project_title=models.Subquery(project.values("title")),
         )
 
 

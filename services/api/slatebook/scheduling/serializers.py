@@ -1,7 +1,8 @@
-"""Appointments as the API returns them."""
+"""Appointments as the API returns them. The rows must come from `select_details`."""
 
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from drf_spectacular.utils import PolymorphicProxySerializer
 from rest_framework import serializers
@@ -26,16 +27,18 @@ class BusyAppointmentSerializer(serializers.ModelSerializer[Appointment]):
     """An appointment that the member may not see: only when, and whom and what it occupies."""
 
     visibility = serializers.ChoiceField(["busy"], default="busy")
-    member_ids = serializers.PrimaryKeyRelatedField[Member](
-        source="members", many=True, read_only=True
-    )
-    resource_ids = serializers.PrimaryKeyRelatedField[Resource](
-        source="resources", many=True, read_only=True
-    )
+    member_ids = serializers.SerializerMethodField()
+    resource_ids = serializers.SerializerMethodField()
 
     class Meta:
         model = Appointment
         fields = ["id", "visibility", "start_utc", "end_utc", "member_ids", "resource_ids"]
+
+    def get_member_ids(self, appointment: Any) -> list[UUID]:
+        return [member.id for member in appointment.booked_members]
+
+    def get_resource_ids(self, appointment: Any) -> list[UUID]:
+        return [resource.id for resource in appointment.booked_resources]
 
 
 class AppointmentSerializer(BusyAppointmentSerializer):
@@ -48,12 +51,12 @@ class AppointmentSerializer(BusyAppointmentSerializer):
     color_index = serializers.IntegerField(source="service.color_index")
     required_members = serializers.IntegerField(source="service.required_members")
     contact_id = serializers.UUIDField()
-    contact_name = serializers.CharField(source="contact.full_name")
+    contact_name = serializers.CharField()
     project_id = serializers.UUIDField(allow_null=True)
-    # Annotated by `select_details`; null if the member may not see the project.
+    # Null if the member may not see the project.
     project_title = serializers.CharField(allow_null=True)
-    members = BookedMemberSerializer(many=True)
-    resources = BookedResourceSerializer(many=True)
+    members = BookedMemberSerializer(source="booked_members", many=True)
+    resources = BookedResourceSerializer(source="booked_resources", many=True)
 
     class Meta(BusyAppointmentSerializer.Meta):
         fields = [

@@ -3,6 +3,293 @@ info:
   title: Slatebook API
   version: 1.0.0
 paths:
+  /appointments:
+    get:
+      operationId: appointmentsList
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: contactId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: excludeBusy
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: excludeCancelled
+        schema:
+          type: boolean
+          default: false
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: order
+        schema:
+          enum:
+          - asc
+          - desc
+          type: string
+          x-spec-enum-id: eadf035d1a023852
+          default: asc
+          minLength: 1
+        description: |-
+          * `asc` - asc
+          * `desc` - desc
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: rangeEnd
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: rangeStart
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: resourceId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - appointments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCalendarEntryList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: appointmentsCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppointmentCreateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClashError'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /appointments/{id}:
+    get:
+      operationId: appointmentsRetrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: appointmentsPartialUpdate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAppointmentUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Appointment'
+          description: ''
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClashError'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /appointments/availability:
+    post:
+      operationId: appointmentsAvailabilityCreate
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - appointments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvailabilityCheckRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Availability'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -3992,6 +4279,350 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorEnvelope'
+  /resources:
+    get:
+      operationId: resourcesList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: includeArchived
+        schema:
+          type: boolean
+          default: false
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - resources
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedResourceList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: resourcesCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResourceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /resources/{id}:
+    get:
+      operationId: resourcesRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: resourcesPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedResourceRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resource'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: resourcesDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - resources
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /services:
+    get:
+      operationId: servicesList
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        in: query
+        schema:
+          type: string
+      - in: query
+        name: includeArchived
+        schema:
+          type: boolean
+          default: false
+      - name: limit
+        in: query
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - services
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedServiceList'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    post:
+      operationId: servicesCreate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ServiceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+  /services/{id}:
+    get:
+      operationId: servicesRetrieve
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    patch:
+      operationId: servicesPartialUpdate
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedServiceRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Service'
+          description: ''
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
+    delete:
+      operationId: servicesDestroy
+      parameters:
+      - in: header
+        name: X-Workspace-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - services
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorEnvelope'
   /stages:
     post:
       operationId: stagesCreate
@@ -5161,6 +5792,182 @@ components:
       required:
       - tag
       - type
+    Appointment:
+      type: object
+      description: An appointment with the names that a calendar shows.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visibility:
+          enum:
+          - full
+          type: string
+          description: '* `full` - full'
+          x-spec-enum-id: b327f414174079ac
+          default: full
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        workspaceId:
+          type: string
+          format: uuid
+        serviceId:
+          type: string
+          format: uuid
+        serviceName:
+          type: string
+        colorIndex:
+          type: integer
+        requiredMembers:
+          type: integer
+        contactId:
+          type: string
+          format: uuid
+        contactName:
+          type: string
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        projectTitle:
+          type:
+          - string
+          - 'null'
+        timezone:
+          type: string
+          maxLength: 64
+        bufferMin:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookedMember'
+        resources:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookedResource'
+        status:
+          enum:
+          - scheduled
+          - confirmed
+          - cancelled
+          - done
+          - no_show
+          type: string
+          description: |-
+            * `scheduled` - Scheduled
+            * `confirmed` - Confirmed
+            * `cancelled` - Cancelled
+            * `done` - Done
+            * `no_show` - No Show
+          x-spec-enum-id: 1c7ea0125706e166
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 10000
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - address
+      - bufferMin
+      - colorIndex
+      - contactId
+      - contactName
+      - createdAt
+      - endUtc
+      - id
+      - memberIds
+      - members
+      - notes
+      - projectId
+      - projectTitle
+      - requiredMembers
+      - resourceIds
+      - resources
+      - serviceId
+      - serviceName
+      - startUtc
+      - status
+      - timezone
+      - updatedAt
+      - visibility
+      - workspaceId
+    AppointmentCreateRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+          minLength: 1
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        contactId:
+          type: string
+          format: uuid
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 10000
+        notifyContact:
+          type: boolean
+          description: Defaults to true.
+      required:
+      - contactId
+      - memberIds
+      - serviceId
+      - startUtc
     AssertionCredentialRequest:
       type: object
       properties:
@@ -5320,6 +6127,67 @@ components:
       - requireResidentKey
       - residentKey
       - userVerification
+    Availability:
+      type: object
+      properties:
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        isAvailable:
+          type: boolean
+        missingMemberCount:
+          type: integer
+        clashes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clash'
+        nextSlots:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+      required:
+      - clashes
+      - endUtc
+      - isAvailable
+      - missingMemberCount
+      - nextSlots
+      - startUtc
+    AvailabilityCheckRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+          minLength: 1
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        appointmentId:
+          type: string
+          format: uuid
+          description: The appointment that is being edited.
+      required:
+      - memberIds
+      - serviceId
+      - startUtc
     Board:
       type: object
       properties:
@@ -5378,6 +6246,111 @@ components:
       - results
       - status
       - totalValueMinor
+    BookedMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        status:
+          enum:
+          - invited
+          - active
+          - removed
+          type: string
+          description: |-
+            * `invited` - Invited
+            * `active` - Active
+            * `removed` - Removed
+          x-spec-enum-id: c6276b47b99047c9
+      required:
+      - id
+      - name
+      - status
+    BookedResource:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        kind:
+          enum:
+          - room
+          - camera
+          - drone
+          - other
+          type: string
+          description: |-
+            * `room` - Room
+            * `camera` - Camera
+            * `drone` - Drone
+            * `other` - Other
+          x-spec-enum-id: 637f9611fc2cff35
+        isArchived:
+          type: boolean
+      required:
+      - id
+      - isArchived
+      - kind
+      - name
+    BusyAppointment:
+      type: object
+      description: 'An appointment that the member may not see: only when, and whom
+        and what it occupies.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visibility:
+          enum:
+          - busy
+          type: string
+          description: '* `busy` - busy'
+          x-spec-enum-id: 19fcfe640352299b
+          default: busy
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+      required:
+      - endUtc
+      - id
+      - memberIds
+      - resourceIds
+      - startUtc
+      - visibility
+    CalendarEntry:
+      oneOf:
+      - $ref: '#/components/schemas/Appointment'
+      - $ref: '#/components/schemas/BusyAppointment'
+      discriminator:
+        propertyName: visibility
+        mapping:
+          full: '#/components/schemas/Appointment'
+          busy: '#/components/schemas/BusyAppointment'
     CallRequest:
       type: object
       properties:
@@ -5435,6 +6408,69 @@ components:
       - isMuted
       - noticeChannel
       - url
+    Clash:
+      type: object
+      description: A member or a resource that is taken. The nullable fields are null
+        for a busy entry.
+      properties:
+        kind:
+          enum:
+          - member
+          - resource
+          type: string
+          description: |-
+            * `member` - member
+            * `resource` - resource
+          x-spec-enum-id: 2609dc7c1de58cc1
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        bufferMin:
+          type: integer
+          description: The gap that the two appointments need.
+        appointmentId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        serviceName:
+          type:
+          - string
+          - 'null'
+      required:
+      - appointmentId
+      - bufferMin
+      - endUtc
+      - id
+      - kind
+      - name
+      - serviceName
+      - startUtc
+    ClashError:
+      type: object
+      properties:
+        code:
+          enum:
+          - appointment_clash
+          type: string
+          description: '* `appointment_clash` - appointment_clash'
+          x-spec-enum-id: 7039d25c0f84f66f
+        message:
+          type: string
+        details:
+          $ref: '#/components/schemas/Availability'
+      required:
+      - code
+      - details
+      - message
     ColumnMappingRequest:
       type: object
       properties:
@@ -8071,6 +9107,20 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedCalendarEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarEntry'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedContactImportList:
       type: object
       properties:
@@ -8233,6 +9283,34 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedResourceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Resource'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedServiceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Service'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedTemplateList:
       type: object
       properties:
@@ -8375,6 +9453,63 @@ components:
       - displayName
       - id
       - name
+    PatchedAppointmentUpdateRequest:
+      type: object
+      properties:
+        serviceId:
+          type: string
+          format: uuid
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+        timezone:
+          type: string
+          minLength: 1
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        contactId:
+          type: string
+          format: uuid
+        projectId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        address:
+          type: string
+          maxLength: 300
+        notes:
+          type: string
+          maxLength: 10000
+        notifyContact:
+          type: boolean
+          description: Defaults to true.
+        status:
+          enum:
+          - scheduled
+          - confirmed
+          - cancelled
+          - done
+          - no_show
+          type: string
+          description: |-
+            * `scheduled` - Scheduled
+            * `confirmed` - Confirmed
+            * `cancelled` - Cancelled
+            * `done` - Done
+            * `no_show` - No Show
+          x-spec-enum-id: 1c7ea0125706e166
     PatchedContactRequest:
       type: object
       properties:
@@ -8650,6 +9785,58 @@ components:
         notes:
           type: string
           maxLength: 10000
+    PatchedResourceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        kind:
+          enum:
+          - room
+          - camera
+          - drone
+          - other
+          type: string
+          description: |-
+            * `room` - Room
+            * `camera` - Camera
+            * `drone` - Drone
+            * `other` - Other
+          x-spec-enum-id: 637f9611fc2cff35
+        isArchived:
+          type: boolean
+    PatchedServiceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        durationMin:
+          type: integer
+          maximum: 44640
+          minimum: 1
+        bufferMin:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        requiredMembers:
+          type: integer
+          maximum: 50
+          minimum: 1
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        colorIndex:
+          type: integer
+          maximum: 5
+          minimum: 0
+        isArchived:
+          type: boolean
     PatchedStageRequest:
       type: object
       properties:
@@ -9352,6 +10539,64 @@ components:
       required:
       - newName
       - oldName
+    Resource:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        kind:
+          enum:
+          - room
+          - camera
+          - drone
+          - other
+          type: string
+          description: |-
+            * `room` - Room
+            * `camera` - Camera
+            * `drone` - Drone
+            * `other` - Other
+          x-spec-enum-id: 637f9611fc2cff35
+        isArchived:
+          type: boolean
+        isInUse:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - isArchived
+      - isInUse
+      - kind
+      - name
+    ResourceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        kind:
+          enum:
+          - room
+          - camera
+          - drone
+          - other
+          type: string
+          description: |-
+            * `room` - Room
+            * `camera` - Camera
+            * `drone` - Drone
+            * `other` - Other
+          x-spec-enum-id: 637f9611fc2cff35
+        isArchived:
+          type: boolean
+      required:
+      - name
     SendMessageRequest:
       type: object
       description: Either `channel` and `body`, or `templateId`. `subject` applies
@@ -9451,6 +10696,85 @@ components:
       required:
       - templateId
       - type
+    Service:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        durationMin:
+          type: integer
+          maximum: 44640
+          minimum: 1
+        bufferMin:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        requiredMembers:
+          type: integer
+          maximum: 50
+          minimum: 1
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        colorIndex:
+          type: integer
+          maximum: 5
+          minimum: 0
+        isArchived:
+          type: boolean
+        isInUse:
+          type: boolean
+          readOnly: true
+      required:
+      - bufferMin
+      - colorIndex
+      - durationMin
+      - id
+      - isArchived
+      - isInUse
+      - name
+      - requiredMembers
+      - resourceIds
+    ServiceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        durationMin:
+          type: integer
+          maximum: 44640
+          minimum: 1
+        bufferMin:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        requiredMembers:
+          type: integer
+          maximum: 50
+          minimum: 1
+        resourceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        colorIndex:
+          type: integer
+          maximum: 5
+          minimum: 0
+        isArchived:
+          type: boolean
+      required:
+      - durationMin
+      - name
     SignInCodeRequest:
       type: object
       properties:
@@ -9461,6 +10785,18 @@ components:
           maxLength: 254
       required:
       - email
+    Slot:
+      type: object
+      properties:
+        startUtc:
+          type: string
+          format: date-time
+        endUtc:
+          type: string
+          format: date-time
+      required:
+      - endUtc
+      - startUtc
     Stage:
       type: object
       properties:

@@ -23,7 +23,7 @@ ItemT = TypeVar("ItemT", Service, Resource)
 @extend_schema_view(list=extend_schema(parameters=[CatalogQuerySerializer]))
 class CatalogViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[ItemT]):
     required_access = {
-        **dict.fromkeys(["list", "retrieve"], Access.MEMBER),
+        **dict.fromkeys(["list", "retrieve"], Access.CATALOG),
         **dict.fromkeys(["create", "partial_update", "destroy"], Access.SETTINGS),
     }
 

@@ -18,7 +18,7 @@ MAX_BUFFER = timedelta(days=1)
 
 class CatalogQuerySet(models.QuerySet["CatalogItem"]):
     def filter_by_access(self, member: Member) -> Self:
-        if not (member.has_access(Access.CALENDAR) or member.has_access(Access.SETTINGS)):
+        if not member.has_access(Access.CATALOG):
             return self.none()
         return self.filter(workspace_id=member.workspace_id)
 

@@ -1,15 +1,14 @@
 """Races between requests that each run on their own database connection."""
 
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 from unittest.mock import Mock
 
 import pytest
-from django.db import OperationalError, connection
+from django.db import OperationalError
 
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import create_client
+from slatebook.core.tests.concurrency import run_concurrently
 from slatebook.scheduling.locking import MYSQL_DEADLOCK_ERROR, retry_on_deadlock
 from slatebook.scheduling.models import Appointment
 from slatebook.scheduling.tests.api import build_booking_body, parse_time, patch_appointment
@@ -20,18 +19,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 def send_concurrently(senders):
     """Call each sender in its own thread, and return the sorted response statuses."""
-    barrier = Barrier(len(senders), timeout=60)
-
-    def send_request(sender):
-        try:
-            connection.ensure_connection()
-            barrier.wait()
-            return sender().status_code
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(senders)) as executor:
-        return sorted(executor.map(send_request, senders))
+    return sorted(response.status_code for response in run_concurrently(*senders))
 
 
 def build_booking_sender(actor, clock_time="10:00", **options):

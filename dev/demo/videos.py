@@ -71,7 +71,7 @@ def encode_clip(palette: Palette) -> bytes:
     clip = BytesIO()
     with av.open(clip, "w", format="mp4") as output:
         stream = output.add_stream("h264", rate=FRAME_RATE, options={"preset": "superfast"})
-        stream.width, stream.height, stream.pix_fmt = WIDTH, HEIGHT, "yuv420p"
+        stream.cctx.width, stream.cctx.height, stream.cctx.pix_fmt = WIDTH, HEIGHT, "yuv420p"
         for index in range(FRAME_COUNT):
             image = sky.copy()
             image.paste(SUN_COLOR, (600, 205 + index), sun)

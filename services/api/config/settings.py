@@ -118,7 +118,7 @@ WHITENOISE_USE_FINDERS = True
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 S3_BUCKET = env.str("S3_BUCKET", default="")
 if S3_BUCKET:
-    from boto3.s3.transfer import TransferConfig
+    from boto3.s3.transfer import TransferConfig  # type: ignore[import-untyped]
 
     STORAGES = {
         **global_settings.STORAGES,

@@ -10,8 +10,8 @@ MAX_BOX_COUNT = 100_000
 # A QuickTime file may lack `ftyp`.
 FIRST_BOX_TYPES = {b"ftyp", b"moov", b"mdat", b"wide", b"free", b"skip"}
 MOVIE_BOX_TYPES = {b"moov", b"moof", b"mdat"}
-# HEIF images, M4A audio and 3GP share the box format.
-OTHER_FORMAT_BRANDS = (b"hei", b"mif", b"msf", b"avi", b"M4A", b"3g")
+# HEIF and AVIF images and M4A audio share the box format.
+OTHER_FORMAT_BRANDS = (b"hei", b"mif", b"msf", b"avi", b"M4A")
 
 
 def check_container(file: IO[bytes]) -> None:

@@ -37,7 +37,7 @@ def open_video(file: IO[bytes]) -> InputContainer:
 
 def find_audio_stream(container: InputContainer) -> AudioStream | None:
     """Return the first track that has a decoder. An iPhone's spatial audio track has none."""
-    return next((stream for stream in container.streams.audio if stream.codec_context), None)
+    return next((stream for stream in container.streams.audio if stream.cctx), None)
 
 
 def inspect_video(file: IO[bytes]) -> VideoProperties:
@@ -63,8 +63,8 @@ def inspect_video(file: IO[bytes]) -> VideoProperties:
 def check_video_stream(container: InputContainer) -> None:
     if not container.streams.video:
         raise RejectedVideoError(ErrorCode.UNSUPPORTED_TYPE, "The file has no video track.")
-    stream = container.streams.video[0]
-    if not stream.codec_context or max(stream.width, stream.height) > MAX_SOURCE_SIDE_PIXELS:
+    decoder = container.streams.video[0].cctx
+    if not decoder or max(decoder.width, decoder.height) > MAX_SOURCE_SIDE_PIXELS:
         raise RejectedVideoError(
             ErrorCode.UNREADABLE_VIDEO,
             f"The video has no decoder, or a side over {MAX_SOURCE_SIDE_PIXELS} pixels.",
@@ -82,10 +82,10 @@ def decode_frame_at(container: InputContainer, time_seconds: float) -> VideoFram
 
 
 def has_browser_codecs(container: InputContainer) -> bool:
-    video = container.streams.video[0].codec_context
+    video = container.streams.video[0].cctx
     audio = find_audio_stream(container)
     return (
         video.name == "h264"
         and video.pix_fmt in BROWSER_PIXEL_FORMATS
-        and (audio is None or audio.codec_context.name == "aac")
+        and (audio is None or audio.cctx.name == "aac")
     )

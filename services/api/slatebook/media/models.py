@@ -79,4 +79,4 @@ class MediaAsset(WorkspaceModel):
         return self.status == self.Status.UPLOADING and self.uploaded_at is not None
 
     def build_storage_key(self, file_name: str) -> str:
-        return f"{self.workspace_id}/{self.id}/{file_name}"
+        return f"{self.workspace_id}/{self.id}-{file_name}"

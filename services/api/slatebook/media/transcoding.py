@@ -25,13 +25,13 @@ def compute_copy_size(width: int, height: int) -> tuple[int, int]:
 
 def add_h264_stream(output: OutputContainer, source: VideoStream, *, rotation: int) -> VideoStream:
     stream = output.add_stream("h264", rate=source.guessed_rate, options=ENCODER_OPTIONS)
-    stream.width, stream.height = compute_copy_size(source.width, source.height)
-    stream.pix_fmt = PIXEL_FORMAT
+    stream.cctx.width, stream.cctx.height = compute_copy_size(source.cctx.width, source.cctx.height)
+    stream.cctx.pix_fmt = PIXEL_FORMAT
     stream.set_display_rotation(rotation)
     for name in ("color_primaries", "color_trc", "colorspace"):
-        setattr(stream.codec_context, name, getattr(source.codec_context, name))
+        setattr(stream.cctx, name, getattr(source.cctx, name))
     # Phones record at a variable frame rate, so frames keep their timestamps.
-    stream.codec_context.time_base = source.time_base
+    stream.cctx.time_base = source.time_base
     return stream
 
 
@@ -44,7 +44,7 @@ def write_playback_copy(
         av.open(output_path, "w", format="mp4", options={"movflags": "faststart"}) as output,
     ):
         source_video, source_audio = source.streams.video[0], find_audio_stream(source)
-        source_video.thread_type = "AUTO"
+        source_video.cctx.thread_type = "AUTO"
         video = add_h264_stream(output, source_video, rotation=rotation)
         audio = output.add_stream("aac", rate=48_000, layout="stereo") if source_audio else None
         source_streams = [source_video, source_audio] if source_audio else [source_video]
@@ -53,7 +53,7 @@ def write_playback_copy(
             if index % HEARTBEAT_FRAME_COUNT == 0:
                 heartbeat()
             if isinstance(frame, VideoFrame):
-                scaled_frame = frame.reformat(video.width, video.height, PIXEL_FORMAT)
+                scaled_frame = frame.reformat(video.cctx.width, video.cctx.height, PIXEL_FORMAT)
                 # Every ProRes frame is a keyframe, and the encoder would keep that type.
                 scaled_frame.pict_type = PictureType.NONE
                 output.mux(video.encode(scaled_frame))

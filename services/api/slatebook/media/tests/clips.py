@@ -25,7 +25,8 @@ def encode_clip(
     with av.open(clip, "w", format=container) as output:
         options = {"x265-params": "log-level=none"} if codec == "hevc" else {}
         video = output.add_stream(codec, rate=FRAME_RATE, options=options)
-        (video.width, video.height), video.pix_fmt = size, pixel_format
+        video.cctx.width, video.cctx.height = size
+        video.cctx.pix_fmt = pixel_format
         if rotation:
             video.set_display_rotation(rotation)
         audio = audio_codec and output.add_stream(audio_codec, rate=SAMPLE_RATE, layout="mono")

@@ -56,7 +56,7 @@ def test_other_codecs_get_an_h264_copy(owner, codec, pixel_format, audio_codec):
 
     assert default_storage.open(asset.key).read() == clip
     with av.open(default_storage.path(asset.playback_key)) as copy:
-        assert [stream.codec_context.name for stream in copy.streams] == ["h264", "aac"]
+        assert [stream.cctx.name for stream in copy.streams] == ["h264", "aac"]
         assert copy.duration / av.time_base == pytest.approx(2, abs=0.1)
         assert [frame.format.name for frame in copy.decode(video=0)] == ["yuv420p"] * 20
 

@@ -7337,22 +7337,98 @@ components:
       - options
     Dashboard:
       type: object
+      description: A nullable figure is null, and its list empty, for a member who
+        may not see it.
       properties:
+        today:
+          type: string
+          format: date
+          description: In the workspace timezone.
+        todayStartUtc:
+          type: string
+          format: date-time
+        todayEndUtc:
+          type: string
+          format: date-time
         hasContacts:
           type: boolean
         newLeadsWeek:
           type: integer
         newLeadsMonth:
           type: integer
+        leadsPerWeek:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeeklyLeadCount'
+        openCount:
+          type:
+          - integer
+          - 'null'
+        openValueMinor:
+          type:
+          - integer
+          - 'null'
+        wonThisMonthCount:
+          type:
+          - integer
+          - 'null'
+        wonThisMonthMinor:
+          type:
+          - integer
+          - 'null'
         projectsByStatus:
           type: object
           additionalProperties:
             type: integer
+        overdueProjectCount:
+          type:
+          - integer
+          - 'null'
+        overdueProjects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectCard'
+        appointmentsToday:
+          type:
+          - integer
+          - 'null'
+        nextAppointmentStartUtc:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        todayAppointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        awaitingReplyCount:
+          type:
+          - integer
+          - 'null'
+        awaitingReplyConversations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
       required:
+      - appointmentsToday
+      - awaitingReplyConversations
+      - awaitingReplyCount
       - hasContacts
+      - leadsPerWeek
       - newLeadsMonth
       - newLeadsWeek
+      - nextAppointmentStartUtc
+      - openCount
+      - openValueMinor
+      - overdueProjectCount
+      - overdueProjects
       - projectsByStatus
+      - today
+      - todayAppointments
+      - todayEndUtc
+      - todayStartUtc
+      - wonThisMonthCount
+      - wonThisMonthMinor
     DelayStep:
       type: object
       properties:
@@ -11269,6 +11345,17 @@ components:
       required:
       - code
       - email
+    WeeklyLeadCount:
+      type: object
+      properties:
+        weekStart:
+          type: string
+          format: date
+        count:
+          type: integer
+      required:
+      - count
+      - weekStart
     Workflow:
       type: object
       properties:

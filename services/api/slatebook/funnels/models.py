@@ -76,7 +76,8 @@ class OpportunityQuerySet(models.QuerySet["Opportunity"]):
         return opportunities.exclude(contact_id__in=deleted.values("id"))
 
     def select_display_fields(self) -> Self:
-        return self.select_related("contact", "funnel", "stage")
+        # Joined, the small tables lead the query plan and a page sorts every opportunity.
+        return self.select_related("contact").prefetch_related("funnel", "stage")
 
     def order_by_newest(self) -> Self:
         return self.order_by("-created_at", "-id")

@@ -36,7 +36,9 @@ def build_board(
     """Return the data of `FunnelBoardSerializer`: each stage's opportunities with `status`."""
     [summary] = summarize_funnels([funnel], member=member)
     opportunities = Opportunity.objects.filter_by_access(member)
-    rows = list(opportunities.filter(funnel=funnel).values("status", "stage_id").annotate(**TOTALS))
+    # Naming every status lets the query use the covering index.
+    in_funnel = opportunities.filter(funnel=funnel, status__in=Opportunity.Status.values)
+    rows: list[Any] = list(in_funnel.values("status", "stage_id").annotate(**TOTALS))
     stage_totals = {row["stage_id"]: row for row in rows if row["status"] == status}
     listed = opportunities.filter(status=status).select_related("contact").order_by_newest()
     stages = []

@@ -7,7 +7,7 @@ from uuid import UUID
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
-from slatebook.contacts.serializers import MAX_TAG_LENGTH
+from slatebook.contacts.models import MAX_TAG_LENGTH
 from slatebook.core.errors import raise_field_error
 from slatebook.core.serializers import validate_input
 from slatebook.message_templates.models import Template

@@ -29,11 +29,19 @@ def match_overdue(today: date) -> models.Q:
     return models.Q(due_date__lt=today) & ~models.Q(status__in=CLOSED_STATUSES)
 
 
+def compute_days_overdue(due_date: date | None, *, status: str, today: date) -> int:
+    if due_date is None or status in CLOSED_STATUSES:
+        return 0
+    return max((today - due_date).days, 0)
+
+
 class ProjectQuerySet(models.QuerySet["Project"]):
     def filter_by_access(self, member: Member) -> Self:
         if not member.has_access(Access.PROJECTS):
             return self.none()
-        projects = self.filter(workspace_id=member.workspace_id, contact__deleted_at=None)
+        # Excluding the few deleted contacts spares the totals a join for each row.
+        deleted = Contact.objects.filter(workspace_id=member.workspace_id, deleted_at__isnull=False)
+        projects = self.filter(workspace_id=member.workspace_id).exclude(contact__in=deleted)
         if member.has_access(Access.ALL_CONTACTS):
             return projects
         assignments = Project.assignees.through.objects.filter(member_id=member.id)
@@ -97,12 +105,9 @@ class Project(WorkspaceModel):
         indexes = [
             models.Index(fields=["workspace", "status", "position", "id"]),
             models.Index(fields=["workspace", "due_date"]),
+            # Covers the totals of the board.
+            models.Index(fields=["workspace", "status", "contact", "due_date", "value_minor"]),
         ]
-
-    def get_days_overdue(self, today: date) -> int:
-        if self.due_date is None or self.status in CLOSED_STATUSES:
-            return 0
-        return max((today - self.due_date).days, 0)
 
 
 class Deliverable(BaseModel):

@@ -1,5 +1,3 @@
-from datetime import date
-from functools import cached_property
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -14,6 +12,7 @@ from slatebook.projects.models import (
     MAX_DELIVERABLE_LENGTH,
     Deliverable,
     Project,
+    compute_days_overdue,
 )
 from slatebook.workspaces.fields import AccessibleRelatedField, ActiveMemberField
 
@@ -72,13 +71,9 @@ class ProjectCardSerializer(serializers.ModelSerializer[Project]):
             "done_deliverable_count",
         ]
 
-    @cached_property
-    def today(self) -> date:
-        today: date = self.context["member"].workspace.get_today()
-        return today
-
     def get_days_overdue(self, project: Project) -> int:
-        return project.get_days_overdue(self.today)
+        today = self.context["member"].workspace.get_today()
+        return compute_days_overdue(project.due_date, status=project.status, today=today)
 
 
 class ProjectClientSerializer(serializers.Serializer[Any]):

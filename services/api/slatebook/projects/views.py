@@ -1,16 +1,14 @@
-from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
-from drf_spectacular.utils import extend_schema, extend_schema_view
+from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import BaseSerializer
 
 from slatebook.projects import deliverables, serializers, services
 from slatebook.projects.board import build_board, filter_projects, order_cards
+from slatebook.projects.cards import build_cards, select_card_rows
 from slatebook.projects.models import Project
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.base_views import WorkspaceViewSet
@@ -18,9 +16,9 @@ from slatebook.workspaces.base_views import WorkspaceViewSet
 DELIVERABLE_PATH = "deliverables/<uuid:deliverable_id>"
 
 
-@extend_schema_view(list=extend_schema(parameters=[serializers.ProjectQuerySerializer]))
-class ProjectViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[Project]):
+class ProjectViewSet(RetrieveModelMixin, WorkspaceViewSet[Project]):
     queryset = Project.objects.filter(contact__deleted_at=None).select_related("contact")
+    serializer_class = serializers.ProjectSerializer
     required_access = dict.fromkeys(
         [
             "list",
@@ -39,15 +37,18 @@ class ProjectViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[Projec
         Access.PROJECTS,
     )
 
-    def get_serializer_class(self) -> type[BaseSerializer[Project]]:
-        is_list = self.action == "list"
-        return serializers.ProjectCardSerializer if is_list else serializers.ProjectSerializer
-
-    def filter_queryset(self, queryset: QuerySet[Any, Any]) -> QuerySet[Any, Any]:
+    @extend_schema(
+        parameters=[serializers.ProjectQuerySerializer],
+        responses=serializers.ProjectCardSerializer(many=True),
+    )
+    def list(self, request: Request) -> Response:
         filters = self.validate_query(serializers.ProjectQuerySerializer)
         ordering = filters.pop("ordering", "position")
-        projects = filter_projects(self.member, **filters)
-        return order_cards(projects, ordering).prefetch_related("assignees")
+        rows = select_card_rows(order_cards(filter_projects(self.member, **filters), ordering))
+        page = list(self.paginate_queryset(rows) or [])
+        return self.get_paginated_response(
+            build_cards(page, today=self.member.workspace.get_today())
+        )
 
     def render_project(self, project: Project, status: int = 200) -> Response:
         return Response(self.get_serializer(project).data, status=status)
@@ -57,9 +58,8 @@ class ProjectViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[Projec
     )
     @action(detail=False, url_path="board")
     def get_board(self, request: Request) -> Response:
-        board = build_board(self.member, **self.validate_query(serializers.BoardQuerySerializer))
-        context = self.get_serializer_context()
-        return Response(serializers.BoardSerializer(board, context=context).data)
+        filters = self.validate_query(serializers.BoardQuerySerializer)
+        return Response(build_board(self.member, **filters))
 
     @extend_schema(request=serializers.ProjectCreateSerializer)
     def create(self, request: Request) -> Response:

@@ -85,4 +85,11 @@ class Migration(migrations.Migration):
                 to="projects.project",
             ),
         ),
+        migrations.AddIndex(
+            model_name="project",
+            index=models.Index(
+                fields=["workspace", "status", "contact", "due_date", "value_minor"],
+                name="projects_pr_workspa_100661_idx",
+            ),
+        ),
     ]

@@ -117,3 +117,11 @@ def test_date_ordering_pages_with_undated_projects_last(owner_client, owner, ord
         page = owner_client.get(f"/projects?ordering={ordering}&limit=1&cursor={cursor}").json()
         rows, cursor = rows + page["results"], page["nextCursor"]
     assert [row[ordering] for row in rows] == ["2027-06-01", "2027-07-01", None, None]
+
+
+def test_card_agrees_with_the_project_details(owner_client, owner):
+    project = create_owned_project(
+        owner, assignees=[owner], due_date=date(2020, 1, 1), deliverables=[{"text": "Film"}]
+    )
+    (card,) = get_column(owner_client, "inquiry")["results"]
+    assert card.items() <= owner_client.get(f"/projects/{project.id}").json().items()

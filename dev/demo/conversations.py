@@ -23,7 +23,7 @@ EMAIL_SUBJECTS = {"Owen": "launch film storyboard"}
 
 # By first name: age in hours, channel, state, text.
 # The state is "in" or "unread" for an inbound message, and a status for an outbound one.
-MESSAGE_ROWS = {
+MESSAGE_ROWS: dict[str, list[tuple[float, str, str, str]]] = {
     "Amara": [(50, "chat", "in", "Hi! Could we see something you’ve filmed at a barn venue?")],
     "Noor": [
         (20, "sms", "delivered", "Hi Noor, we’ll be with you tomorrow with two cameras."),

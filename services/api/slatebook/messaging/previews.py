@@ -46,5 +46,5 @@ def load_previews(conversations: Sequence[Conversation], *, member: Member) -> d
             .annotate(entry_id=Subquery(visible_entries.values("id")[:1]))
             .values_list("entry_id", flat=True)
         )
-    messages = Message.objects.filter(id__in=message_ids).select_related("activity__actor")
-    return {message.conversation_id: message for message in messages}
+    messages = Message.objects.filter(id__in=list(filter(None, message_ids)))
+    return {item.conversation_id: item for item in messages.select_related("activity__actor")}

@@ -6,10 +6,8 @@ from slatebook.contacts.models import Contact
 from slatebook.core.errors import raise_field_error
 from slatebook.core.serializers import SearchField
 from slatebook.message_templates.models import Template
-from slatebook.message_templates.variables import MAX_VALUE_LENGTH, Variable
+from slatebook.message_templates.serializers import VariableSourcesSerializer
 from slatebook.messaging.models import MAX_SUBJECT_LENGTH, Message
-from slatebook.projects.models import Project
-from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.fields import AccessibleRelatedField
 
 MAX_BODY_LENGTHS: dict[str, int] = {
@@ -40,28 +38,14 @@ class MarkReadSerializer(serializers.Serializer[Any]):
     )
 
 
-class MessageContentSerializer(serializers.Serializer[Any]):
-    """Either `body` or `templateId`. The context names the recipient as `contact`."""
+class MessageContentSerializer(VariableSourcesSerializer):
+    """Either `body` or `templateId`."""
 
     idempotency_key = serializers.CharField(max_length=64)
     body = serializers.CharField(max_length=max(MAX_BODY_LENGTHS.values()), required=False)
     template_id = AccessibleRelatedField(
         source="template", queryset=Template.objects.all(), required=False
     )
-    project_id = AccessibleRelatedField(
-        source="project", queryset=Project.objects.all(), required=False, allow_null=True
-    )
-    appointment_id = AccessibleRelatedField(
-        source="appointment", queryset=Appointment.objects.all(), required=False, allow_null=True
-    )
-    variables = serializers.DictField(
-        child=serializers.CharField(max_length=MAX_VALUE_LENGTH, allow_blank=True), required=False
-    )
-
-    def validate_variables(self, variables: dict[str, str]) -> dict[str, str]:
-        if not set(variables) <= set(Variable.values):
-            raise serializers.ValidationError("A key is not a variable.", code="unknown_variable")
-        return variables
 
     def validate_content(self, attrs: dict[str, Any], channel: str | None) -> dict[str, Any]:
         if "template" in attrs:
@@ -77,11 +61,6 @@ class MessageContentSerializer(serializers.Serializer[Any]):
             raise_field_error(
                 "template_id", code="channel_mismatch", message=f"Not a {channel} template."
             )
-        for name in ("project", "appointment"):
-            if attrs.get(name) and attrs[name].contact_id != self.context["contact"].id:
-                raise_field_error(
-                    f"{name}_id", code="wrong_contact", message=f"The {name} has another contact."
-                )
 
     def validate_text_content(self, attrs: dict[str, Any], channel: str | None) -> None:
         if "body" not in attrs:

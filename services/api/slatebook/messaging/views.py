@@ -9,7 +9,6 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from slatebook.contacts.models import Contact
-from slatebook.core.serializers import validate_input
 from slatebook.messaging.conversations import get_or_create_conversation, mark_answered
 from slatebook.messaging.device_sms import record_device_sms
 from slatebook.messaging.models import (
@@ -41,7 +40,7 @@ from slatebook.workspaces.base_views import WorkspaceViewSet
 MESSAGES = Message.objects.select_related("sender", "media_asset", "activity__actor")
 
 
-class ConversationViewSet(WorkspaceViewSet[Conversation]):
+class ConversationViewSet(WorkspaceViewSet[Any]):
     queryset = Conversation.objects.select_related("contact").order_by("-last_message_at", "-id")
     serializer_class = ConversationDetailSerializer
     required_access = dict.fromkeys(
@@ -114,7 +113,7 @@ class ConversationViewSet(WorkspaceViewSet[Conversation]):
     def list_messages(self, request: Request, pk: UUID) -> Response:
         """List messages and activity entries, newest first."""
         messages = MESSAGES.filter(match_visible_entry(self.member), conversation=self.get_object())
-        page = self.paginate_queryset(messages.order_by("-created_at", "-id"))
+        page: Any = self.paginate_queryset(messages.order_by("-created_at", "-id"))
         return self.get_paginated_response(MessageSerializer(page, many=True).data)
 
     @extend_schema(request=SendMessageSerializer, responses={201: MessageSerializer})
@@ -135,9 +134,7 @@ class ConversationViewSet(WorkspaceViewSet[Conversation]):
 
     def validate_send(self, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
         contact = self.get_object().contact
-        context = {"member": self.member, "contact": contact}
-        fields = validate_input(serializer_class, self.request.data, context=context)
-        return {**fields, "contact": contact, "sender": self.member}
+        return {**self.validate_body(serializer_class), "contact": contact, "sender": self.member}
 
     def build_detail_response(self, conversation: Conversation) -> Response:
         [row] = load_conversation_rows([conversation], member=self.member)

@@ -37,6 +37,15 @@ from slatebook.messaging.unread import get_unread_totals, mark_read
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.base_views import WorkspaceViewSet
 
+LIST_COLUMNS = [
+    "workspace_id",
+    "created_at",
+    "last_message_id",
+    "last_message_at",
+    "has_messages",
+    "is_awaiting_reply",
+    "contact__full_name",
+]
 MESSAGES = Message.objects.select_related("sender", "media_asset", "activity__actor")
 
 
@@ -75,7 +84,8 @@ class ConversationViewSet(WorkspaceViewSet[Any]):
         parameters=[ConversationQuerySerializer], responses=ConversationSerializer(many=True)
     )
     def list(self, request: Request) -> Response:
-        page: Any = self.paginate_queryset(self.filter_queryset(self.get_queryset()))  # type: ignore[arg-type]
+        conversations = self.filter_queryset(self.get_queryset().only(*LIST_COLUMNS))  # type: ignore[arg-type]
+        page: Any = self.paginate_queryset(conversations)
         rows: Any = load_conversation_rows(page, member=self.member)
         return self.get_paginated_response(ConversationSerializer(rows, many=True).data)
 

@@ -16,6 +16,7 @@ from slatebook.messaging.conversations import append_message, lock_conversation,
 from slatebook.messaging.models import Message
 from slatebook.messaging.unread import increment_unread_counts
 from slatebook.projects.models import Project
+from slatebook.workflows.models import Workflow
 
 SMS_NUMBER = "+447700900000"
 INBOUND_EMAIL_ADDRESS = "hello@in.northlight.example"
@@ -67,6 +68,7 @@ def create_demo_conversations(studio: DemoStudio) -> None:
     for name, rows in MESSAGE_ROWS.items():
         for age_hours, channel, state, body in rows:
             create_message(studio.contacts[name], age_hours, channel, state, body=body)
+    record_unanswered_call(studio)
     create_showreel_message(studio)
     for name in ANSWERED_NAMES:
         mark_answered(conversation=lock_conversation(studio.contacts[name]))
@@ -101,6 +103,19 @@ def create_message(
         increment_unread_counts(conversation)
     if not is_inbound:
         mark_answered(conversation=conversation)
+
+
+def record_unanswered_call(studio: DemoStudio) -> None:
+    workflow = Workflow.objects.get(workspace=studio.workspace, name="Follow-up")
+    record_activity(
+        contact=studio.contacts["Amara"],
+        kind=Activity.Kind.CALL,
+        actor=studio.owner,
+        outcome=Activity.Outcome.NO_ANSWER,
+        workflow_id=workflow.id,
+        workflow_name=workflow.name,
+        created_at=timezone.now() - timedelta(hours=49),
+    )
 
 
 def create_showreel_message(studio: DemoStudio) -> None:

@@ -10455,17 +10455,6 @@ components:
       type: object
       description: Either `body`, or the `templateId` of an SMS template.
       properties:
-        idempotencyKey:
-          type: string
-          minLength: 1
-          maxLength: 64
-        body:
-          type: string
-          minLength: 1
-          maxLength: 20000
-        templateId:
-          type: string
-          format: uuid
         projectId:
           type:
           - string
@@ -10481,6 +10470,17 @@ components:
           additionalProperties:
             type: string
             maxLength: 200
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        templateId:
+          type: string
+          format: uuid
       required:
       - idempotencyKey
     RefreshTokenRequest:
@@ -10678,17 +10678,6 @@ components:
       description: Either `channel` and `body`, or `templateId`. `subject` applies
         to e-mail.
       properties:
-        idempotencyKey:
-          type: string
-          minLength: 1
-          maxLength: 64
-        body:
-          type: string
-          minLength: 1
-          maxLength: 20000
-        templateId:
-          type: string
-          format: uuid
         projectId:
           type:
           - string
@@ -10704,6 +10693,17 @@ components:
           additionalProperties:
             type: string
             maxLength: 200
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 64
+        body:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        templateId:
+          type: string
+          format: uuid
         channel:
           enum:
           - sms

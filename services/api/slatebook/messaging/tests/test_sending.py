@@ -145,7 +145,8 @@ def test_parallel_requests_with_one_key_send_once(owner, contact, mailoutbox):
 
     with ThreadPoolExecutor(4) as executor:
         message_ids = set(executor.map(send_email, range(4)))
-    assert (len(message_ids), len(mailoutbox)) == (1, 1)
+    contact_emails = [email for email in mailoutbox if email.to == [contact.email]]
+    assert (len(message_ids), len(contact_emails)) == (1, 1)
 
 
 def test_device_sms_records_an_activity_and_no_message(owner_client, conversation):

@@ -131,6 +131,9 @@ def parse_number(text: str, *, decimal_separator: str) -> float:
 
 def parse_date(text: str, *, date_order: str) -> date:
     """Without `date_order`, a numeric date is accepted only if it has one valid reading."""
+    if re.fullmatch(r"\d{4}-\d\d-\d\d", text):
+        with suppress(ValueError):
+            return date.fromisoformat(text)
     without_time = re.sub(r"[T ]\d{1,2}:\d\d.*|(?<=\d)(st|nd|rd|th)\b", "", text)
     words = " ".join(re.split(r"[\s,./-]+", without_time)).strip()
     formats = [

@@ -6,6 +6,7 @@ from slatebook.contact_files.cells import unescape_formula
 from slatebook.contact_files.mapping import detect_header_target, detect_value_target
 from slatebook.contact_files.models import ColumnTarget, ContactImport
 from slatebook.contact_files.tables import (
+    MAX_CELL_LENGTH,
     MAX_COLUMN_COUNT,
     Row,
     Table,
@@ -31,6 +32,10 @@ def read_csv(text: str) -> Table:
     # Spreadsheets that write decimal commas delimit with semicolons.
     decimal_separator = ContactImport.DecimalSeparator.POINT if delimiter == "," else ""
     return Table(ContactImport.Format.CSV, headers, rows, decimal_separator)
+
+
+def clean_cell(cell: str) -> str:
+    return unescape_formula(cell.strip())[:MAX_CELL_LENGTH]
 
 
 def has_address(cells: list[str]) -> bool:
@@ -80,7 +85,7 @@ def read_rows(text: str, *, delimiter: str, first_row_number: int) -> list[Row]:
                     "too_many_columns", f"A file is limited to {MAX_COLUMN_COUNT} columns."
                 )
             check_row_count(len(rows))
-            rows.append((number, [cell and unescape_formula(cell.strip()) for cell in cells]))
+            rows.append((number, [cell and clean_cell(cell) for cell in cells]))
     except csv.Error as error:
         raise_file_error(
             "unreadable_file",

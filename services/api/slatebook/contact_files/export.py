@@ -12,6 +12,21 @@ from slatebook.core.pagination import get_page
 from slatebook.workspaces.models import Member
 
 PAGE_SIZE = 2000
+SELECTED_FIELDS = [
+    "id",
+    "full_name",
+    "first_name",
+    "last_name",
+    "email",
+    "phone",
+    "company",
+    "type",
+    "tags",
+    "owner_id",
+    "source",
+    "created_at",
+    "custom_values",
+]
 # Excel reads a CSV file as UTF-8 only if it starts with this.
 BYTE_ORDER_MARK = "\ufeff"
 
@@ -21,9 +36,13 @@ def stream_contacts_csv(member: Member) -> Iterator[str]:
     fields = list(CustomField.objects.filter_by_access(member))
     owner_emails = dict(Member.objects.filter_by_access(member).values_list("id", "email"))
     timezone = ZoneInfo(member.workspace.timezone)
-    contacts = Contact.objects.filter_by_access(member).order_by("full_name", "id")
+    contacts: Any = (
+        Contact.objects.filter_by_access(member)
+        .order_by("full_name", "id")
+        .values_list(*SELECTED_FIELDS, named=True)
+    )
 
-    def build_row(contact: Contact) -> list[Any]:
+    def build_row(contact: Any) -> list[Any]:
         return [
             contact.first_name,
             contact.last_name,
@@ -32,7 +51,7 @@ def stream_contacts_csv(member: Member) -> Iterator[str]:
             contact.company,
             contact.type,
             join_tags(contact.tags),
-            owner_emails.get(contact.owner_id, "") if contact.owner_id else "",
+            owner_emails.get(contact.owner_id, ""),
             contact.source,
             contact.created_at.astimezone(timezone).date().isoformat(),
             *(contact.custom_values.get(str(field.id), "") for field in fields),

@@ -10,6 +10,7 @@ from rest_framework.exceptions import ValidationError
 from slatebook.contact_files import cells as cell_values
 from slatebook.contact_files.cells import CellError, Reason
 from slatebook.contact_files.models import ColumnTarget, ContactImport
+from slatebook.contact_files.tables import MAX_CELL_LENGTH
 from slatebook.contacts.custom_values import MAX_TEXT_LENGTH, CustomValue, validate_custom_value
 from slatebook.contacts.models import MAX_TAG_COUNT, MAX_TAG_LENGTH, Contact, CustomField
 from slatebook.contacts.services import build_full_name, deduplicate_labels, prepare_contact
@@ -44,14 +45,16 @@ class RowConverter:
             raise CellError(Reason.EXTRA_CELLS)
         first_name, last_name = self.read_names(cells)
         parse_phone = partial(cell_values.parse_phone, region=self.actor.workspace.phone_region)
+        email = self.parse_cell(cells, ColumnTarget.EMAIL, cell_values.parse_email)
+        phone = self.parse_cell(cells, ColumnTarget.PHONE, parse_phone)
         contact_type = self.parse_cell(cells, ColumnTarget.TYPE, parse_contact_type)
         contact = Contact(
             workspace_id=self.actor.workspace_id,
             source=Contact.Source.IMPORT,
             first_name=first_name,
             last_name=last_name,
-            email=self.parse_cell(cells, ColumnTarget.EMAIL, cell_values.parse_email) or "",
-            phone=self.parse_cell(cells, ColumnTarget.PHONE, parse_phone) or "",
+            email=email or "",
+            phone=phone or "",
             company=self.read_text(cells, ColumnTarget.COMPANY),
             type=contact_type or self.contact_import.default_type,
             tags=self.read_tags(cells),
@@ -106,7 +109,7 @@ class RowConverter:
         tags = []
         for header, text in self.list_cells(cells, ColumnTarget.TAGS):
             tags += cell_values.split_tags(text)
-            if any(len(tag) > MAX_TAG_LENGTH for tag in tags):
+            if len(text) >= MAX_CELL_LENGTH or any(len(tag) > MAX_TAG_LENGTH for tag in tags):
                 raise CellError(Reason.TOO_LONG, header=header, value=text)
         return deduplicate_labels(tags)
 

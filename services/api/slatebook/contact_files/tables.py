@@ -9,6 +9,8 @@ MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
 MAX_LABEL_LENGTH = 100
+# Longer than any field allows, so a truncated cell refuses its row if its column is mapped.
+MAX_CELL_LENGTH = 4000
 
 # A row number and its cells.
 Row = tuple[int, list[str]]

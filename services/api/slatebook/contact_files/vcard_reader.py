@@ -10,7 +10,7 @@ from vobject.icalendar import stringToTextValues
 
 from slatebook.contact_files.cells import join_tags
 from slatebook.contact_files.models import ContactImport
-from slatebook.contact_files.tables import Table, check_row_count, raise_file_error
+from slatebook.contact_files.tables import MAX_CELL_LENGTH, Table, check_row_count, raise_file_error
 
 HEADERS = ["First name", "Last name", "Full name", "E-mail", "Phone", "Company", "Tags"]
 CARD_START_PATTERN = re.compile(r"^BEGIN:VCARD", re.IGNORECASE | re.MULTILINE)
@@ -29,7 +29,7 @@ def read_vcards(text: str) -> Table:
             if CARD_START_PATTERN.match(line):
                 cards.append(defaultdict(list))
             elif PROPERTY_PATTERN.match(line):
-                content_line = textLineToContentLine(line, line_number)
+                content_line = textLineToContentLine(line[:MAX_CELL_LENGTH], line_number)
                 cards[-1][content_line.name].append(content_line)
         rows = [(number, build_cells(card)) for number, card in enumerate(cards, start=1)]
     except (ParseError, UnicodeError, LookupError):
@@ -44,7 +44,7 @@ def build_cells(card: Card) -> list[str]:
     return [
         first_name,
         last_name,
-        ",".join(split_value(card["FN"], None)),
+        ", ".join(split_value(card["FN"], ",")),
         join_addresses(card["EMAIL"]),
         join_addresses(card["TEL"]),
         next(iter(split_value(card["ORG"], ";")), ""),
@@ -52,7 +52,7 @@ def build_cells(card: Card) -> list[str]:
     ]
 
 
-def split_value(lines: list[Any], separator: str | None) -> list[str]:
+def split_value(lines: list[Any], separator: str) -> list[str]:
     """Return the unescaped parts of the first line's value."""
     if not lines:
         return []
@@ -67,4 +67,5 @@ def join_addresses(lines: list[Any]) -> str:
         value = re.sub(r"^(tel|mailto):|;.*", "", line.value.strip(), flags=re.IGNORECASE)
         if value and "FAX" not in types:
             ranked_values.append((("PREF" not in types, "CELL" not in types), value))
-    return "; ".join(value for _, value in sorted(ranked_values, key=lambda pair: pair[0]))
+    ranked_values.sort(key=lambda pair: pair[0])
+    return "; ".join(value for _, value in ranked_values)[:MAX_CELL_LENGTH]

@@ -66,7 +66,8 @@ class ContactImportViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[
     @extend_schema(responses=RefusedRowSerializer(many=True))
     @action(detail=True, url_path="refused-rows")
     def list_refused_rows(self, request: Request, pk: UUID) -> Response:
-        page = self.paginate_queryset(self.get_object().refused_rows.order_by("row_number"))
+        refused_rows: Any = self.get_object().refused_rows.order_by("row_number")
+        page: Any = self.paginate_queryset(refused_rows)
         return self.get_paginated_response(RefusedRowSerializer(page, many=True).data)
 
 

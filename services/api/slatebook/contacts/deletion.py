@@ -11,6 +11,7 @@ from slatebook.contacts.signals import contact_deleted, contact_restored
 from slatebook.funnels.models import Opportunity
 from slatebook.messaging.models import Conversation
 from slatebook.projects.models import Project
+from slatebook.scheduling.locking import retry_on_deadlock
 from slatebook.scheduling.models import Appointment
 from slatebook.workflows.models import WorkflowRun
 from slatebook.workspaces.access import Access
@@ -23,10 +24,7 @@ def summarize_deletion(*, contact: Contact, member: Member) -> dict[str, Any]:
     def count_records(records: Any, access: Access) -> int | None:
         return records.filter(contact=contact).count() if member.has_access(access) else None
 
-    future_appointments = Appointment.objects.filter(
-        start_utc__gt=timezone.now(),
-        status__in=[Appointment.Status.SCHEDULED, Appointment.Status.CONFIRMED],
-    )
+    future_appointments = Appointment.objects.filter_future().exclude_cancelled()
     conversation_count = count_records(
         Conversation.objects.filter(has_messages=True), Access.CONVERSATIONS
     )
@@ -41,6 +39,7 @@ def summarize_deletion(*, contact: Contact, member: Member) -> dict[str, Any]:
     }
 
 
+@retry_on_deadlock
 @transaction.atomic
 def delete_contact(*, contact: Contact, actor: Member) -> None:
     contact = Contact.objects.select_for_update().get(id=contact.id)
@@ -61,6 +60,7 @@ def get_restorable_contact(*, member: Member, contact_id: UUID) -> Contact:
     return contact
 
 
+@retry_on_deadlock
 @transaction.atomic
 def restore_contact(*, contact: Contact, actor: Member) -> tuple[Contact, list[dict[str, Any]]]:
     """Return the contact and the cancelled appointments that could not be reinstated."""

@@ -30,6 +30,7 @@ def create_index_rows(contacts: list[Contact]) -> None:
             workspace_id=contact.workspace_id,
             contact_id=contact.id,
             name=tag,
+            owner_id=contact.owner_id,
             full_name=contact.full_name,
         )
         for contact in contacts

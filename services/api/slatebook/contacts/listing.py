@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from slatebook.contacts.models import Contact, ContactTag, match_visible_contact
+from slatebook.contacts.models import Contact, ContactTag
 from slatebook.core.pagination import KeysetPagination
 from slatebook.core.phone_numbers import normalize_phone
 from slatebook.workspaces.access import Access
@@ -17,6 +17,13 @@ from slatebook.workspaces.models import Member
 MAX_TOTAL = 5000
 MAX_TAG_SUGGESTION_COUNT = 100
 MAX_DUPLICATE_COUNT = 5
+
+
+def match_visible_tag(member: Member, *, prefix: str = "") -> Q:
+    """Return the condition on the first column of the tag index that serves `member`."""
+    if member.has_access(Access.ALL_CONTACTS):
+        return Q(**{f"{prefix}workspace_id": member.workspace_id})
+    return Q(**{f"{prefix}owner_id": member.id})
 
 
 def list_contacts(
@@ -29,7 +36,9 @@ def list_contacts(
         .filter_by_search(search, workspace=member.workspace)
     )
     if tag:
-        contacts = contacts.filter(tag_rows__workspace_id=member.workspace_id, tag_rows__name=tag)
+        contacts = contacts.filter(
+            match_visible_tag(member, prefix="tag_rows__"), tag_rows__name=tag
+        )
     if new_lead_days:
         return contacts.filter_new_leads(new_lead_days).order_by("-created_at", "-id")
     if tag:
@@ -70,11 +79,9 @@ class ContactPagination(KeysetPagination):
 
 
 def list_tag_suggestions(*, member: Member, search: str = "") -> list[str]:
-    tags = ContactTag.objects.filter(workspace_id=member.workspace_id)
+    tags = ContactTag.objects.filter(match_visible_tag(member))
     if search:
         tags = tags.filter(name__istartswith=search)
-    if not member.has_access(Access.ALL_CONTACTS):
-        tags = tags.filter(match_visible_contact(member, prefix="contact__"))
     names = tags.order_by("name").values_list("name", flat=True).distinct()
     return list(names[:MAX_TAG_SUGGESTION_COUNT])
 

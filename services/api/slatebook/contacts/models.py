@@ -99,7 +99,9 @@ class ContactSearchToken(models.Model):
     """One searchable word of a contact. The column's collation ignores case and accents."""
 
     workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="+", db_index=False)
-    contact = models.ForeignKey(Contact, models.CASCADE, related_name="search_tokens")
+    contact = models.ForeignKey(
+        Contact, models.CASCADE, related_name="search_tokens", db_index=False
+    )
     token = models.CharField(max_length=MAX_TOKEN_LENGTH)
 
     class Meta:
@@ -115,11 +117,15 @@ class ContactTag(models.Model):
     workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="+", db_index=False)
     contact = models.ForeignKey(Contact, models.CASCADE, related_name="tag_rows", db_index=False)
     name = models.CharField(max_length=MAX_TAG_LENGTH)
-    # A copy of the contact's name, so that one index both filters by tag and sorts the list.
+    # Copied from the contact, so that one index both filters by tag and sorts the list.
+    owner = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+", db_index=False)
     full_name = models.CharField(max_length=201)
 
     class Meta:
-        indexes = [models.Index(fields=["workspace", "name", "full_name", "contact"])]
+        indexes = [
+            models.Index(fields=["workspace", "name", "full_name", "contact"]),
+            models.Index(fields=["owner", "name", "full_name", "contact"]),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["contact", "name"], name="unique_contact_tag")
         ]

@@ -79,7 +79,7 @@ class ContactDetailSerializer(ContactSerializer):
 
     @extend_schema_field(ContactVideoSerializer(many=True))
     def get_videos(self, contact: Contact) -> Any:
-        videos = contact.videos.select_related("asset") if contact.custom_values else []
+        videos = list(contact.videos.select_related("asset")) if contact.custom_values else []
         return ContactVideoSerializer(videos, many=True).data
 
 

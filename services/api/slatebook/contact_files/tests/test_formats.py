@@ -50,6 +50,12 @@ def test_file_imports_as_saved(import_file, name):
     assert list_contacts() == [ZOE]
 
 
+@pytest.mark.parametrize("name", ["Иван", "€5", "🎬"])
+def test_short_utf8_file_is_not_read_as_windows_1252(import_file, name):
+    import_file(f"Name,Email\n{name},m@example.com\n")
+    assert Contact.objects.get().first_name == name
+
+
 def test_file_without_a_header_keeps_its_first_row(import_file):
     import_file(
         "Zoë O’Neill,zoe@example.com,07700 900123", columns=[{"index": 0, "target": "full_name"}]

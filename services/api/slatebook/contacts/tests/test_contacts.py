@@ -10,9 +10,11 @@ from slatebook.core.phone_numbers import normalize_phone
 from slatebook.core.tests.api_client import (
     create_client,
     get_field_error_codes,
+    get_result_ids,
 )
 from slatebook.workspaces.models import Member
 from slatebook.workspaces.signals import member_removed
+from slatebook.workspaces.tests.factories import MemberFactory
 
 FIXTURE_PATH = settings.BASE_DIR.parents[1] / "packages/contracts/fixtures/phone-numbers.json"
 PHONE_CASES = json.loads(FIXTURE_PATH.read_text())
@@ -60,11 +62,12 @@ def test_adding_a_present_tag_changes_nothing(owner):
     assert add_contact_tag(contact=contact, tag="Wedding").tags == ["wedding"]
 
 
-def test_successor_takes_over_contacts(assigned_member, owner):
-    contact = create_owned_contact(assigned_member)
-    member_removed.send(Member, member=assigned_member, successor=owner)
-    contact.refresh_from_db()
-    assert contact.owner == owner
+def test_successor_takes_over_contacts(assigned_member, workspace):
+    leaver = MemberFactory(workspace=workspace)
+    contact = create_owned_contact(leaver, tags=["wedding"])
+    member_removed.send(Member, member=leaver, successor=assigned_member)
+    response = create_client(assigned_member).get("/contacts?tag=wedding")
+    assert get_result_ids(response) == [str(contact.id)]
 
 
 def test_contact_created_by_an_assigned_member_is_theirs(assigned_member, owner):

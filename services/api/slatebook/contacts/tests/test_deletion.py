@@ -1,8 +1,12 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import create_client, get_result_ids
 from slatebook.projects.tests.factories import create_owned_project
+from slatebook.scheduling.tests.factories import create_appointment
 
 
 @pytest.fixture
@@ -27,13 +31,23 @@ def test_restore_brings_back_projects_and_tags(owner_client, owner, contact):
     assert get_result_ids(owner_client.get("/projects")) == [str(project.id)]
 
 
+def test_restore_names_the_appointment_whose_slot_is_taken(owner_client, owner, contact):
+    appointment = create_appointment(owner, contact=contact)
+    owner_client.delete(f"/contacts/{contact.id}")
+    create_appointment(owner, start_utc=appointment.start_utc)
+    restoration = owner_client.post(f"/contacts/{contact.id}/restore").json()
+    assert [row["id"] for row in restoration["unrestoredAppointments"]] == [str(appointment.id)]
+
+
 def test_summary_counts_what_goes_with_the_contact(owner_client, owner, contact):
     create_owned_project(owner, contact=contact)
     create_owned_project(owner)
+    create_appointment(owner, contact=contact)
+    create_appointment(owner, contact=contact, start_utc=timezone.now() - timedelta(days=1))
     assert owner_client.get(f"/contacts/{contact.id}/deletion-summary").json() == {
         "projectCount": 1,
         "opportunityCount": 0,
-        "futureAppointmentCount": 0,
+        "futureAppointmentCount": 1,
         "hasConversation": False,
         "runningWorkflowCount": 0,
     }

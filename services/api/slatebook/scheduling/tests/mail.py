@@ -1,7 +1,10 @@
 from email import message_from_bytes, policy
 from unittest.mock import patch
 
+from django.core import mail
 from icalendar import Calendar
+
+from slatebook.workspaces.models import Member
 
 
 def simulate_smtp_outage():
@@ -20,3 +23,10 @@ def parse_attachment(email):
 
 def parse_event(email):
     return parse_attachment(email).events[0]
+
+
+def list_contact_emails():
+    """Return the sent e-mails except the team's notifications of leads and bookings."""
+    return [
+        email for email in mail.outbox if not Member.objects.filter(email__in=email.to).exists()
+    ]

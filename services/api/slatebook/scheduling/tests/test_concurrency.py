@@ -13,6 +13,7 @@ from slatebook.scheduling.locking import MYSQL_DEADLOCK_ERROR, retry_on_deadlock
 from slatebook.scheduling.models import Appointment
 from slatebook.scheduling.tests.api import build_booking_body, parse_time, patch_appointment
 from slatebook.scheduling.tests.factories import create_appointment, create_resource
+from slatebook.scheduling.tests.mail import list_contact_emails
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -27,10 +28,10 @@ def build_booking_sender(actor, clock_time="10:00", **options):
     return partial(create_client(actor).post, "/appointments", body)
 
 
-def test_one_of_50_requests_for_a_slot_is_booked(ana, mailoutbox):
+def test_one_of_50_requests_for_a_slot_is_booked(ana):
     statuses = send_concurrently([build_booking_sender(ana) for _ in range(50)])
     assert statuses == [201] + [409] * 49
-    assert (Appointment.objects.count(), len(mailoutbox)) == (1, 1)
+    assert (Appointment.objects.count(), len(list_contact_emails())) == (1, 1)
 
 
 def test_overlapping_requests_for_a_member_book_one(ana):

@@ -7,7 +7,7 @@ from slatebook.core.tests.api_client import create_client
 from slatebook.scheduling.tasks import enqueue_due_appointment_emails
 from slatebook.scheduling.tests.api import NOW, parse_time, post_booking
 from slatebook.scheduling.tests.factories import create_appointment
-from slatebook.scheduling.tests.mail import parse_event, simulate_smtp_outage
+from slatebook.scheduling.tests.mail import list_contact_emails, parse_event, simulate_smtp_outage
 
 
 @pytest.fixture
@@ -35,8 +35,8 @@ def send_emails_due_in(clock, *, seconds):
     enqueue_due_appointment_emails()
 
 
-def list_email_states(mailoutbox):
-    return [email.subject.partition(":")[0] for email in mailoutbox]
+def list_email_states():
+    return [email.subject.partition(":")[0] for email in list_contact_emails()]
 
 
 def test_deletion_cancels_only_future_appointments(owner, contact):
@@ -54,31 +54,29 @@ def test_past_appointment_of_a_deleted_contact_shows_as_busy(owner, owner_client
     assert [entry["visibility"] for entry in entries] == ["busy"]
 
 
-def test_cancellation_email_waits_for_the_undo_period(owner, contact, mailoutbox, clock):
+def test_cancellation_email_waits_for_the_undo_period(owner, contact, clock):
     post_booking(owner, contact=contact)
     delete_contact(contact)
     send_emails_due_in(clock, seconds=10)
-    assert list_email_states(mailoutbox) == ["Booked"]
+    assert list_email_states() == ["Booked"]
     send_emails_due_in(clock, seconds=30)
-    assert list_email_states(mailoutbox) == ["Booked", "Cancelled"]
+    assert list_email_states() == ["Booked", "Cancelled"]
 
 
-def test_queued_confirmation_does_not_announce_the_deletion_early(
-    owner, contact, mailoutbox, clock
-):
+def test_queued_confirmation_does_not_announce_the_deletion_early(owner, contact, clock):
     with simulate_smtp_outage():
         post_booking(owner, contact=contact)
     clock.shift(timedelta(minutes=1))
     delete_contact(contact)
     send_emails_due_in(clock, seconds=1)
-    assert mailoutbox == []
+    assert list_contact_emails() == []
 
 
-def test_contact_who_was_never_notified_gets_no_cancellation(owner, contact, mailoutbox, clock):
+def test_contact_who_was_never_notified_gets_no_cancellation(owner, contact, clock):
     post_booking(owner, contact=contact, notifyContact=False)
     delete_contact(contact)
     send_emails_due_in(clock, seconds=60)
-    assert mailoutbox == []
+    assert list_contact_emails() == []
 
 
 def test_undo_restores_the_previous_statuses(owner, contact):
@@ -91,21 +89,21 @@ def test_undo_restores_the_previous_statuses(owner, contact):
     assert list_statuses(contact) == ["confirmed", "cancelled", "scheduled"]
 
 
-def test_undo_withdraws_the_cancellation_email(owner, contact, mailoutbox, clock):
+def test_undo_withdraws_the_cancellation_email(owner, contact, clock):
     post_booking(owner, contact=contact)
     delete_contact(contact)
     restore_contact(contact)
     send_emails_due_in(clock, seconds=60)
-    assert list_email_states(mailoutbox) == ["Booked"]
+    assert list_email_states() == ["Booked"]
 
 
-def test_undo_after_the_cancellation_email_sends_the_event_again(owner, contact, mailoutbox, clock):
+def test_undo_after_the_cancellation_email_sends_the_event_again(owner, contact, clock):
     post_booking(owner, contact=contact)
     delete_contact(contact)
     send_emails_due_in(clock, seconds=31)
     restore_contact(contact)
-    assert list_email_states(mailoutbox) == ["Booked", "Cancelled", "Updated"]
-    assert [parse_event(email)["sequence"] for email in mailoutbox] == [0, 1, 2]
+    assert list_email_states() == ["Booked", "Cancelled", "Updated"]
+    assert [parse_event(email)["sequence"] for email in list_contact_emails()] == [0, 1, 2]
 
 
 def test_undo_names_an_appointment_whose_slot_was_taken(owner, contact):

@@ -1,0 +1,22 @@
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// FlashList renders no row until it has measured itself, and Jest has no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 70 }),
+}));
+// Tests open no network connection. `emitServerEvent` drives the socket.
+jest.mock('socket.io-client', () => ({ io: () => require('./test-socket').createTestSocket() }));
+
+// The stack navigator reads a deprecated React Native export when it loads.
+const { warn } = console;
+console.warn = (message, ...args) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...args);
+};

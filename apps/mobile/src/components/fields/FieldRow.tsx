@@ -1,0 +1,26 @@
+import { spacing } from '@slatebook/design-tokens';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface FieldRowProps {
+  /** The fields stack when they would be narrower than this. */
+  minFieldWidth?: number;
+  children: ReactNode;
+}
+
+export function FieldRow({ minFieldWidth = 160, children }: FieldRowProps) {
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((field, index) => (
+        <View key={index} style={[styles.cell, { flexBasis: minFieldWidth }]}>
+          {field}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

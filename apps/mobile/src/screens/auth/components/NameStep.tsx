@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod/mini';
+
+import { signOut, useRenameUser } from '../../../api/account-api';
+import { Button, FormTextField } from '../../../components';
+import { applyServerErrors } from '../../../utils/forms';
+import { requiredTextSchema } from '../../../utils/schemas';
+import { EntryScreen } from './EntryScreen';
+
+const formSchema = z.object({ name: requiredTextSchema });
+
+export function NameStep() {
+  const { t } = useTranslation();
+  const renameUser = useRenameUser();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
+  const submitForm = form.handleSubmit(({ name }) =>
+    renameUser.mutate(name, { onError: (error) => applyServerErrors(form, error) }),
+  );
+
+  return (
+    <EntryScreen
+      title={t('auth.name.title')}
+      subtitle={t('auth.name.subtitle')}
+      errorMessage={form.formState.errors.root?.message}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('auth.name.label')}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoFocus
+        enterKeyHint="next"
+        maxLength={100}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button
+        label={t('common.actions.continue')}
+        isLoading={renameUser.isPending}
+        requiresNetwork
+        onPress={() => submitForm()}
+      />
+      <Button label={t('auth.signOut')} variant="plain" onPress={signOut} />
+    </EntryScreen>
+  );
+}

@@ -1,0 +1,140 @@
+import type { Contact } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useContacts, useSaveContact } from '../../../api/contacts-api';
+import {
+  Button,
+  EmptyState,
+  FormScrollView,
+  NoResultsState,
+  Notice,
+  PagedList,
+  SearchField,
+  Sheet,
+} from '../../../components';
+import { useAccess } from '../../../hooks/useMembership';
+import { applyServerErrors } from '../../../utils/forms';
+import { getContactFormValues, useContactForm } from '../contact-form';
+import { ContactBasicFields } from './ContactBasicFields';
+import { ContactRow } from './ContactRow';
+
+interface PickerStepProps {
+  onSelect(contact: Contact): void;
+  onSwitchStep(): void;
+}
+
+function SearchStep({ onSelect, onSwitchStep }: PickerStepProps) {
+  const { t } = useTranslation();
+  const canCreate = useAccess('contacts');
+  const [search, setSearch] = useState('');
+  const query = useContacts({ search });
+  const renderRow = useCallback(
+    (contact: Contact) => <ContactRow contact={contact} onPress={() => onSelect(contact)} />,
+    [onSelect],
+  );
+  const emptyState = (
+    <EmptyState
+      icon={UsersRound}
+      title={t('contacts.list.emptyTitle')}
+      message={t('contacts.list.emptyMessage')}
+    />
+  );
+  return (
+    <View style={styles.searchStep}>
+      <SearchField
+        placeholder={t('contacts.list.search')}
+        onSearch={setSearch}
+        style={styles.pinned}
+      />
+      <PagedList
+        query={query}
+        renderRow={renderRow}
+        empty={search ? <NoResultsState /> : emptyState}
+      />
+      {canCreate && (
+        <Button
+          label={t('contacts.picker.create')}
+          icon={Plus}
+          variant="secondary"
+          requiresNetwork
+          onPress={onSwitchStep}
+          style={styles.pinned}
+        />
+      )}
+    </View>
+  );
+}
+
+function CreateStep({
+  newContactType,
+  onSelect,
+  onSwitchStep,
+}: PickerStepProps & { newContactType?: Contact['type'] }) {
+  const { t } = useTranslation();
+  const form = useContactForm(getContactFormValues({ type: newContactType }));
+  const saveContact = useSaveContact();
+  const submitForm = form.handleSubmit((values) =>
+    saveContact.mutate(values, {
+      onSuccess: onSelect,
+      onError: (error) => applyServerErrors(form, error),
+    }),
+  );
+  const errorMessage = form.formState.errors.root?.message;
+  return (
+    <FormScrollView>
+      <ContactBasicFields form={form} />
+      {errorMessage ? <Notice tone="red" message={errorMessage} /> : null}
+      <Button
+        label={t('contacts.picker.createAndChoose')}
+        isLoading={saveContact.isPending}
+        requiresNetwork
+        onPress={() => submitForm()}
+      />
+      <Button label={t('contacts.picker.backToSearch')} variant="plain" onPress={onSwitchStep} />
+    </FormScrollView>
+  );
+}
+
+export interface ContactPickerSheetProps {
+  title: string;
+  /** The type of a contact that is created here. Defaults to lead. */
+  newContactType?: Contact['type'];
+  isVisible: boolean;
+  onSelect(contact: Contact): void;
+  onClose(): void;
+}
+
+/** Searches the member's contacts, or creates one. */
+export function ContactPickerSheet({
+  newContactType,
+  onSelect,
+  ...sheetProps
+}: ContactPickerSheetProps) {
+  const [isCreating, setIsCreating] = useState(false);
+  const stepProps: PickerStepProps = {
+    onSelect: (contact) => {
+      sheetProps.onClose();
+      onSelect(contact);
+    },
+    onSwitchStep: () => setIsCreating(!isCreating),
+  };
+  return (
+    <Sheet hasOwnScroll onHidden={() => setIsCreating(false)} {...sheetProps}>
+      {isCreating ? (
+        <CreateStep newContactType={newContactType} {...stepProps} />
+      ) : (
+        <SearchStep {...stepProps} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchStep: { flexShrink: 1, height: 560 },
+  pinned: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+});

@@ -1,0 +1,38 @@
+import { create } from 'zustand';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OverlayState {
+  /** The open sheets, topmost last. iOS presents a modal only from the topmost one. */
+  sheetIds: string[];
+  /** The modals in their exit animation. iOS drops a modal that is presented meanwhile. */
+  closingIds: string[];
+  confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+}
+
+export const useOverlayStore = create<OverlayState>(() => ({
+  sheetIds: [],
+  closingIds: [],
+  confirmation: null,
+}));
+
+/** Adds `id` to a list, and returns the function that removes it. */
+export function registerOverlay(list: 'sheetIds' | 'closingIds', id: string): () => void {
+  useOverlayStore.setState((state) => ({ [list]: [...state[list], id] }));
+  return () =>
+    useOverlayStore.setState((state) => ({ [list]: state[list].filter((other) => other !== id) }));
+}
+
+/** Shows the confirmation dialog, and resolves with the answer once it has closed. */
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  useOverlayStore.getState().confirmation?.resolve(false);
+  return new Promise((resolve) =>
+    useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }),
+  );
+}

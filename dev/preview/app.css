@@ -1,0 +1,35 @@
+@font-face {
+  font-family: Geist-Regular;
+  src: url('../../apps/mobile/src/assets/fonts/Geist-Regular.ttf');
+}
+@font-face {
+  font-family: Geist-Medium;
+  src: url('../../apps/mobile/src/assets/fonts/Geist-Medium.ttf');
+}
+@font-face {
+  font-family: Geist-SemiBold;
+  src: url('../../apps/mobile/src/assets/fonts/Geist-SemiBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+
+/* A phone has no text selection on labels, no scroll bar track and no browser focus ring. */
+* {
+  scrollbar-width: none;
+  user-select: none;
+  -webkit-font-smoothing: antialiased;
+}
+input,
+textarea {
+  outline: none;
+  user-select: text;
+}

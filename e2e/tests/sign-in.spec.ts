@@ -1,0 +1,26 @@
+import { createEmailAddress } from '../support/accounts';
+import { getButton, getTextField, openApp, openSection } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { consumeSignInCode } from '../support/inbox';
+
+test('acceptance 1: a new account reaches an empty dashboard @tablet', async ({ page }) => {
+  const email = createEmailAddress();
+  await openApp(page);
+  await getTextField(page, 'E-mail').fill(email);
+  await getButton(page, 'E-mail me a code').click();
+  await getTextField(page, 'Code').fill(await consumeSignInCode(email));
+  await getTextField(page, 'Your name').fill('Maya Osei');
+  await getButton(page, 'Continue').click();
+  await getTextField(page, 'Business name').fill('Northlight Films');
+  await getButton(page, 'Create workspace').click();
+
+  await expect(getButton(page, 'Add your first contact')).toBeVisible();
+  await expect(page.getByText('0 in 30 days')).toBeVisible();
+});
+
+test('the session survives a restart', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await openSection(page, 'Contacts');
+  await page.reload();
+  await expect(getButton(page, 'Add your first contact')).toBeVisible();
+});

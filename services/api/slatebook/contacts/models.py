@@ -87,7 +87,8 @@ class Contact(WorkspaceModel):
     class Meta:
         indexes = [
             models.Index(fields=["workspace", "deleted_at", "full_name", "id"]),
-            models.Index(fields=["owner", "deleted_at", "full_name", "id"]),
+            # The last two columns let the list of one owner be counted from the index alone.
+            models.Index(fields=["owner", "deleted_at", "full_name", "id", "workspace", "type"]),
             models.Index(fields=["workspace", "deleted_at", "type", "full_name", "id"]),
             models.Index(fields=["workspace", "counts_as_new_lead", "deleted_at", "created_at"]),
             models.Index(fields=["workspace", "email"]),

@@ -4,19 +4,21 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('contacts', '0003_tag_owner'),
-        ('workspaces', '0003_pending_deletion'),
+        ("contacts", "0003_tag_owner"),
+        ("workspaces", "0003_pending_deletion"),
     ]
 
     operations = [
         migrations.RemoveIndex(
-            model_name='contact',
-            name='contacts_co_owner_i_d45fef_idx',
+            model_name="contact",
+            name="contacts_co_owner_i_d45fef_idx",
         ),
         migrations.AddIndex(
-            model_name='contact',
-            index=models.Index(fields=['owner', 'deleted_at', 'full_name', 'id', 'workspace', 'type'], name='contacts_co_owner_i_d49bf6_idx'),
+            model_name="contact",
+            index=models.Index(
+                fields=["owner", "deleted_at", "full_name", "id", "workspace", "type"],
+                name="contacts_co_owner_i_d49bf6_idx",
+            ),
         ),
     ]

@@ -1,0 +1,48 @@
+import type { Slot } from '@slatebook/contracts';
+
+import type { Formatters } from '../../hooks/useFormatters';
+import { i18n } from '../../i18n';
+import { formatUtcOffset, getDateKey } from '../../utils/dates';
+import { MINUTE_MS } from './wall-clock';
+
+/** For example `45 min`, `1 h 30 min` or `2 d 4 h`. */
+export function formatDuration(totalMinutes: number): string {
+  const parts = [
+    ['days', Math.floor(totalMinutes / (24 * 60))],
+    ['hours', Math.floor(totalMinutes / 60) % 24],
+    ['minutes', totalMinutes % 60],
+  ] as const;
+  return parts
+    .filter(([, count]) => count > 0)
+    .map(([unit, count]) => i18n.t(`calendar.duration.${unit}`, { count }))
+    .join(' ');
+}
+
+export function getDurationMin({ startUtc, endUtc }: Slot): number {
+  return Math.ceil((Date.parse(endUtc) - Date.parse(startUtc)) / MINUTE_MS);
+}
+
+/**
+ * For example `10:00–12:00 GMT+1`. Dates are added when the slot ends on another day, and each
+ * end gets its own offset across a DST transition.
+ */
+export function formatTimeRange(slot: Slot, timezone: string, formatters: Formatters): string {
+  const [start, end] = [slot.startUtc, slot.endUtc].map((instant) => ({
+    date: getDateKey(instant, timezone),
+    time: formatters.formatTime(instant, timezone),
+    offset: formatUtcOffset(timezone, instant),
+  }));
+  const startText = start.offset === end.offset ? start.time : `${start.time} ${start.offset}`;
+  const endText = `${end.time} ${end.offset}`;
+  if (start.date === end.date) return `${startText}–${endText}`;
+  const { formatDate } = formatters;
+  return `${formatDate(start.date)} ${startText} – ${formatDate(end.date)} ${endText}`;
+}
+
+/** `formatTimeRange` that always has a date, for example `Tue 15 Jun, 10:00–12:00 GMT+1`. */
+export function formatSlot(slot: Slot, timezone: string, formatters: Formatters): string {
+  const date = getDateKey(slot.startUtc, timezone);
+  const timeRange = formatTimeRange(slot, timezone, formatters);
+  if (date !== getDateKey(slot.endUtc, timezone)) return timeRange;
+  return `${formatters.formatRelativeDate(date, 'medium', timezone)}, ${timeRange}`;
+}

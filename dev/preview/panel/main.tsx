@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
+import { FakeControls } from './FakeControls';
 import { SignInHelp } from './SignInHelp';
 
 const DEVICE_SIZES = {
@@ -24,6 +25,7 @@ function Preview() {
           ))}
         </section>
         <SignInHelp />
+        <FakeControls />
       </aside>
       <iframe title="Slatebook" src={`app.html${location.search}`} {...size} />
     </>

@@ -1,4 +1,7 @@
 import type { PlatformServices } from '../../../apps/mobile/src/services/platform-services';
+import { fakeBilling } from '../../fakeBilling';
+import { fakePush } from '../../fakePush';
+import { connectFakesToPanel } from '../panel/connect-fakes';
 import { BarChart } from './BarChart';
 import { DateTimePicker } from './DateTimePicker';
 import { device, haptics, network } from './device';
@@ -8,6 +11,8 @@ import { passkeys } from './passkeys';
 import { Shimmer } from './Shimmer';
 import { createBrowserStorage } from './storage';
 import { VideoView } from './VideoView';
+
+connectFakesToPanel();
 
 export const browserServices: PlatformServices = {
   storage: createBrowserStorage('storage'),
@@ -20,4 +25,6 @@ export const browserServices: PlatformServices = {
   files,
   passkeys,
   views: { BarChart, DateTimePicker, Shimmer, VideoView },
+  push: fakePush,
+  billing: fakeBilling,
 };

@@ -9,6 +9,7 @@ import type {
 } from '@slatebook/contracts';
 import { useMutation } from '@tanstack/react-query';
 
+import { showPasskeyOffer } from '../stores/passkey-offer-store';
 import { clearSession, setAccount, useSessionStore } from '../stores/session-store';
 import { apiClient } from './client';
 import { useRecordQuery } from './queries';
@@ -50,7 +51,10 @@ export function useVerifyCode() {
   return useMutation({
     mutationFn: (data: VerifyCodeRequest) =>
       sendPublicRequest<TokenPair>({ method: 'POST', url: '/auth/verify', data }),
-    onSuccess: (tokens) => useSessionStore.setState({ tokens }),
+    onSuccess: (tokens) => {
+      useSessionStore.setState({ tokens });
+      showPasskeyOffer();
+    },
     meta: { showsErrorInline: true },
   });
 }

@@ -1,10 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
 import { useRequestCode } from '../../../api/account-api';
+import { useSignInWithPasskey } from '../../../api/passkeys-api';
 import { AppText, Button, EMAIL_INPUT_PROPS, FormTextField } from '../../../components';
+import { usePlatformServices } from '../../../services/platform-services';
 import { applyServerErrors } from '../../../utils/forms';
 import { emailSchema } from '../../../utils/schemas';
 import { EntryScreen } from './EntryScreen';
@@ -19,6 +22,8 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation();
   const requestCode = useRequestCode();
+  const signInWithPasskey = useSignInWithPasskey();
+  const { passkeys } = usePlatformServices();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: initialEmail },
@@ -29,6 +34,11 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
       onError: (error) => applyServerErrors(form, error),
     }),
   );
+
+  function startPasskeySignIn(): void {
+    form.clearErrors();
+    signInWithPasskey.mutate(undefined, { onError: (error) => applyServerErrors(form, error) });
+  }
 
   return (
     <EntryScreen
@@ -52,6 +62,16 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         requiresNetwork
         onPress={() => submitForm()}
       />
+      {passkeys.isSupported() && (
+        <Button
+          label={t('auth.signIn.passkey')}
+          icon={KeyRound}
+          variant="secondary"
+          isLoading={signInWithPasskey.isPending}
+          requiresNetwork
+          onPress={startPasskeySignIn}
+        />
+      )}
       <AppText variant="secondary" isCentered>
         {t('auth.signIn.newUser')}
       </AppText>

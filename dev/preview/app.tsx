@@ -1,3 +1,5 @@
+import './touch-drag';
+
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../apps/mobile/src/App';

@@ -56,8 +56,9 @@ export function serializeCache(client: PersistedClient): string {
   const queries: PersistedQuery[] = [];
   let totalLength = 0;
   for (const query of newestFirst) {
-    totalLength += JSON.stringify(query).length;
-    if (totalLength > MAX_CACHE_LENGTH) break;
+    const { length } = JSON.stringify(query);
+    if (totalLength + length > MAX_CACHE_LENGTH) continue;
+    totalLength += length;
     queries.push(query);
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

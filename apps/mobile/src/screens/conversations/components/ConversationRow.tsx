@@ -1,0 +1,133 @@
+import type { Conversation } from '@slatebook/contracts';
+import { colors, radii, shadows, spacing, tones } from '@slatebook/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Avatar, CountBadge, Icon, Touchable } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useMembership } from '../../../hooks/useMembership';
+import { useDraft } from '../../../stores/draft-store';
+import { useOutbox } from '../../../stores/outbox-store';
+import { countDaysBetween, getDateKey } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { useDescribeActivity } from '../../contacts/activity-text';
+import { CHANNEL_ICONS } from '../channels';
+
+const WEEK_DAY_COUNT = 7;
+
+interface Preview {
+  text: string;
+  icon?: LucideIcon;
+  /** What `icon` means, for a screen reader. */
+  iconLabel?: string;
+  color?: string;
+}
+
+function usePreview({ id, lastMessage, unreadCount }: Conversation): Preview {
+  const { t } = useTranslation();
+  const describeActivity = useDescribeActivity();
+  const draftBody = useDraft(id)?.body.trim();
+  const unsentMessage = useOutbox(id).at(-1);
+
+  if (unreadCount === 0 && unsentMessage) {
+    const text = joinDetails(t('conversations.status.unsent'), unsentMessage.body);
+    return { text, icon: CircleAlert, color: tones.red.text };
+  }
+  if (unreadCount === 0 && draftBody) {
+    const text = joinDetails(t('conversations.list.draft'), draftBody);
+    return { text, icon: Pencil, color: tones.amber.text };
+  }
+  if (lastMessage?.activity) {
+    const { icon, title, detail } = describeActivity(lastMessage.activity);
+    return { text: joinDetails(title, detail), icon };
+  }
+  if (!lastMessage?.channel) return { text: t('conversations.list.noMessages') };
+  const { channel, status, hasMedia, subject, body } = lastMessage;
+  const isFailed = status === 'failed';
+  return {
+    text: joinDetails(
+      isFailed && t('conversations.status.failed'),
+      hasMedia && t('conversations.list.video'),
+      subject,
+      body,
+    ),
+    icon: CHANNEL_ICONS[channel],
+    iconLabel: t(`templates.channel.${channel}`),
+    color: isFailed ? tones.red.text : undefined,
+  };
+}
+
+/** The time for today, the weekday within a week, else the date. */
+function useTimestamp(instant: string): string {
+  const { timezone } = useMembership();
+  const { formatTime, formatRelativeDate } = useFormatters();
+  const date = getDateKey(instant, timezone);
+  const ageDays = countDaysBetween(date, getDateKey(Date.now(), timezone));
+  if (ageDays <= 0) return formatTime(instant);
+  return formatRelativeDate(date, ageDays < WEEK_DAY_COUNT ? 'weekday' : 'short');
+}
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  /** The thread is open in the detail pane. */
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export function ConversationRow({ conversation, isSelected, onPress }: ConversationRowProps) {
+  const { t } = useTranslation();
+  const { contactName, unreadCount, lastMessageAt } = conversation;
+  const { text, icon, iconLabel, color } = usePreview(conversation);
+  const timestamp = useTimestamp(lastMessageAt);
+  const isUnread = unreadCount > 0;
+  const unreadLabel = isUnread && t('conversations.list.unread', { count: unreadCount });
+
+  return (
+    <Touchable
+      aria-label={joinDetails(contactName, unreadLabel, iconLabel, text, timestamp)}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <Avatar name={contactName} size={44} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {contactName}
+          </AppText>
+          <AppText variant="caption" color={isUnread ? colors.primary : undefined}>
+            {timestamp}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          {icon && <Icon icon={icon} size={14} color={color ?? colors.textCaption} />}
+          <AppText
+            variant={isUnread ? 'secondaryStrong' : 'secondary'}
+            color={color}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {text}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  selected: { borderRadius: radii.card, backgroundColor: colors.surface, boxShadow: shadows.card },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
+  fill: { flex: 1 },
+});

@@ -55,7 +55,7 @@ export default tseslint.config(
     },
   },
   {
-    files: ['apps/mobile/**/*.js'],
+    files: ['apps/mobile/**/*.js', '**/*.cjs'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   '@dr.pogodin',
   'react-native',
+  'gifted-charts-core',
   'lucide-react-native',
   'standard-navigation',
 ];

@@ -1,4 +1,6 @@
-import { devStack } from './environment';
+import path from 'node:path';
+
+import { devStack, ROOT_DIRECTORY } from './environment';
 import { listServerCommands, prepareStack, runCommands } from './stack';
 
 const METRO_PORT = 8081;
@@ -18,7 +20,8 @@ await runCommands(devStack, [
   ...listServerCommands(devStack, '--reload --reload-dir config --reload-dir slatebook'),
   {
     name: 'metro',
-    command: `npm start --silent -w @slatebook/mobile -- --no-interactive --port ${METRO_PORT}`,
+    cwd: path.join(ROOT_DIRECTORY, 'apps/mobile'),
+    command: `react-native start --config ../../dev/phone/metro.config.cjs --no-interactive --port ${METRO_PORT}`,
     env: { SLATEBOOK_API_URL: process.env.SLATEBOOK_API_URL ?? urls.api },
   },
   { name: 'preview', command: `vite dev/preview --port ${ports.preview} --logLevel warn` },

@@ -1,0 +1,36 @@
+import { downloadFile } from '@dr.pogodin/react-native-fs';
+import Share from 'react-native-share';
+
+import { sharing } from '../sharing';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  downloadFile: jest.fn(),
+}));
+jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const download = {
+  url: 'https://api.test/export',
+  headers: {},
+  fileName: 'A/B contacts.csv',
+  mime: 'text/csv',
+};
+
+beforeEach(() => jest.clearAllMocks());
+
+test('shares a download from the cache directory under a safe name', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 200 }) });
+  await sharing.shareDownload(download);
+  expect(Share.open).toHaveBeenCalledWith({
+    url: 'file:///cache/A-B-contacts.csv',
+    type: 'text/csv',
+    failOnCancel: false,
+  });
+});
+
+test('does not share an error response', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 403 }) });
+  await expect(sharing.shareDownload(download)).rejects.toThrow('403');
+  expect(Share.open).not.toHaveBeenCalled();
+});

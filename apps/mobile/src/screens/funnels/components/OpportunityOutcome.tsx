@@ -1,0 +1,99 @@
+import type { Opportunity } from '@slatebook/contracts';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import { useChangeOpportunityStatus } from '../../../api/opportunities-api';
+import { Button, FieldRow, Notice } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useAccess } from '../../../hooks/useMembership';
+import { useAppNavigation } from '../../../navigation/navigation-actions';
+import { usePlatformServices } from '../../../services/platform-services';
+import { requestConfirmation } from '../../../stores/overlay-store';
+import { OPPORTUNITY_STATUS_TONES } from '../opportunity-text';
+
+interface OpportunityOutcomeProps {
+  opportunity: Opportunity;
+}
+
+/** Win and lose for an open opportunity; reopen and the prefilled project for a closed one. */
+export function OpportunityOutcome({ opportunity }: OpportunityOutcomeProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { haptics } = usePlatformServices();
+  const { formatDateTime } = useFormatters();
+  const canCreateProject = useAccess('projects');
+  const changeStatus = useChangeOpportunityStatus(opportunity.id);
+  const { status, contactName } = opportunity;
+
+  function openProjectEditor(): void {
+    const { contactId, contactCompany, funnelName, valueMinor, eventDate, notes } = opportunity;
+    navigation.navigate('ProjectEditor', {
+      contactId,
+      title: t('funnels.opportunity.projectTitle', {
+        name: contactCompany || contactName,
+        funnel: funnelName,
+      }),
+      valueMinor,
+      shootDate: eventDate ?? undefined,
+      notes,
+      status: 'booked',
+    });
+  }
+
+  async function offerProject(): Promise<void> {
+    haptics.trigger('success');
+    if (!canCreateProject) return;
+    const isAccepted = await requestConfirmation({
+      title: t('funnels.opportunity.projectOfferTitle'),
+      message: t('funnels.opportunity.projectOfferMessage', { name: contactName }),
+      confirmLabel: t('funnels.opportunity.createProject'),
+      cancelLabel: t('funnels.opportunity.notNow'),
+    });
+    if (isAccepted) openProjectEditor();
+  }
+
+  function getButtonProps(action: 'win' | 'lose' | 'reopen', onSuccess?: () => void) {
+    return {
+      label: t(`funnels.opportunity.${action}`),
+      isLoading: changeStatus.isPending && changeStatus.variables === action,
+      disabled: changeStatus.isPending,
+      requiresNetwork: true,
+      onPress: () => changeStatus.mutate(action, { onSuccess }),
+    };
+  }
+
+  if (status === 'open') {
+    return (
+      <FieldRow>
+        <Button icon={Trophy} {...getButtonProps('win', offerProject)} />
+        <Button icon={CircleX} variant="secondary" {...getButtonProps('lose')} />
+      </FieldRow>
+    );
+  }
+  return (
+    <>
+      <Notice
+        tone={OPPORTUNITY_STATUS_TONES[status]}
+        icon={status === 'won' ? Trophy : CircleX}
+        title={t(`funnels.opportunity.closed.${status}`, {
+          date: formatDateTime(opportunity.updatedAt),
+        })}
+        message={t('funnels.opportunity.closedMessage')}
+      />
+      <FieldRow>
+        {status === 'won' && canCreateProject && (
+          <Button
+            label={t('funnels.opportunity.createProject')}
+            icon={Plus}
+            requiresNetwork
+            onPress={openProjectEditor}
+          />
+        )}
+        <Button icon={RotateCcw} variant="secondary" {...getButtonProps('reopen')} />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,58 +1,133 @@
-import Plus from 'lucide-react-native/icons/plus';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import type { Dashboard } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useDashboard } from '../../api/dashboard-api';
-import {
-  AppText,
-  Button,
-  Card,
-  CardSkeleton,
-  EmptyState,
-  QueryView,
-  Screen,
-  ScreenScrollView,
-} from '../../components';
-import { useMembership } from '../../hooks/useMembership';
-import { useAppNavigation } from '../../navigation/navigation-actions';
-import { getFirstName } from '../../utils/text';
+import { CardSkeleton, EmptyState, QueryView, Screen, ScreenScrollView } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWide } from '../../hooks/useLayout';
+import { useAccess, useMembership } from '../../hooks/useMembership';
+import { getDateKey } from '../../utils/dates';
+import { getFirstName, joinDetails } from '../../utils/text';
+import { PasskeyOffer } from '../auth/PasskeyOffer';
+import { NotificationsButton } from '../notifications/NotificationsButton';
+import { ActionLists } from './components/ActionLists';
+import { FirstContactCard } from './components/FirstContactCard';
+import { Grid } from './components/Grid';
+import { LeadsChartCard } from './components/LeadsChartCard';
+import { MetricCards } from './components/MetricCards';
+import { ProjectStatusCard } from './components/ProjectStatusCard';
+import { getDayPeriod } from './day-period';
+
+const MIN_PANEL_WIDTH = 310;
+const METRIC_COUNT = 4;
+const METRICS_PER_PANEL = 2;
+
+interface LayoutProps {
+  /** The number of large cards in one row. */
+  panelCount: number;
+}
+
+function DashboardSkeleton({ panelCount }: LayoutProps) {
+  return (
+    <>
+      <Grid columnCount={panelCount * METRICS_PER_PANEL}>
+        {Array.from({ length: METRIC_COUNT }, (_, index) => (
+          <CardSkeleton key={index} />
+        ))}
+      </Grid>
+      <Grid columnCount={panelCount}>
+        <CardSkeleton lineCount={6} />
+        <CardSkeleton lineCount={6} />
+      </Grid>
+    </>
+  );
+}
+
+interface DashboardContentProps extends LayoutProps {
+  dashboard: Dashboard;
+}
+
+function DashboardContent({ dashboard, panelCount }: DashboardContentProps) {
+  const { t } = useTranslation();
+  const canSeeContacts = useAccess('contacts');
+  const canSeeProjects = dashboard.overdueProjectCount !== null;
+  const { openCount, appointmentsToday, awaitingReplyCount, projectsByStatus } = dashboard;
+  const hasNoFigures = [openCount, appointmentsToday, awaitingReplyCount].every(
+    (figure) => figure === null,
+  );
+  if (hasNoFigures && !canSeeContacts && !canSeeProjects) {
+    return (
+      <EmptyState
+        icon={Lock}
+        tone="slate"
+        title={t('dashboard.noAccess.title')}
+        message={t('dashboard.noAccess.message')}
+      />
+    );
+  }
+
+  const isFirstUse = canSeeContacts && !dashboard.hasContacts;
+  // A member without contacts can still be assigned to projects and booked on appointments.
+  const hasAssignments =
+    Boolean(appointmentsToday) || Object.values(projectsByStatus).some(Boolean);
+  return (
+    <>
+      {isFirstUse && <FirstContactCard />}
+      <MetricCards dashboard={dashboard} columnCount={panelCount * METRICS_PER_PANEL} />
+      {(!isFirstUse || hasAssignments) && (
+        <>
+          <Grid columnCount={panelCount}>
+            {canSeeProjects && <ProjectStatusCard counts={projectsByStatus} />}
+            {canSeeContacts && <LeadsChartCard weeks={dashboard.leadsPerWeek} />}
+          </Grid>
+          <ActionLists dashboard={dashboard} columnCount={panelCount} />
+        </>
+      )}
+    </>
+  );
+}
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { name, workspace } = useMembership();
+  const { name, timezone, workspace } = useMembership();
+  const { formatDate } = useFormatters();
   const query = useDashboard();
+  const isWide = useIsWide();
+  const [width, setWidth] = useState<number>();
+  const hasTwoPanels = width === undefined ? isWide : width >= 2 * MIN_PANEL_WIDTH + spacing.md;
+  const panelCount = hasTwoPanels ? 2 : 1;
+  const titleKey =
+    query.data?.hasContacts === false
+      ? 'dashboard.welcome'
+      : (`dashboard.greeting.${getDayPeriod(Date.now(), timezone)}` as const);
+  const today = getDateKey(Date.now(), workspace.timezone);
+
   return (
-    <Screen title={t('dashboard.welcome', { name: getFirstName(name) })} subtitle={workspace.name}>
-      <ScreenScrollView onRefresh={query.refetch}>
-        <QueryView query={query} skeleton={<CardSkeleton />}>
-          {(dashboard) => (
-            <>
-              {!dashboard.hasContacts && (
-                <EmptyState
-                  icon={UserRoundPlus}
-                  title={t('dashboard.empty.title')}
-                  message={t('dashboard.empty.message')}
-                >
-                  <Button
-                    label={t('dashboard.empty.action')}
-                    icon={Plus}
-                    requiresNetwork
-                    onPress={() => navigation.navigate('ContactEditor')}
-                  />
-                </EmptyState>
-              )}
-              <Card>
-                <AppText variant="caption">{t('dashboard.newLeads.label')}</AppText>
-                <AppText variant="title">{dashboard.newLeadsWeek}</AppText>
-                <AppText variant="secondary">
-                  {t('dashboard.newLeads.detail', { count: dashboard.newLeadsMonth ?? 0 })}
-                </AppText>
-              </Card>
-            </>
-          )}
-        </QueryView>
+    <Screen
+      title={t(titleKey, { name: getFirstName(name) })}
+      subtitle={joinDetails(workspace.name, formatDate(today, 'medium'))}
+      actions={<NotificationsButton />}
+    >
+      <ScreenScrollView isFullWidth onRefresh={query.refetch}>
+        <PasskeyOffer />
+        <View
+          style={styles.content}
+          // A hidden tab reports a width of zero.
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width || undefined)}
+        >
+          <QueryView query={query} skeleton={<DashboardSkeleton panelCount={panelCount} />}>
+            {(dashboard) => <DashboardContent dashboard={dashboard} panelCount={panelCount} />}
+          </QueryView>
+        </View>
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});

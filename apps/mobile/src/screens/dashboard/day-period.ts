@@ -1,0 +1,7 @@
+import { formatInTimeZone } from 'date-fns-tz';
+
+export function getDayPeriod(nowMs: number, timezone: string): 'morning' | 'afternoon' | 'evening' {
+  const hour = Number(formatInTimeZone(nowMs, timezone, 'H'));
+  if (hour >= 4 && hour < 12) return 'morning';
+  return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
+}

@@ -71,9 +71,11 @@ export function useDuplicateTemplate(templateId: string) {
   });
 }
 
-export function useDeleteTemplate(templateId: string) {
+/** `onDeleted` runs even if the socket event has already unmounted the caller. */
+export function useDeleteTemplate(templateId: string, onDeleted: () => void) {
   return useMutation({
     mutationFn: () => apiClient.delete(`/templates/${templateId}`),
+    onSuccess: onDeleted,
     meta: { emits: ['template:changed'] },
   });
 }

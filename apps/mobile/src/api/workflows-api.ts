@@ -41,9 +41,11 @@ export function useSaveWorkflow(workflowId?: string) {
   });
 }
 
-export function useDeleteWorkflow(workflowId: string) {
+/** `onDeleted` runs even if the socket event has already unmounted the caller. */
+export function useDeleteWorkflow(workflowId: string, onDeleted: () => void) {
   return useMutation({
     mutationFn: () => apiClient.delete(`/workflows/${workflowId}`),
+    onSuccess: onDeleted,
     meta: { emits: ['workflow:changed'] },
   });
 }

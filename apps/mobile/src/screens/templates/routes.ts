@@ -1,8 +1,15 @@
 import type { FeatureRoutes } from '../../navigation/route-types';
+import { TemplateDetailsScreen } from './TemplateDetailsScreen';
+import { TemplateEditorScreen } from './TemplateEditorScreen';
+import { TemplatesScreen } from './TemplatesScreen';
 
 export type TemplateParams = {
   Templates: undefined;
+  TemplateDetails: { templateId: string };
   TemplateEditor: { templateId?: string } | undefined;
 };
 
-export const templateRoutes: FeatureRoutes = {};
+export const templateRoutes: FeatureRoutes = {
+  details: { Templates: TemplatesScreen, TemplateDetails: TemplateDetailsScreen },
+  editors: { TemplateEditor: TemplateEditorScreen },
+};

@@ -1,14 +1,18 @@
 import { spacing } from '@slatebook/design-tokens';
+import Film from 'lucide-react-native/icons/film';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/error-messages';
 import { useMediaAsset } from '../../../api/media-api';
-import { AppText, Button, Card, CardSkeleton, Notice } from '../../../components';
-import { VideoPlayer } from '../VideoPlayer';
+import { IconButton, IconTile, ListRow, RowGroup } from '../../../components';
+import { joinDetails } from '../../../utils/text';
+import { formatDuration } from '../media-format';
+import { useFormatMegabytes } from '../useFormatMegabytes';
+import { VideoThumbnail } from '../VideoThumbnail';
 
-const MAX_PLAYER_WIDTH = 360;
+const THUMBNAIL_WIDTH = 60;
 
 interface AttachedVideoProps {
   assetId: string;
@@ -18,6 +22,7 @@ interface AttachedVideoProps {
   onRemove(): void;
 }
 
+/** The thumbnail and figures are optional: the controls work without the asset's response. */
 export function AttachedVideo({
   assetId,
   label,
@@ -26,50 +31,51 @@ export function AttachedVideo({
   onRemove,
 }: AttachedVideoProps) {
   const { t } = useTranslation();
-  const query = useMediaAsset(assetId);
-
-  function renderPlayer() {
-    if (query.data) return <VideoPlayer asset={query.data} label={label} />;
-    if (query.isPaused) return <AppText variant="secondary">{t('media.player.offline')}</AppText>;
-    if (!query.error) return <CardSkeleton />;
-    const retryButton = (
-      <Button
-        label={t('common.actions.retry')}
-        variant="secondary"
-        size="small"
-        onPress={() => query.refetch()}
-      />
+  const formatMegabytes = useFormatMegabytes();
+  const { data: asset } = useMediaAsset(assetId);
+  const details =
+    asset &&
+    joinDetails(
+      asset.durationSec !== null && formatDuration(asset.durationSec),
+      t('media.upload.size', { size: formatMegabytes(asset.sizeBytes) }),
     );
-    return <Notice tone="red" message={getErrorMessage(query.error)} action={retryButton} />;
-  }
 
   return (
-    <Card style={styles.card}>
-      {renderPlayer()}
-      <View style={styles.actions}>
-        <Button
-          label={t('media.upload.replace')}
-          aria-label={`${label}: ${t('media.upload.replace')}`}
-          icon={RefreshCw}
-          variant="secondary"
-          size="small"
-          isLoading={isPicking}
-          requiresNetwork
-          onPress={onReplace}
-        />
-        <Button
-          label={t('common.actions.remove')}
-          aria-label={`${label}: ${t('common.actions.remove')}`}
-          variant="plainDanger"
-          size="small"
-          onPress={onRemove}
-        />
-      </View>
-    </Card>
+    <RowGroup>
+      <ListRow
+        title={t('media.upload.attached')}
+        subtitle={details}
+        subtitleLineCount={2}
+        leading={
+          asset ? (
+            <VideoThumbnail asset={asset} width={THUMBNAIL_WIDTH} />
+          ) : (
+            <IconTile icon={Film} />
+          )
+        }
+        actions={
+          <View style={styles.actions}>
+            <IconButton
+              icon={RefreshCw}
+              label={`${label}: ${t('media.upload.replace')}`}
+              variant="plain"
+              disabled={isPicking}
+              requiresNetwork
+              onPress={onReplace}
+            />
+            <IconButton
+              icon={Trash}
+              label={`${label}: ${t('common.actions.remove')}`}
+              variant="plain"
+              onPress={onRemove}
+            />
+          </View>
+        }
+      />
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: MAX_PLAYER_WIDTH, gap: spacing.md, padding: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: { flexDirection: 'row', marginHorizontal: -spacing.md },
 });

@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { getMessageForCode } from '../../../api/error-messages';
 import { AppText, Button, ProgressBar } from '../../../components';
 import { usePlatformServices } from '../../../services/platform-services';
-import { convertToMegabytes } from '../media-format';
+import { useFormatMegabytes } from '../useFormatMegabytes';
 import type { useVideoUpload } from '../useVideoUpload';
 import { isRetryableError } from '../video-upload';
 import { UploadCard } from './UploadCard';
@@ -17,12 +17,11 @@ interface UploadStatusProps {
 
 export function UploadStatus({ upload }: UploadStatusProps) {
   const { t } = useTranslation();
-  const { links, device } = usePlatformServices();
+  const { links } = usePlatformServices();
   const { state, pickVideo, startUpload, cancelUpload } = upload;
   const cancelProps = { closeLabel: t('media.upload.cancel'), onClose: cancelUpload };
   const dismissProps = { closeLabel: t('common.actions.dismiss'), onClose: cancelUpload };
-  const formatSize = (bytes: number) =>
-    convertToMegabytes(bytes).toLocaleString(device.getLocale());
+  const formatMegabytes = useFormatMegabytes();
 
   switch (state.status) {
     case 'uploading': {
@@ -31,8 +30,8 @@ export function UploadStatus({ upload }: UploadStatusProps) {
         <UploadCard
           title={state.file.name}
           message={t('media.upload.uploading', {
-            sent: formatSize(state.sentBytes),
-            total: formatSize(state.file.sizeBytes),
+            sent: formatMegabytes(state.sentBytes),
+            total: formatMegabytes(state.file.sizeBytes),
           })}
           trailing={<AppText variant="bodyStrong">{Math.round(fraction * 100)}%</AppText>}
           {...cancelProps}

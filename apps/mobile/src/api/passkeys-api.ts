@@ -50,7 +50,7 @@ export function useDeletePasskey() {
   const client = useQueryClient();
   return useMutation({
     mutationFn: (id: string) => apiClient.delete(`${PASSKEYS_PATH}/${id}`),
-    onSuccess: () => client.invalidateQueries({ queryKey: [PASSKEYS_PATH] }),
+    onSuccess: () => void client.invalidateQueries({ queryKey: [PASSKEYS_PATH] }),
   });
 }
 

@@ -15,6 +15,15 @@ function unregisterFromPush(push: PushService): void {
   push.unregister().catch(console.error);
 }
 
+/** Registers once, when the user returns from the system settings. */
+export function registerOnNextForeground(push: PushService): void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    subscription.remove();
+    void registerForPush(push);
+  });
+}
+
 /** Keeps the device registered while the preference is on and a workspace is open. */
 export function usePushRegistration(): void {
   const { push } = usePlatformServices();
@@ -24,13 +33,7 @@ export function usePushRegistration(): void {
     if (!push) return;
     if (!isEnabled) return unregisterFromPush(push);
     void registerForPush(push);
-    // The permission may have been granted in the system settings meanwhile.
-    const subscription = AppState.addEventListener('change', (state) => {
-      const { status } = usePushStore.getState();
-      if (state === 'active' && status !== null) void registerForPush(push);
-    });
     return () => {
-      subscription.remove();
       if (!selectMembership(useSessionStore.getState())) unregisterFromPush(push);
     };
   }, [push, isEnabled]);

@@ -10,6 +10,11 @@ import { useIsOnline } from '../../../stores/connection-store';
 
 const MAX_WIDTH = 440;
 
+export interface OnboardingStepProps {
+  /** The account's actions, shown under the step. */
+  footer: ReactNode;
+}
+
 interface EntryScreenProps {
   title: string;
   subtitle?: string;

@@ -3,15 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/mini';
 
-import { signOut, useRenameUser } from '../../../api/account-api';
+import { useRenameUser } from '../../../api/account-api';
 import { Button, FormTextField } from '../../../components';
 import { applyServerErrors } from '../../../utils/forms';
 import { requiredTextSchema } from '../../../utils/schemas';
-import { EntryScreen } from './EntryScreen';
+import { EntryScreen, type OnboardingStepProps } from './EntryScreen';
 
 const formSchema = z.object({ name: requiredTextSchema });
 
-export function NameStep() {
+export function NameStep({ footer }: OnboardingStepProps) {
   const { t } = useTranslation();
   const renameUser = useRenameUser();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
@@ -42,7 +42,7 @@ export function NameStep() {
         requiresNetwork
         onPress={() => submitForm()}
       />
-      <Button label={t('auth.signOut')} variant="plain" onPress={signOut} />
+      {footer}
     </EntryScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, RowGroup, ToggleRow } from '../../../components';
 import { usePlatformServices } from '../../../services/platform-services';
 import { usePushPreference, usePushStore } from '../../../stores/push-store';
+import { registerOnNextForeground } from '../usePushRegistration';
 
 export function PushSettings() {
   const { t } = useTranslation();
@@ -35,7 +36,10 @@ export function PushSettings() {
           <Button
             label={t('notifications.push.openSettings')}
             variant="secondary"
-            onPress={() => links.openAppSettings()}
+            onPress={() => {
+              registerOnNextForeground(push);
+              void links.openAppSettings();
+            }}
           />
         </>
       )}

@@ -1,0 +1,72 @@
+import type { Invitation } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAcceptInvitation, useDeclineInvitation } from '../../../api/account-api';
+import { AppText, Avatar, Button, Card } from '../../../components';
+import { requestConfirmation } from '../../../stores/overlay-store';
+import { summarizeAccess } from '../../team/member-access';
+
+interface InvitationCardProps {
+  invitation: Invitation;
+}
+
+export function InvitationCard({ invitation }: InvitationCardProps) {
+  const { t } = useTranslation();
+  const acceptInvitation = useAcceptInvitation();
+  const declineInvitation = useDeclineInvitation();
+  const { workspaceName: name, inviterName, role } = invitation;
+
+  async function confirmDecline(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.invitations.declineTitle'),
+      message: t('auth.invitations.declineMessage', { name }),
+      confirmLabel: t('auth.invitations.decline'),
+      isDestructive: true,
+    });
+    if (isConfirmed) declineInvitation.mutate(invitation);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Avatar name={name} size={48} />
+        <View style={styles.fill}>
+          <AppText variant="heading" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="secondary">
+            {t(`auth.invitations.from.${role}`, { name: inviterName })}
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="secondary">{summarizeAccess(invitation)}</AppText>
+      <View style={styles.row}>
+        <Button
+          label={t('auth.invitations.decline')}
+          aria-label={t('auth.invitations.declineWorkspace', { name })}
+          variant="secondary"
+          isLoading={declineInvitation.isPending}
+          requiresNetwork
+          onPress={confirmDecline}
+          style={styles.fill}
+        />
+        <Button
+          label={t('auth.invitations.join')}
+          aria-label={t('auth.invitations.joinWorkspace', { name })}
+          isLoading={acceptInvitation.isPending}
+          requiresNetwork
+          onPress={() => acceptInvitation.mutate(invitation)}
+          style={styles.fill}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

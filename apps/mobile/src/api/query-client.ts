@@ -1,5 +1,5 @@
 import type { RealtimeEventName } from '@slatebook/contracts';
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 import { showErrorToast } from '../stores/toast-store';
 import { refreshAccount } from './account-api';
@@ -21,8 +21,20 @@ declare module '@tanstack/react-query' {
 export const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60 * 1000;
 const STALE_TIME_MS = 30_000;
 
+export function invalidateQueries(client: QueryClient, filters: QueryFilters = {}): void {
+  // Invalidation does not restart a first fetch, whose response may predate the change.
+  for (const query of client.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' })) {
+    if (query.state.data !== undefined) continue;
+    query.promise?.then(
+      () => client.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+      () => undefined,
+    );
+  }
+  void client.invalidateQueries(filters);
+}
+
 export function invalidateForEvents(client: QueryClient, events: RealtimeEventName[]): void {
-  void client.invalidateQueries({
+  invalidateQueries(client, {
     predicate: (query) => query.meta?.refetchOn?.some((name) => events.includes(name)) ?? false,
   });
 }

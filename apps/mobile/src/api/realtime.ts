@@ -4,7 +4,7 @@ import { io } from 'socket.io-client';
 
 import { refreshAccount } from './account-api';
 import { createEventBatcher } from './event-batcher';
-import { invalidateForEvents } from './query-client';
+import { invalidateForEvents, invalidateQueries } from './query-client';
 import { getAccessToken } from './tokens';
 import { getApiUrl } from './transport';
 
@@ -43,7 +43,7 @@ export function connectRealtime(client: QueryClient, workspaceId: string): () =>
   // Events sent before this connection were missed.
   socket.on('connect', () => {
     refreshAccount();
-    void client.invalidateQueries();
+    invalidateQueries(client);
   });
   const unsubscribeOnline = onlineManager.subscribe((isOnline) => {
     if (isOnline && !socket.connected) socket.connect();

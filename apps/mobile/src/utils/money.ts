@@ -7,7 +7,7 @@ export interface MoneyFormat {
 
 const MAX_MONEY_MINOR = 1e12;
 
-function getDecimalSeparator(locale: string): '.' | ',' {
+export function getDecimalSeparator(locale: string): '.' | ',' {
   return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
 }
 

@@ -5,12 +5,13 @@ import { emitServerEvent, getTestSocket } from '../../__tests__/support/test-soc
 import { createQueryClient } from '../query-client';
 import { connectRealtime } from '../realtime';
 
+let client;
 let fetchProjects;
 let disconnect;
 
 beforeEach(() => {
   createTestServer();
-  const client = createQueryClient();
+  client = createQueryClient();
   fetchProjects = jest.fn(async () => []);
   const options = {
     queryKey: ['projects'],
@@ -56,4 +57,16 @@ test('reconnects after the server closes the socket', async () => {
   socket.handlers.disconnect();
   await jest.advanceTimersByTimeAsync(0);
   expect(socket.connect).toHaveBeenCalled();
+});
+
+test('an event during a first fetch refetches after it', async () => {
+  const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 100, [])));
+  new QueryObserver(client, {
+    queryKey: ['messages'],
+    queryFn,
+    meta: { refetchOn: ['message:new'] },
+  }).subscribe(() => {});
+  emitServerEvent('message:new');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(queryFn).toHaveBeenCalledTimes(2);
 });

@@ -5,6 +5,13 @@ import type { OutgoingMessage } from './message-sending';
 export type VariableName = TemplatePreview['missingVariables'][number];
 export type TypedValues = Partial<Record<VariableName, string>>;
 
+/** What the sender has chosen and typed in the picker. */
+export interface TemplateInputs {
+  projectId?: string;
+  appointmentId?: string;
+  values: TypedValues;
+}
+
 export const MAX_VALUE_LENGTH = 200;
 const PROJECT_VARIABLES: VariableName[] = ['project_title', 'shoot_date', 'due_date'];
 

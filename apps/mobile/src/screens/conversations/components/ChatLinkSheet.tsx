@@ -1,0 +1,113 @@
+import type { ChatLink, ConversationDetail } from '@slatebook/contracts';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Bell from 'lucide-react-native/icons/bell';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChatLink, useResetChatLink } from '../../../api/conversations-api';
+import { AppText, Button, CardSkeleton, Notice, QueryView, Sheet } from '../../../components';
+import { usePlatformServices } from '../../../services/platform-services';
+import { requestConfirmation } from '../../../stores/overlay-store';
+import { showToast } from '../../../stores/toast-store';
+import { getShortName } from '../channels';
+
+interface NoticeStatusProps {
+  link: ChatLink;
+  name: string;
+}
+
+function NoticeStatus({ link: { isMuted, noticeChannel }, name }: NoticeStatusProps) {
+  const { t } = useTranslation();
+  const status = isMuted ? 'muted' : (noticeChannel ?? 'none');
+  const isNotified = status !== 'muted' && status !== 'none';
+  return (
+    <Notice
+      tone={isNotified ? 'blue' : 'amber'}
+      icon={isNotified ? Bell : BellOff}
+      message={t(`conversations.chatLink.notices.${status}`, { name })}
+    />
+  );
+}
+
+interface ChatLinkSheetProps {
+  conversation: ConversationDetail;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function ChatLinkSheet({ conversation, isVisible, onClose }: ChatLinkSheetProps) {
+  const { t } = useTranslation();
+  const { sharing } = usePlatformServices();
+  const query = useChatLink(conversation.id, isVisible);
+  const resetLink = useResetChatLink(conversation.id);
+  const urlToShareRef = useRef<string | null>(null);
+  const name = getShortName(conversation);
+  // A cached link may have been revoked since.
+  const isLinkStale = query.isFetching || resetLink.isPending;
+
+  function shareChosenUrl(): void {
+    if (urlToShareRef.current) void sharing.shareText(urlToShareRef.current);
+    urlToShareRef.current = null;
+  }
+
+  async function confirmReset(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('conversations.chatLink.resetTitle'),
+      message: t('conversations.chatLink.resetMessage', { name }),
+      confirmLabel: t('conversations.chatLink.reset'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    resetLink.mutate(undefined, {
+      onSuccess: () => showToast({ message: t('conversations.chatLink.resetDone') }),
+    });
+  }
+
+  return (
+    <Sheet
+      title={t('conversations.header.chatLink')}
+      isVisible={isVisible}
+      onClose={onClose}
+      onHidden={shareChosenUrl}
+    >
+      <AppText variant="secondary">{t('conversations.chatLink.explanation', { name })}</AppText>
+      <QueryView query={query} skeleton={<CardSkeleton />}>
+        {(link) => (
+          <>
+            <NoticeStatus link={link} name={name} />
+            <Button
+              label={t('conversations.chatLink.share')}
+              icon={Share}
+              disabled={isLinkStale}
+              onPress={() => {
+                urlToShareRef.current = link.url;
+                onClose();
+              }}
+            />
+            <Button
+              label={t('conversations.chatLink.copy')}
+              icon={Copy}
+              variant="secondary"
+              disabled={isLinkStale}
+              onPress={() => {
+                sharing.copyText(link.url);
+                onClose();
+                showToast({ message: t('conversations.chatLink.copied') });
+              }}
+            />
+            <Button
+              label={t('conversations.chatLink.reset')}
+              variant="plainDanger"
+              size="header"
+              isLoading={resetLink.isPending}
+              requiresNetwork
+              onPress={() => void confirmReset()}
+            />
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

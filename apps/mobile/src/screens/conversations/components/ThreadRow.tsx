@@ -1,0 +1,142 @@
+import type { Activity, Message } from '@slatebook/contracts';
+import { colors, spacing } from '@slatebook/design-tokens';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useRetryDelivery } from '../../../api/messages-api';
+import { AppText, Button, Icon } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useMembership } from '../../../hooks/useMembership';
+import { getDraft, updateDraft } from '../../../stores/draft-store';
+import {
+  removeFromOutbox,
+  useIsRequestPending,
+  type OutboxMessage,
+} from '../../../stores/outbox-store';
+import type { DateKey } from '../../../utils/dates';
+import { getFirstName, joinDetails } from '../../../utils/text';
+import { useDescribeActivity } from '../../contacts/activity-text';
+import { useSubmitMessage } from '../message-sending';
+import type { ThreadItem } from '../thread-items';
+import { MessageBubble } from './MessageBubble';
+import { MessageFailure } from './MessageFailure';
+
+function DateSeparator({ date }: { date: DateKey }) {
+  const { formatRelativeDate } = useFormatters();
+  return (
+    <AppText role="heading" variant="caption" isCentered style={styles.date}>
+      {formatRelativeDate(date, 'long')}
+    </AppText>
+  );
+}
+
+function ActivityEntry({ activity }: { activity: Activity }) {
+  const { icon, title, detail } = useDescribeActivity()(activity);
+  return (
+    <View accessible style={styles.activity}>
+      <View style={styles.activityLine}>
+        <Icon icon={icon} size={14} color={colors.textCaption} />
+        <AppText variant="caption" style={styles.activityTitle}>
+          {joinDetails(title, detail)}
+        </AppText>
+      </View>
+      {activity.body !== '' && (
+        <AppText variant="secondary" isCentered numberOfLines={4}>
+          {activity.body}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function DeliveryFailure({ message }: { message: Message }) {
+  const { t } = useTranslation();
+  const retryDelivery = useRetryDelivery(message.id);
+  return (
+    <MessageFailure
+      reason={t(`conversations.deliveryErrors.${message.error ?? 'undeliverable'}`)}
+      isRetrying={retryDelivery.isPending}
+      onRetry={() => retryDelivery.mutate()}
+    />
+  );
+}
+
+const StoredEntry = memo(function StoredEntry({ message }: { message: Message }) {
+  const member = useMembership();
+  const { activity, direction, status, senderId, senderName } = message;
+  if (activity) return <ActivityEntry activity={activity} />;
+  return (
+    <MessageBubble
+      message={message}
+      status={direction === 'out' ? status : null}
+      senderName={senderName && senderId !== member.id ? getFirstName(senderName) : undefined}
+    >
+      {status === 'failed' && <DeliveryFailure message={message} />}
+    </MessageBubble>
+  );
+});
+
+interface OutboxEntryProps {
+  conversationId: string;
+  message: OutboxMessage;
+}
+
+function OutboxEntry({ conversationId, message }: OutboxEntryProps) {
+  const { t } = useTranslation();
+  const submitMessage = useSubmitMessage(conversationId);
+  const isPending = useIsRequestPending(message.request.idempotencyKey);
+  const isTemplate = message.request.templateId !== undefined;
+
+  function withdrawMessage(): void {
+    removeFromOutbox(conversationId, message);
+    if (isTemplate) return;
+    const draft = getDraft(conversationId);
+    updateDraft(conversationId, {
+      channel: message.channel,
+      subject: message.subject || draft?.subject || '',
+      body: [message.body, draft?.body].filter(Boolean).join('\n'),
+    });
+  }
+
+  return (
+    <MessageBubble message={message} status={isPending ? 'sending' : 'unsent'}>
+      {!isPending && (
+        <MessageFailure
+          reason={message.rejectionReason ?? t('conversations.unsent.noResponse')}
+          onRetry={() => submitMessage(message)}
+        >
+          <Button
+            label={t(isTemplate ? 'common.actions.remove' : 'common.actions.edit')}
+            variant="secondary"
+            size="small"
+            onPress={withdrawMessage}
+          />
+        </MessageFailure>
+      )}
+    </MessageBubble>
+  );
+}
+
+interface ThreadRowProps {
+  conversationId: string;
+  item: ThreadItem;
+}
+
+export function ThreadRow({ conversationId, item }: ThreadRowProps) {
+  switch (item.type) {
+    case 'date':
+      return <DateSeparator date={item.date} />;
+    case 'stored':
+      return <StoredEntry message={item.message} />;
+    case 'outbox':
+      return <OutboxEntry conversationId={conversationId} message={item.message} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  date: { paddingVertical: spacing.sm },
+  activity: { alignItems: 'center', gap: 2, paddingVertical: 6, paddingHorizontal: spacing.lg },
+  activityLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  activityTitle: { flexShrink: 1 },
+});

@@ -1,5 +1,6 @@
 import type { Contact } from '@slatebook/contracts';
 
+import { useWorkflows } from '../../api/workflows-api';
 import { useMembership } from '../../hooks/useMembership';
 import { i18n } from '../../i18n';
 import { usePlatformServices } from '../../services/platform-services';
@@ -38,6 +39,8 @@ export function createActiveCall({ id, fullName, phone }: CallContact): ActiveCa
 export function useStartCall(): (contact: CallContact) => void {
   const { links } = usePlatformServices();
   const [, setActiveCall] = useActiveCall();
+  // Caches the workflows, so that the sheet can offer them if the connection drops.
+  useWorkflows();
   return (contact) => {
     if (!contact.phone) return showErrorToast(i18n.t('calls.noPhone', { name: contact.fullName }));
     const call = createActiveCall(contact);

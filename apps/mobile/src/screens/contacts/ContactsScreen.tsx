@@ -1,4 +1,4 @@
-import type { Contact } from '@slatebook/contracts';
+import type { Contact, PaginatedContactList } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -6,38 +6,75 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useContacts } from '../../api/contacts-api';
+import { useContactsWithTotal, type ContactFilters } from '../../api/contacts-api';
 import {
   Button,
-  Chip,
-  ChipRow,
   EmptyState,
   Fab,
   NoResultsState,
   PagedList,
   Screen,
+  ScreenScrollView,
   SearchField,
+  UnavailableState,
 } from '../../components';
-import { useAppNavigation } from '../../navigation/navigation-actions';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAccess } from '../../hooks/useMembership';
+import { i18n } from '../../i18n';
+import { useAppNavigation, useOpenDetail } from '../../navigation/navigation-actions';
+import type { ScreenProps } from '../../navigation/route-types';
+import { CallQueueNotice } from '../calls/components/CallQueueNotice';
+import { ContactFilesMenu } from './components/ContactFilesMenu';
+import { ContactFilterBar } from './components/ContactFilterBar';
 import { ContactRow } from './components/ContactRow';
 
-const TYPE_FILTERS = [undefined, 'lead', 'client'] as const;
+/** Never empty, so that the header keeps its height while the filters change. */
+function formatTotal(page: PaginatedContactList | undefined, locale: string): string {
+  if (!page) return ' ';
+  if (page.total === null) return i18n.t('contacts.list.searchResults');
+  const total = page.total.toLocaleString(locale);
+  return page.isTotalCapped
+    ? i18n.t('contacts.list.cappedTotal', { total })
+    : i18n.t('contacts.list.total', { total, count: page.total });
+}
 
-export function ContactsScreen() {
+/** A new `newLeadDays` param replaces all filters, so the list equals the dashboard's count. */
+function useContactFilters(params: ScreenProps<'Contacts'>['route']['params']) {
+  const [state, setState] = useState({
+    params,
+    filters: { newLeadDays: params?.newLeadDays } as ContactFilters,
+    resetCount: 0,
+  });
+  if (params && params !== state.params) {
+    setState({
+      params,
+      filters: { newLeadDays: params.newLeadDays },
+      resetCount: state.resetCount + 1,
+    });
+  }
+  const changeFilters = (changes: ContactFilters) =>
+    setState((current) => ({ ...current, filters: { ...current.filters, ...changes } }));
+  return { filters: state.filters, resetCount: state.resetCount, changeFilters };
+}
+
+function ContactList({ route }: ScreenProps<'Contacts'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [search, setSearch] = useState('');
-  const [type, setType] = useState<Contact['type']>();
-  const query = useContacts({ search, type });
-  const openEditor = () => navigation.navigate('ContactEditor');
+  const { locale } = useFormatters().moneyFormat;
+  const { filters, resetCount, changeFilters } = useContactFilters(route.params);
+  const { query, firstPage } = useContactsWithTotal(filters);
+  const selectedId = useOpenDetail()?.params?.contactId;
+  const isFiltered = Object.values(filters).some(Boolean);
+  const openEditor = () => navigation.navigate('ContactEditor', { opensDetails: true });
   const renderRow = useCallback(
     (contact: Contact) => (
       <ContactRow
         contact={contact}
-        onPress={() => navigation.navigate('ContactEditor', { contactId: contact.id })}
+        isSelected={contact.id === selectedId}
+        onPress={() => navigation.navigate('ContactDetails', { contactId: contact.id })}
       />
     ),
-    [navigation],
+    [navigation, selectedId],
   );
   const emptyState = (
     <EmptyState
@@ -46,37 +83,56 @@ export function ContactsScreen() {
       message={t('contacts.list.emptyMessage')}
     >
       <Button label={t('contacts.list.add')} icon={Plus} requiresNetwork onPress={openEditor} />
+      <Button
+        label={t('contacts.list.importFile')}
+        variant="plain"
+        requiresNetwork
+        onPress={() => navigation.navigate('ContactImport')}
+      />
     </EmptyState>
   );
 
   return (
-    <Screen title={t('common.sections.Contacts')}>
+    <Screen
+      title={t('common.sections.Contacts')}
+      subtitle={formatTotal(firstPage, locale)}
+      actions={<ContactFilesMenu />}
+    >
+      <CallQueueNotice style={styles.pinned} />
       <SearchField
+        key={resetCount}
         placeholder={t('contacts.list.search')}
-        onSearch={setSearch}
-        style={styles.search}
+        onSearch={(search) => changeFilters({ search: search || undefined })}
+        style={styles.pinned}
       />
-      <ChipRow>
-        {TYPE_FILTERS.map((value) => (
-          <Chip
-            key={value ?? 'all'}
-            label={t(`contacts.list.${value ?? 'all'}`)}
-            isSelected={type === value}
-            onPress={() => setType(value)}
-          />
-        ))}
-      </ChipRow>
+      <ContactFilterBar filters={filters} onChange={changeFilters} />
+      {/* The key returns the list to its first row when the filters change. */}
       <PagedList
+        key={JSON.stringify(filters)}
         query={query}
         renderRow={renderRow}
-        empty={search || type ? <NoResultsState /> : emptyState}
+        empty={isFiltered ? <NoResultsState /> : emptyState}
         hasFab
       />
-      {Boolean(query.data?.length) && <Fab label={t('contacts.list.add')} onPress={openEditor} />}
+      {(isFiltered || Boolean(query.data?.length)) && (
+        <Fab label={t('contacts.list.add')} onPress={openEditor} />
+      )}
+    </Screen>
+  );
+}
+
+export function ContactsScreen(props: ScreenProps<'Contacts'>) {
+  const { t } = useTranslation();
+  if (useAccess('contacts')) return <ContactList {...props} />;
+  return (
+    <Screen title={t('common.sections.Contacts')}>
+      <ScreenScrollView>
+        <UnavailableState reason="denied" />
+      </ScreenScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
+  pinned: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

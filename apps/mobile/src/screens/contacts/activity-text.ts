@@ -16,7 +16,7 @@ import { useCallback } from 'react';
 import { useFormatters } from '../../hooks/useFormatters';
 import { i18n } from '../../i18n';
 import { getFirstName, joinDetails } from '../../utils/text';
-import { OUTCOME_APPEARANCES } from '../calls/call-outcomes';
+import { OUTCOME_APPEARANCES, type CallOutcome } from '../calls/call-outcomes';
 import { PROJECT_STATUS_TONES, type ProjectStatus } from '../projects/project-status';
 
 /** `detail` may be empty. Neither text includes the activity's `body`. */
@@ -25,6 +25,22 @@ export interface ActivityDescription {
   tone: Tone;
   title: string;
   detail: string;
+}
+
+function formatActorName(actorName: string | null): string {
+  return getFirstName(actorName ?? '') || i18n.t('contacts.activity.unknownActor');
+}
+
+export function describeCall(
+  actorName: string | null,
+  outcome: CallOutcome,
+  workflowName: string,
+): ActivityDescription {
+  return {
+    ...OUTCOME_APPEARANCES[outcome],
+    title: i18n.t('contacts.activity.call', { name: formatActorName(actorName) }),
+    detail: joinDetails(i18n.t(`calls.outcome.${outcome}`), workflowName),
+  };
 }
 
 function describeStatusChange(activity: Activity, scheduledText: string): ActivityDescription {
@@ -64,17 +80,15 @@ export function describeActivity(
   formatDateTime: (instant: string) => string,
 ): ActivityDescription {
   const { subjectName, fromValue, toValue, scheduledAt } = activity;
-  const name = getFirstName(activity.actorName ?? '') || i18n.t('contacts.activity.unknownActor');
+  const name = formatActorName(activity.actorName);
   const scheduledText = scheduledAt ? formatDateTime(scheduledAt) : '';
   switch (activity.kind) {
-    case 'call': {
-      const outcome = activity.outcome || 'connected';
-      return {
-        ...OUTCOME_APPEARANCES[outcome],
-        title: i18n.t('contacts.activity.call', { name }),
-        detail: joinDetails(i18n.t(`calls.outcome.${outcome}`), activity.workflowName),
-      };
-    }
+    case 'call':
+      return describeCall(
+        activity.actorName,
+        activity.outcome || 'connected',
+        activity.workflowName,
+      );
     case 'note':
       return {
         icon: StickyNote,

@@ -1,5 +1,13 @@
 import type { FeatureRoutes } from '../../navigation/route-types';
+import { CustomFieldEditorScreen } from './CustomFieldEditorScreen';
+import { CustomFieldsScreen } from './CustomFieldsScreen';
 
-export type CustomFieldParams = { CustomFields: undefined };
+export type CustomFieldParams = {
+  CustomFields: undefined;
+  CustomFieldEditor: { fieldId?: string } | undefined;
+};
 
-export const customFieldRoutes: FeatureRoutes = {};
+export const customFieldRoutes: FeatureRoutes = {
+  details: { CustomFields: CustomFieldsScreen },
+  editors: { CustomFieldEditor: CustomFieldEditorScreen },
+};

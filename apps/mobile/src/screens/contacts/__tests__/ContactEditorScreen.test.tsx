@@ -6,8 +6,12 @@ import {
   showEditor,
   TABLET_SIZE,
 } from '../../../__tests__/support/render-app';
-import { createTestServer, getRequestBodies } from '../../../__tests__/support/test-server';
-import { buildContact } from './contact-fixtures';
+import {
+  buildPage,
+  createTestServer,
+  getRequestBodies,
+} from '../../../__tests__/support/test-server';
+import { buildContact, buildCustomField } from './contact-fixtures';
 
 const contact = buildContact();
 const contactPath = `/contacts/${contact.id}`;
@@ -60,4 +64,38 @@ test('disables saving while offline', async () => {
   await showEditor('ContactEditor');
   services.network.emit(false);
   expect(screen.getByRole('button', { name: 'Save contact' })).toBeDisabled();
+});
+
+test('refuses a contact without a required custom value', async () => {
+  server.onGet('/custom-fields').reply(200, buildPage([buildCustomField({ required: true })]));
+  await showEditor('ContactEditor', { contactId: contact.id });
+  await screen.findByLabelText('Venue (required)');
+  pressSave();
+  expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+  expect(server.history.patch).toEqual([]);
+});
+
+test('clears the address error once a phone number is typed', async () => {
+  await showEditor('ContactEditor');
+  pressSave();
+  await screen.findByText('Add an e-mail address or a phone number.');
+  fireEvent.changeText(screen.getByLabelText('Phone'), '020 7946 0958');
+  await waitFor(() => expect(screen.queryByText(/Add an e-mail address/)).toBeNull());
+});
+
+test('a failed upload leaves the video empty and keeps the rest of the form', async () => {
+  server.onGet('/custom-fields').reply(200, buildPage([buildCustomField({ kind: 'video' })]));
+  server.onPost('/media').reply(201, { id: 'asset-1', uploadUrl: 'https://api.test/upload' });
+  server.onPatch(contactPath).reply(200, contact);
+  const file = { uri: 'file:///tour.mp4', name: 'tour.mp4', mime: 'video/mp4', sizeBytes: 1000 };
+  services.files.pickVideo.mockResolvedValue({ status: 'picked', file });
+  services.files.upload.mockRejectedValue(new Error('The connection was reset.'));
+  await showEditor('ContactEditor', { contactId: contact.id });
+  fireEvent.changeText(await screen.findByLabelText('Company'), 'Kite');
+  fireEvent.press(await screen.findByRole('button', { name: 'Venue: Add a video' }));
+  await screen.findByRole('button', { name: 'Retry' });
+  pressSave();
+  await waitFor(() =>
+    expect(getRequestBodies(server, 'patch', contactPath)).toEqual([{ company: 'Kite' }]),
+  );
 });

@@ -16,3 +16,46 @@ export function buildContact(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildCustomField(overrides = {}) {
+  return {
+    id: 'field-venue',
+    label: 'Venue',
+    kind: 'text',
+    options: [],
+    required: false,
+    ...overrides,
+  };
+}
+
+export function buildActivity(overrides = {}) {
+  return {
+    id: 'activity-1',
+    contactId: buildContact().id,
+    kind: 'note',
+    actorId: 'member-maya',
+    actorName: 'Maya Osei',
+    body: '',
+    subject: 'contact',
+    subjectId: null,
+    subjectName: '',
+    fromValue: '',
+    toValue: '',
+    scheduledAt: null,
+    outcome: '',
+    workflowName: '',
+    createdAt: '2027-01-04T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildDeletionSummary(overrides = {}) {
+  return {
+    projectCount: 0,
+    opportunityCount: 0,
+    futureAppointmentCount: 0,
+    hasConversation: false,
+    runningWorkflowCount: 0,
+    ...overrides,
+  };
+}

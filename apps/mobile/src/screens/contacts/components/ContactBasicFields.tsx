@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EMAIL_INPUT_PROPS, FieldRow, FormTextField } from '../../../components';
-import type { ContactFormValues } from '../contact-form';
+import type { ContactFormValues } from '../contact-values';
 
 const NAME_INPUT_PROPS = {
   autoCapitalize: 'words',
@@ -18,7 +19,23 @@ interface ContactBasicFieldsProps {
 /** The fields that every contact needs. */
 export function ContactBasicFields({ form }: ContactBasicFieldsProps) {
   const { t } = useTranslation();
-  const { control, setFocus } = form;
+  const { control, setFocus, getFieldState, trigger } = form;
+
+  // Either field of a pair satisfies its rule, but the error is on the first field only.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ['lastName', 'phone'],
+        formState: { values: true },
+        callback: () => {
+          for (const name of ['firstName', 'email'] as const) {
+            if (getFieldState(name).invalid) void trigger(name);
+          }
+        },
+      }),
+    [form, getFieldState, trigger],
+  );
+
   return (
     <>
       <FieldRow minFieldWidth={130}>

@@ -6,7 +6,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useContacts, useSaveContact } from '../../../api/contacts-api';
+import { useContacts } from '../../../api/contacts-api';
 import {
   Button,
   EmptyState,
@@ -18,10 +18,11 @@ import {
   Sheet,
 } from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
-import { applyServerErrors } from '../../../utils/forms';
-import { getContactFormValues, useContactForm } from '../contact-form';
+import { useContactForm } from '../useContactForm';
 import { ContactBasicFields } from './ContactBasicFields';
 import { ContactRow } from './ContactRow';
+import { CustomValueFields } from './CustomValueFields';
+import { DuplicateWarning } from './DuplicateWarning';
 
 interface PickerStepProps {
   onSelect(contact: Contact): void;
@@ -76,25 +77,21 @@ function CreateStep({
   onSwitchStep,
 }: PickerStepProps & { newContactType?: Contact['type'] }) {
   const { t } = useTranslation();
-  const form = useContactForm(getContactFormValues({ type: newContactType }));
-  const saveContact = useSaveContact();
-  const submitForm = form.handleSubmit((values) =>
-    saveContact.mutate(values, {
-      onSuccess: onSelect,
-      onError: (error) => applyServerErrors(form, error),
-    }),
+  const { form, fieldsQuery, setFieldUploading, errorMessage, buildSubmitProps } = useContactForm(
+    { type: newContactType },
+    onSelect,
   );
-  const errorMessage = form.formState.errors.root?.message;
   return (
     <FormScrollView>
       <ContactBasicFields form={form} />
-      {errorMessage ? <Notice tone="red" message={errorMessage} /> : null}
-      <Button
-        label={t('contacts.picker.createAndChoose')}
-        isLoading={saveContact.isPending}
-        requiresNetwork
-        onPress={() => submitForm()}
+      <DuplicateWarning control={form.control} />
+      <CustomValueFields
+        control={form.control}
+        fields={fieldsQuery.data?.filter((field) => field.required) ?? []}
+        onUploadingChange={setFieldUploading}
       />
+      {errorMessage ? <Notice tone="red" message={errorMessage} /> : null}
+      <Button requiresNetwork {...buildSubmitProps(t('contacts.picker.createAndChoose'))} />
       <Button label={t('contacts.picker.backToSearch')} variant="plain" onPress={onSwitchStep} />
     </FormScrollView>
   );

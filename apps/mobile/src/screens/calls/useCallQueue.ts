@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { create } from 'zustand';
+
+import { useMembership } from '../../hooks/useMembership';
+import { usePlatformServices } from '../../services/platform-services';
+import {
+  getCallQueueKey,
+  useCallQueueStore,
+  type CallQueue,
+  type QueuedCall,
+} from '../../stores/call-queue-store';
+
+const NO_CALLS: QueuedCall[] = [];
+
+/** The idempotency keys of the refused calls whose sheet was closed since the app started. */
+export const useSeenRefusalStore = create<{ seenKeys: string[] }>(() => ({ seenKeys: [] }));
+
+export function showRefusedCalls(): void {
+  useSeenRefusalStore.setState({ seenKeys: [] });
+}
+
+/** The signed-in member's queue and its calls. */
+export function useCallQueue(): { queue: CallQueue; calls: QueuedCall[] } {
+  const { storage } = usePlatformServices();
+  const key = getCallQueueKey(useMembership());
+  const queue = useMemo(() => ({ storage, key }), [storage, key]);
+  return { queue, calls: useCallQueueStore((state) => state[key] ?? NO_CALLS) };
+}

@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchSignedInApp, showSection } from '../../../__tests__/support/render-app';
+import { buildPage, createTestServer } from '../../../__tests__/support/test-server';
+import { UNDO_DURATION_MS } from '../useContactDeletion';
+import { buildContact, buildDeletionSummary } from './contact-fixtures';
+
+const contact = buildContact();
+const contactPath = `/contacts/${contact.id}`;
+let server;
+let services;
+
+beforeEach(async () => {
+  server = createTestServer();
+  server
+    .onGet('/contacts')
+    .reply(200, { ...buildPage([contact]), total: 5000, isTotalCapped: true });
+  server.onGet('/contacts/tags').reply(200, { tags: ['wedding'] });
+  server.onGet(contactPath).reply(200, { ...contact, videos: [] });
+  server.onGet(`${contactPath}/deletion-summary`).reply(200, buildDeletionSummary());
+  server.onDelete(contactPath).reply(204);
+  services = await launchSignedInApp();
+  await showSection('Contacts');
+  await screen.findByText('Amara Nwosu');
+});
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+function waitForListParams(expectedParams) {
+  const listRequests = () => server.history.get.filter(({ url }) => url === '/contacts');
+  return waitFor(() => expect(listRequests().at(-1).params).toEqual(expectedParams));
+}
+
+async function deleteContact() {
+  await pressButton(/Amara Nwosu/);
+  await pressButton('More actions');
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+  await screen.findByText('Amara Nwosu deleted');
+}
+
+test('marks a capped total', () => {
+  expect(screen.getByText('5,000+ people')).toBeOnTheScreen();
+});
+
+test('combines the type, tag and owner filters', async () => {
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Leads' }));
+  await pressButton('Tag');
+  await pressButton('wedding');
+  await pressButton('Owner');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Maya Osei' }));
+  await waitForListParams({ type: 'lead', tag: 'wedding', ownerId: 'member-maya' });
+});
+
+test('the new leads filter replaces the others and can be removed', async () => {
+  fireEvent.changeText(screen.getByRole('searchbox'), 'ama');
+  await waitForListParams({ search: 'ama' });
+  await showSection('Contacts', { newLeadDays: 7 });
+  await waitForListParams({ newLeadDays: 7 });
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  await pressButton('Remove filter: New leads, last 7 days');
+  expect(screen.queryByText('New leads, last 7 days')).toBeNull();
+});
+
+test('a listed contact can be called offline before its details were fetched', async () => {
+  services.network.emit(false);
+  await pressButton(/Amara Nwosu/);
+  await pressButton('Call');
+  expect(services.links.openUrl).toHaveBeenCalledWith('tel:+447700900123');
+});
+
+test('offers Undo for 10 seconds', async () => {
+  await deleteContact();
+  await act(() => jest.advanceTimersByTimeAsync(UNDO_DURATION_MS - 1000));
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('Undo names the appointments that are no longer free', async () => {
+  const appointment = {
+    id: 'appointment-1',
+    serviceName: 'Consultation',
+    startUtc: '2037-06-12T09:00:00Z',
+  };
+  server
+    .onPost(`${contactPath}/restore`)
+    .reply(200, { contact, unrestoredAppointments: [appointment] });
+  await deleteContact();
+  await pressButton('Undo');
+  expect(await screen.findByText(/Consultation · 12 Jun 2037, 10:00/)).toBeOnTheScreen();
+});

@@ -15,7 +15,15 @@ test('acceptance 1: a new account reaches an empty dashboard @tablet', async ({ 
   await getButton(page, 'Create workspace').click();
 
   await expect(getButton(page, 'Add your first contact')).toBeVisible();
-  await expect(page.getByText('0 in 30 days')).toBeVisible();
+  for (const metric of [
+    'New leads, 7 days: 0',
+    '0 in 30 days',
+    'Open value: £0, 0 opportunities',
+    'Won this month: £0, 0 opportunities',
+    'Appointments today: 0, Nothing booked',
+  ]) {
+    await expect(getButton(page, metric)).toBeVisible();
+  }
 });
 
 test('the session survives a restart', async ({ page, owner }) => {

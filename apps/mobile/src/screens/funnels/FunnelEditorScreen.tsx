@@ -54,7 +54,7 @@ function NewFunnelEditor() {
             label: t(`funnels.presets.${value}.label`),
           }))}
           value={preset}
-          onChange={setPreset}
+          onChange={(value) => setPreset(value)}
         />
         <ChipGroup>
           {stageNames.map((name, index) => (

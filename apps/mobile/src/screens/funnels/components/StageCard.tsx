@@ -1,10 +1,10 @@
 import type { FunnelBoardStage } from '@slatebook/contracts';
-import { colors, sizes, spacing } from '@slatebook/design-tokens';
+import { colors, shadows, sizes, spacing } from '@slatebook/design-tokens';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import {
   AppText,
@@ -55,10 +55,11 @@ export function StageCard({ funnelId, stage, status, valueFraction, onOpenMenu }
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
+  const isDragged = useIsActive();
   const { id: stageId, name, count, totalMinor, opportunities, nextCursor } = stage;
 
   return (
-    <RowGroup testID="stage" style={styles.card}>
+    <RowGroup testID="stage" style={[styles.card, isDragged && styles.dragged]}>
       <View style={styles.header}>
         <DragHandle />
         <View style={styles.summary}>
@@ -105,6 +106,7 @@ export function StageCard({ funnelId, stage, status, valueFraction, onOpenMenu }
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
+  dragged: { borderColor: colors.primary, boxShadow: shadows.floating },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   handle: {
     width: sizes.touchTarget,

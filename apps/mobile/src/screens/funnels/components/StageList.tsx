@@ -59,6 +59,7 @@ export function StageList({
         data={stages}
         keyExtractor={(stage) => stage.id}
         panGesture={dragGesture}
+        shouldUpdateActiveItem
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         onReorder={({ from, to }) => moveStage(from, to)}

@@ -18,7 +18,7 @@ test('funnels', async ({ page, demoOwner }) => {
   await expect(page.getByRole('radio', { name: 'New enquiry' })).toBeVisible();
   await captureScreen(page, 'funnels-stage-target');
   await getButton(page, 'Close').click();
-  await getButton(page, /^Rosa Castillo.*From the form/).click();
+  await getButton(page, /^Rosa Castillo/).click();
   await captureScreen(page, 'funnels-opportunity');
 });
 

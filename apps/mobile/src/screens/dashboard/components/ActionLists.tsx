@@ -10,9 +10,8 @@ import { openSection, useAppNavigation } from '../../../navigation/navigation-ac
 import { AppointmentRow } from '../../calendar/components/AppointmentRow';
 import { ConversationRow } from '../../conversations/components/ConversationRow';
 import { ProjectRow } from '../../projects/components/ProjectRow';
+import { pickUpcomingAppointments } from '../upcoming-appointments';
 import { Grid } from './Grid';
-
-const MAX_ROW_COUNT = 5;
 
 interface ActionListProps {
   title: string;
@@ -39,7 +38,7 @@ function ActionList({ title, emptyText, totalCount, rows, onSeeAll }: ActionList
   return (
     <Section title={title} trailing={totalCount > 0 && seeAllButton}>
       <RowGroup>
-        {rows.slice(0, MAX_ROW_COUNT)}
+        {rows}
         {rows.length === 0 && (
           <View style={styles.emptyRow}>
             <IconTile icon={CircleCheck} tone="green" />
@@ -82,9 +81,11 @@ export function ActionLists({ dashboard, columnCount }: ActionListsProps) {
           title={t('dashboard.appointments.section')}
           emptyText={t('dashboard.appointments.none')}
           totalCount={appointmentsToday}
-          rows={dashboard.todayAppointments.map((appointment) => (
-            <AppointmentRow key={appointment.id} appointment={appointment} />
-          ))}
+          rows={pickUpcomingAppointments(dashboard.todayAppointments, Date.now()).map(
+            (appointment) => (
+              <AppointmentRow key={appointment.id} appointment={appointment} />
+            ),
+          )}
           onSeeAll={() => navigation.navigate('TodayAppointments')}
         />
       )}

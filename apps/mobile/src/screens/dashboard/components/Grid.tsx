@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 interface GridProps {
   columnCount: number;
+  columnGap?: number;
   children: ReactNode;
 }
 
 /** Rows of equally wide cells. The cells of an incomplete last row share its whole width. */
-export function Grid({ columnCount, children }: GridProps) {
+export function Grid({ columnCount, columnGap = spacing.md, children }: GridProps) {
   const cells = Children.toArray(children).filter(isValidElement);
   return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) => (
-    <View key={rowIndex} style={styles.row}>
+    <View key={rowIndex} style={[styles.row, { columnGap }]}>
       {cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount).map((cell) => (
         <View key={cell.key} style={styles.cell}>
           {cell}
@@ -22,6 +23,6 @@ export function Grid({ columnCount, children }: GridProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row' },
   cell: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, cardStyle, Icon, Touchable } from '../../../components';
 
-const HORIZONTAL_PADDING = 14;
+const CARD_PADDING = 14;
 
 /** A long amount gets a smaller size, so that it stays on one line. */
 function getValueVariant(value: string): TextVariant {
@@ -82,8 +82,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingTop: HORIZONTAL_PADDING,
-    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingTop: CARD_PADDING,
+    paddingHorizontal: CARD_PADDING,
   },
   labelRow: { flexDirection: 'row', gap: 2 },
   label: { flex: 1, marginTop: 1 },
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
     paddingVertical: spacing.md,
-    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingHorizontal: CARD_PADDING,
   },
 });

@@ -1,5 +1,5 @@
 // Builds the release bundles as the native builds do, and checks what went into them.
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -18,11 +18,13 @@ const MAX_BYTECODE_BYTES = 7_500_000;
 const API_URL = 'https://api.slatebook.example';
 
 function runReactNative(args: string[]): string {
-  return execFileSync('react-native', args, {
+  const { status, stdout, stderr } = spawnSync('react-native', args, {
     cwd: APP_DIRECTORY,
     env: { ...process.env, SLATEBOOK_API_URL: API_URL },
     encoding: 'utf8',
   });
+  if (status !== 0) throw new Error(`react-native ${args[0]} failed:\n${stderr}`);
+  return stdout;
 }
 
 function checkAutolinking(): void {

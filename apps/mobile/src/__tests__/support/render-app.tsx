@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { App } from '../../App';
@@ -19,8 +19,8 @@ export const TABLET_SIZE = { width: 1180, height: 820 };
 const CONFIG = { apiUrl: 'https://api.test' };
 
 /** Unmounts the app and clears its memory. What the services stored remains. */
-export function terminateApp() {
-  cleanup();
+export async function terminateApp() {
+  await cleanupAsync();
   dismissToast();
   for (const store of [
     useConnectionStore,

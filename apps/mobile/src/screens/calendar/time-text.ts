@@ -2,7 +2,14 @@ import type { Slot } from '@slatebook/contracts';
 
 import type { Formatters } from '../../hooks/useFormatters';
 import { i18n } from '../../i18n';
-import { formatUtcOffset, getDateKey } from '../../utils/dates';
+import {
+  addDaysToKey,
+  formatUtcOffset,
+  getDateKey,
+  getTimezoneCity,
+  type DateKey,
+} from '../../utils/dates';
+import { getDay, getWeekDates } from './day-geometry';
 import { MINUTE_MS } from './wall-clock';
 
 /** For example `45 min`, `1 h 30 min` or `2 d 4 h`. */
@@ -27,11 +34,13 @@ export function getDurationMin({ startUtc, endUtc }: Slot): number {
  * end gets its own offset across a DST transition.
  */
 export function formatTimeRange(slot: Slot, timezone: string, formatters: Formatters): string {
-  const [start, end] = [slot.startUtc, slot.endUtc].map((instant) => ({
+  const describeInstant = (instant: string) => ({
     date: getDateKey(instant, timezone),
     time: formatters.formatTime(instant, timezone),
     offset: formatUtcOffset(timezone, instant),
-  }));
+  });
+  const start = describeInstant(slot.startUtc);
+  const end = describeInstant(slot.endUtc);
   const startText = start.offset === end.offset ? start.time : `${start.time} ${start.offset}`;
   const endText = `${end.time} ${end.offset}`;
   if (start.date === end.date) return `${startText}–${endText}`;
@@ -45,4 +54,19 @@ export function formatSlot(slot: Slot, timezone: string, formatters: Formatters)
   const timeRange = formatTimeRange(slot, timezone, formatters);
   if (date !== getDateKey(slot.endUtc, timezone)) return timeRange;
   return `${formatters.formatRelativeDate(date, 'medium', timezone)}, ${timeRange}`;
+}
+
+/** For example `London (GMT+1)`, or `London (GMT+1 to GMT)` if the offset changes in the dates. */
+export function formatDatesTimezone(dates: DateKey[], timezone: string): string {
+  const days = dates.map((date) => getDay(date, timezone));
+  const from = formatUtcOffset(timezone, Math.min(...days.map(({ start }) => start)));
+  const to = formatUtcOffset(timezone, Math.max(...days.map(({ end }) => end)) - 1);
+  const offsetText = from === to ? from : i18n.t('calendar.timezone.change', { from, to });
+  return `${getTimezoneCity(timezone)} (${offsetText})`;
+}
+
+/** The week that contains `date`, for example `14 Jun – 20 Jun`. */
+export function formatWeek(date: DateKey, { formatDate }: Formatters): string {
+  const [monday = date] = getWeekDates(date);
+  return `${formatDate(monday)} – ${formatDate(addDaysToKey(monday, 6))}`;
 }

@@ -1,0 +1,86 @@
+import { spacing, tones } from '@slatebook/design-tokens';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Chip, ChipGroup, DateField, Field, TimeField } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { formatUtcOffset } from '../../../utils/dates';
+import { findInstants, type WallClock } from '../wall-clock';
+import { parseTimeInput, type TimeInput } from './schedule';
+
+interface TimeInputFieldsProps {
+  name: 'start' | 'end';
+  value: TimeInput;
+  timezone: string;
+  /** A repeated local time resolves to its first occurrence after this instant. */
+  after?: number;
+  error: string | undefined;
+  hint?: string;
+  onChange(value: TimeInput): void;
+}
+
+/** A date and a time in `timezone`, and a choice of offset when that local time occurs twice. */
+export function TimeInputFields({
+  name,
+  value,
+  timezone,
+  after,
+  error,
+  hint,
+  onChange,
+}: TimeInputFieldsProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const instants = findInstants(value, timezone);
+  const changeWallClock = (changes: Partial<WallClock>) =>
+    onChange(parseTimeInput({ ...value, ...changes }, timezone, after));
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <DateField
+          label={t(`calendar.editor.${name}.date`)}
+          value={value.date}
+          onChange={(date) => changeWallClock({ date })}
+          containerStyle={styles.date}
+        />
+        <TimeField
+          label={t(`calendar.editor.${name}.time`)}
+          value={value.time}
+          onChange={(time) => changeWallClock({ time })}
+          containerStyle={styles.time}
+        />
+      </View>
+      {error ? (
+        <AppText role="alert" variant="secondary" color={tones.red.text}>
+          {error}
+        </AppText>
+      ) : null}
+      {hint ? <AppText variant="secondary">{hint}</AppText> : null}
+      {instants.length > 1 && value.instant !== null && (
+        <Field
+          label={t('calendar.editor.repeatedTime', { time: formatTime(value.instant, timezone) })}
+        >
+          <ChipGroup>
+            {instants.map((instant) => (
+              <Chip
+                key={instant}
+                role="radio"
+                label={`${formatTime(instant, timezone)} ${formatUtcOffset(timezone, instant)}`}
+                isSelected={instant === value.instant}
+                onPress={() => onChange({ ...value, instant })}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  date: { flexGrow: 4, flexBasis: 145 },
+  time: { flexGrow: 1, flexBasis: 126 },
+});

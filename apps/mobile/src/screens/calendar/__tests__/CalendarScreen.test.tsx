@@ -1,0 +1,129 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import {
+  launchApp,
+  launchSignedInApp,
+  showDetail,
+  showSection,
+  terminateApp,
+} from '../../../__tests__/support/render-app';
+import {
+  buildMembership,
+  buildPage,
+  createTestServer,
+} from '../../../__tests__/support/test-server';
+import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { buildAppointment, buildService } from './calendar-fixtures';
+
+const membership = buildMembership({ timezone: 'America/New_York' });
+let server;
+let services;
+let entries;
+
+beforeEach(async () => {
+  jest.setSystemTime(Date.parse('2027-03-20T09:00Z'));
+  entries = [buildAppointment({ startUtc: '2027-03-20T15:00Z', endUtc: '2027-03-20T16:00Z' })];
+  server = createTestServer(membership);
+  server.onGet('/appointments').reply(() => [200, buildPage(entries)]);
+  services = await launchSignedInApp({ membership });
+});
+
+async function showCalendar() {
+  await showSection('Calendar');
+  await screen.findByRole('button', { name: /^Studio interview/ });
+}
+
+function addSecondAppointment() {
+  entries = [...entries, buildAppointment({ id: 'appointment-2', serviceName: 'Drone survey' })];
+}
+
+test('keeps the chosen timezone after a restart', async () => {
+  await showCalendar();
+  fireEvent.press(screen.getByRole('radio', { name: 'Mine · New York' }));
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  terminateApp();
+  await launchApp({ services });
+  await screen.findByTestId('main-navigation');
+  await showCalendar();
+
+  expect(screen.getByText('Today · New York (GMT-4)')).toBeOnTheScreen();
+  expect(screen.getByText('11:00')).toBeOnTheScreen();
+});
+
+test('refetches on pull', async () => {
+  await showCalendar();
+  addSecondAppointment();
+
+  fireEvent(screen.getByTestId('appointment-list').findByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Drone survey')).toBeOnTheScreen();
+});
+
+test('refetches on appointment:changed', async () => {
+  await showCalendar();
+  addSecondAppointment();
+
+  emitServerEvent('appointment:changed');
+
+  expect(await screen.findByText('Drone survey')).toBeOnTheScreen();
+});
+
+test('reports a failed refresh and keeps the list', async () => {
+  await showCalendar();
+  server.onGet('/appointments').reply(500);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Refresh' }));
+
+  expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Studio interview/ })).toBeOnTheScreen();
+});
+
+test('shows a busy entry that cannot be opened', async () => {
+  const { startUtc, endUtc, memberIds } = buildAppointment();
+  entries.push({ id: 'busy', visibility: 'busy', startUtc, endUtc, memberIds, resourceIds: [] });
+
+  await showCalendar();
+
+  expect(screen.getByText('Busy')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Busy/ })).toBeNull();
+});
+
+test('draws the current time on today only', async () => {
+  await showCalendar();
+  fireEvent.press(screen.getByRole('tab', { name: 'Day' }));
+  expect(await screen.findByTestId('now-line')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Next week' }));
+
+  await screen.findByTestId('time-grid');
+  expect(screen.queryByTestId('now-line')).toBeNull();
+});
+
+test('loads further pages to reach the highlighted appointment', async () => {
+  const laterEntry = buildAppointment({ ...entries[0], id: 'later' });
+  server
+    .onGet('/appointments')
+    .reply(({ params }) => [
+      200,
+      params.cursor ? buildPage([laterEntry]) : buildPage(entries, 'next'),
+    ]);
+
+  await showSection('Calendar', { date: '2027-03-20', highlightedId: 'later' });
+
+  expect(await screen.findByText('Just booked')).toBeOnTheScreen();
+});
+
+test('offers to archive, not delete, a service in use', async () => {
+  server.onGet('/services').reply(200, buildPage([buildService({ isInUse: true })]));
+  server.onDelete('/services/service-interview').reply(204);
+  await showDetail('Calendar', 'Services');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Actions for Studio interview' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Archive' }));
+  await screen.findByText('Archive Studio interview?');
+  fireEvent.press(screen.getByRole('button', { name: 'Archive' }));
+
+  await waitFor(() => expect(server.history.delete).toHaveLength(1));
+});

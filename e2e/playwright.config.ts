@@ -4,12 +4,14 @@ import path from 'node:path';
 
 import { e2eStack } from '../dev/scripts/environment';
 
+// The headless shell is first because it opens a page about three times faster.
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = BROWSER_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;

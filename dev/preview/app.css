@@ -33,3 +33,8 @@ textarea {
   outline: none;
   user-select: text;
 }
+
+/* react-native-web snaps with CSS, and ignores `snapToInterval`. */
+[data-testid='board-columns'] {
+  scroll-padding-left: 20px;
+}

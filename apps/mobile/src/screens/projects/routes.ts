@@ -1,6 +1,9 @@
 import type { Project } from '@slatebook/contracts';
 
 import type { FeatureRoutes } from '../../navigation/route-types';
+import { ProjectDetailsScreen } from './ProjectDetailsScreen';
+import { ProjectEditorScreen } from './ProjectEditorScreen';
+import { ProjectsScreen } from './ProjectsScreen';
 
 export type ProjectParams = {
   Projects: { status?: Project['status']; overdue?: boolean } | undefined;
@@ -17,4 +20,9 @@ export type ProjectParams = {
     | undefined;
 };
 
-export const projectRoutes: FeatureRoutes = {};
+export const projectRoutes: FeatureRoutes = {
+  sections: { Projects: ProjectsScreen },
+  details: { ProjectDetails: ProjectDetailsScreen },
+  editors: { ProjectEditor: ProjectEditorScreen },
+  links: { projects: { section: 'Projects', screen: 'ProjectDetails', idParam: 'projectId' } },
+};

@@ -1,0 +1,101 @@
+import type { ProjectCard } from '@slatebook/contracts';
+import { colors, spacing } from '@slatebook/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import Flag from 'lucide-react-native/icons/flag';
+import Video from 'lucide-react-native/icons/video';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, AvatarStack, Icon, Pill, ProgressBar } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../utils/text';
+
+interface DateLabelProps {
+  icon: LucideIcon;
+  text: string;
+}
+
+function DateLabel({ icon, text }: DateLabelProps) {
+  return (
+    <View style={styles.date}>
+      <Icon icon={icon} size={15} color={colors.textSecondary} />
+      <AppText variant="secondary" numberOfLines={1} style={styles.shrinking}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface CardContentProps {
+  card: ProjectCard;
+}
+
+/** Fills a card of fixed height, so every text has one line. */
+export function CardContent({ card }: CardContentProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatters();
+  const { shootDate, dueDate, daysOverdue, deliverableCount, doneDeliverableCount } = card;
+  return (
+    <View style={styles.content}>
+      <View>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          {card.title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1}>
+          {joinDetails(card.contactName, t(`projects.type.${card.type}`))}
+        </AppText>
+      </View>
+      <View style={[styles.row, styles.dates]}>
+        <DateLabel icon={Video} text={shootDate ? formatDate(shootDate) : t('projects.noDate')} />
+        {daysOverdue > 0 && (
+          <Pill tone="red" label={t('projects.daysOverdue', { count: daysOverdue })} />
+        )}
+        {daysOverdue === 0 && dueDate && (
+          <DateLabel icon={Flag} text={t('projects.dueOn', { date: formatDate(dueDate) })} />
+        )}
+      </View>
+      {deliverableCount === 0 ? (
+        <AppText variant="secondary" numberOfLines={1}>
+          {t('projects.deliverables.none')}
+        </AppText>
+      ) : (
+        <View style={styles.row}>
+          <View style={styles.progress}>
+            <ProgressBar fraction={doneDeliverableCount / deliverableCount} />
+          </View>
+          <AppText variant="secondary">
+            {doneDeliverableCount}/{deliverableCount}
+          </AppText>
+        </View>
+      )}
+      <View style={[styles.row, styles.footer]}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
+          {formatMoney(card.valueMinor)}
+        </AppText>
+        <AvatarStack names={card.assignees.map(({ name }) => name)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingTop: 13,
+    paddingBottom: 10,
+  },
+  title: { marginRight: spacing.xl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  dates: { minHeight: 22 },
+  date: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinking: { flexShrink: 1 },
+  progress: { flex: 1 },
+  footer: { minHeight: 30 },
+});

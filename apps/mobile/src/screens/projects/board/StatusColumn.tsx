@@ -1,0 +1,173 @@
+import type { BoardColumn, ProjectCard } from '@slatebook/contracts';
+import { colors, radii, spacing } from '@slatebook/design-tokens';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Animated, {
+  scrollTo,
+  useAnimatedReaction,
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useLoadColumnPage, type BoardFilters } from '../../../api/board-api';
+import { AppText, ToneDot } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { PROJECT_STATUS_TONES } from '../project-status';
+import { COLUMN_HEADER_HEIGHT, isSameSlot } from './board-geometry';
+import { BoardCard } from './BoardCard';
+import { COLUMN_FOOTER_HEIGHT, ColumnFooter } from './ColumnFooter';
+import { ColumnLayoutContext, ColumnSlot, DropGap, type ColumnLayout } from './ColumnSlot';
+import { DRAG_TIMING } from './drag-state';
+import type { BoardScroll } from './useBoardScroll';
+
+// `Animated.FlatList` does not accept a `CellRendererComponent`.
+const AnimatedCardList = Animated.createAnimatedComponent(FlatList<ProjectCard>);
+
+/** Reports the column's offset to the board, and follows the board's auto-scroll. */
+function useColumnScroll(columnIndex: number, { offsets, columnScrollRequest }: BoardScroll) {
+  const listRef = useAnimatedRef<FlatList<ProjectCard>>();
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    const { horizontal, vertical } = offsets.get();
+    offsets.set({
+      horizontal,
+      vertical: vertical.map((offset, index) => (index === columnIndex ? contentOffset.y : offset)),
+    });
+  });
+  useAnimatedReaction(
+    () => columnScrollRequest.get(),
+    (request, previousRequest) => {
+      if (request !== previousRequest && request?.columnIndex === columnIndex)
+        scrollTo(listRef, 0, request.offset, false);
+    },
+  );
+  return { listRef, handleScroll };
+}
+
+interface StatusColumnProps extends ColumnLayout {
+  column: BoardColumn;
+  filters: BoardFilters;
+  scroll: BoardScroll;
+  selectedId: string | undefined;
+  onOpenMenu(card: ProjectCard): void;
+  onRefresh(): Promise<unknown>;
+}
+
+export function StatusColumn({
+  column,
+  columnIndex,
+  geometry,
+  origin,
+  target,
+  filters,
+  scroll,
+  selectedId,
+  onOpenMenu,
+  onRefresh,
+}: StatusColumnProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { status, results: cards } = column;
+  const { columnWidth, cardHeight, cardStride } = geometry;
+  const { listRef, handleScroll } = useColumnScroll(columnIndex, scroll);
+  const nextPage = useLoadColumnPage(filters, status);
+  const layout = useMemo(
+    () => ({ columnIndex, geometry, origin, target }),
+    [columnIndex, geometry, origin, target],
+  );
+  const slotCount = cards.length + (origin && origin.columnIndex !== columnIndex ? 1 : 0);
+  const highlightStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(origin && target.get()?.columnIndex === columnIndex ? 1 : 0, DRAG_TIMING),
+  }));
+
+  function loadNextPage(): void {
+    if (column.nextCursor && !nextPage.isPending) nextPage.mutate();
+  }
+
+  return (
+    <View testID={`column-${status}`} style={[styles.column, { width: columnWidth }]}>
+      <Animated.View style={[styles.highlight, highlightStyle]} />
+      <View accessible role="heading" style={styles.header}>
+        <ToneDot tone={PROJECT_STATUS_TONES[status]} />
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {t(`projects.status.${status}`)}
+        </AppText>
+        <AppText variant="secondary" testID={`column-count-${status}`}>
+          {column.count}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1} style={styles.total}>
+          {formatMoney(column.totalValueMinor)}
+        </AppText>
+      </View>
+      <ColumnLayoutContext value={layout}>
+        <AnimatedCardList
+          ref={listRef}
+          testID={`cards-${status}`}
+          data={cards}
+          keyExtractor={(card) => card.id}
+          CellRendererComponent={ColumnSlot}
+          renderItem={({ item, index }) => (
+            <BoardCard
+              card={item}
+              height={cardHeight}
+              isSelected={item.id === selectedId}
+              isLifted={isSameSlot(origin, { columnIndex, index })}
+              onOpenMenu={onOpenMenu}
+            />
+          )}
+          getItemLayout={(_cards, index) => ({
+            index,
+            length: cardStride,
+            offset: index * cardStride,
+          })}
+          initialNumToRender={Math.ceil(geometry.height / cardStride)}
+          windowSize={5}
+          // Clipping goes by layout position, which is the top of the list for every row.
+          removeClippedSubviews={false}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          scrollEventThrottle={1}
+          onScroll={handleScroll}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          refreshControl={useRefreshControl(onRefresh)}
+          contentContainerStyle={{ height: slotCount * cardStride + COLUMN_FOOTER_HEIGHT }}
+          ListHeaderComponent={origin && <DropGap origin={origin} />}
+          ListFooterComponentStyle={styles.footerLayer}
+          ListFooterComponent={
+            <ColumnSlot index={cards.length}>
+              <ColumnFooter
+                column={column}
+                isLoading={nextPage.isPending}
+                onLoadMore={loadNextPage}
+              />
+            </ColumnSlot>
+          }
+        />
+      </ColumnLayoutContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    height: '100%',
+    overflow: 'hidden',
+    borderRadius: radii.bar,
+    backgroundColor: colors.column,
+  },
+  highlight: { ...StyleSheet.absoluteFill, backgroundColor: colors.columnActive },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    height: COLUMN_HEADER_HEIGHT,
+    paddingHorizontal: spacing.lg,
+  },
+  total: { flex: 1, textAlign: 'right' },
+  footerLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { BoardFilters } from '../../api/board-api';
+import { usePreference } from '../../stores/preference-store';
+import type { ListOrdering } from './components/ProjectList';
+import type { ProjectStatus } from './project-status';
+
+interface Selection {
+  filters: BoardFilters;
+  requestedStatus?: ProjectStatus;
+  /** Changes when the filters are replaced, to reset the search field. */
+  resetCount: number;
+}
+
+/** The filters and the view of the projects screen. `params` from another screen replace them. */
+export function useProjectsView(params: { status?: ProjectStatus; overdue?: boolean } | undefined) {
+  const [isList, setIsList] = usePreference('projects.isList', false);
+  const [ordering, setOrdering] = usePreference<ListOrdering>('projects.ordering', 'shootDate');
+  const [selection, setSelection] = useState<Selection>({ filters: {}, resetCount: 0 });
+
+  const replaceFilters = useCallback(
+    (filters: BoardFilters, requestedStatus?: ProjectStatus) =>
+      setSelection(({ resetCount }) => ({ filters, requestedStatus, resetCount: resetCount + 1 })),
+    [],
+  );
+
+  function changeFilters(changes: BoardFilters): void {
+    setSelection(({ filters, resetCount }) => ({
+      filters: { ...filters, ...changes },
+      resetCount,
+    }));
+  }
+
+  useEffect(() => {
+    if (!params?.status && !params?.overdue) return;
+    replaceFilters(params.overdue ? { overdue: true } : {}, params.status);
+    // Overdue projects span several columns, so the list shows them best.
+    setIsList(!params.status);
+    if (params.overdue) setOrdering('dueDate');
+  }, [params, replaceFilters, setIsList, setOrdering]);
+
+  return {
+    ...selection,
+    hasFilters: Object.values(selection.filters).some(Boolean),
+    changeFilters,
+    clearFilters: () => replaceFilters({}),
+    isList,
+    setIsList,
+    ordering,
+    setOrdering,
+  };
+}

@@ -38,3 +38,8 @@ textarea {
 [data-testid='board-columns'] {
   scroll-padding-left: 20px;
 }
+
+/* A browser would scroll instead of passing the touch to the drag gesture. */
+[data-testid='stage-drag-handle'] {
+  touch-action: none;
+}

@@ -41,7 +41,9 @@ function ProjectSections({ project, onChangeStatus }: ProjectSectionsProps) {
         </Section>
       ) : null}
       {showsAppointments && (
-        <RelatedAppointments contactId={project.contactId} projectId={project.id} />
+        <Section title={t('projects.details.appointments')}>
+          <RelatedAppointments contactId={project.contactId} projectId={project.id} />
+        </Section>
       )}
       <StatusHistory project={project} />
     </>

@@ -15,6 +15,7 @@ export type ProjectParams = {
         title?: string;
         valueMinor?: number;
         shootDate?: string;
+        notes?: string;
         status?: Project['status'];
       }
     | undefined;

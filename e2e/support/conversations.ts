@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { ChatLink } from '@slatebook/contracts';
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import type { Account } from './accounts';
 import { getButton, openApp } from './app';
@@ -28,7 +28,7 @@ export async function postClientReply(chatUrl: string, body: string): Promise<vo
   const response = await fetch(`${chatUrl}/messages`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ body, idempotencyKey: randomUUID() }),
+    body: JSON.stringify({ body, idempotencyKey: randomBytes(16).toString('hex') }),
   });
   expect(response.ok).toBe(true);
 }

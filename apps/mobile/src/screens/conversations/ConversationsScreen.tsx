@@ -36,6 +36,7 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
   const openConversationId = useOpenDetail()?.params?.conversationId;
   const unreadCount = useUnreadMessageCount();
   const [search, setSearch] = useState('');
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
   const [filter, setFilter] = useState<ListFilter>(params?.awaitingReply ? 'awaitingReply' : 'all');
   const [hideActivityOnly, setHideActivityOnly] = usePreference('hideActivityOnly', true);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -47,7 +48,10 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
   });
 
   useEffect(() => {
-    if (params?.awaitingReply) setFilter('awaitingReply');
+    if (!params?.awaitingReply) return;
+    setFilter('awaitingReply');
+    setSearch('');
+    setSearchFieldKey((key) => key + 1);
   }, [params]);
 
   const renderRow = useCallback(
@@ -83,6 +87,7 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
       }
     >
       <SearchField
+        key={searchFieldKey}
         placeholder={t('conversations.list.search')}
         onSearch={setSearch}
         style={styles.search}

@@ -1,6 +1,6 @@
 import type { ChatLink, ConversationDetail } from '@slatebook/contracts';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';

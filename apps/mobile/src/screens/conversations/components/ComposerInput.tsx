@@ -107,6 +107,7 @@ export function ComposerInput({
           aria-label={t('conversations.composer.message')}
           placeholder={t(`conversations.composer.placeholder.${channel}`)}
           multiline
+          readOnly={isPending}
           maxLength={MAX_BODY_LENGTHS.email}
           value={body}
           onChangeText={(text) => updateDraft(id, { channel, body: text })}

@@ -10,7 +10,7 @@ import { AppText, Avatar, CountBadge, Icon, Touchable } from '../../../component
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMembership } from '../../../hooks/useMembership';
 import { useDraft } from '../../../stores/draft-store';
-import { useOutbox } from '../../../stores/outbox-store';
+import { useIsRequestPending, useOutbox } from '../../../stores/outbox-store';
 import { countDaysBetween, getDateKey } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { useDescribeActivity } from '../../contacts/activity-text';
@@ -31,8 +31,9 @@ function usePreview({ id, lastMessage, unreadCount }: Conversation): Preview {
   const describeActivity = useDescribeActivity();
   const draftBody = useDraft(id)?.body.trim();
   const unsentMessage = useOutbox(id).at(-1);
+  const isSending = useIsRequestPending(unsentMessage?.request.idempotencyKey);
 
-  if (unreadCount === 0 && unsentMessage) {
+  if (unreadCount === 0 && unsentMessage && !isSending) {
     const text = joinDetails(t('conversations.status.unsent'), unsentMessage.body);
     return { text, icon: CircleAlert, color: tones.red.text };
   }

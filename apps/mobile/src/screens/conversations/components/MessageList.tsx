@@ -45,7 +45,7 @@ function MarkAnsweredButton({ conversation }: MessageListProps) {
     <Button
       label={t('conversations.thread.markAnswered')}
       icon={Check}
-      variant="plain"
+      variant="secondary"
       size="small"
       isLoading={markAnswered.isPending}
       requiresNetwork
@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   placeholder: { flexGrow: 1, justifyContent: 'center' },
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  markAnswered: { alignSelf: 'flex-start', marginLeft: -spacing.md },
+  markAnswered: { alignSelf: 'center', marginVertical: spacing.xs },
   jumpButton: {
     position: 'absolute',
     right: spacing.gutter,

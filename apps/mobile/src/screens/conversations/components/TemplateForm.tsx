@@ -35,6 +35,7 @@ export function TemplateForm({ conversation, listedPreview, onSent, children }: 
   const { template } = listedPreview;
   const [inputs, setInputs] = useState<TemplateInputs>({ values: {} });
   const [inputsKey, setInputsKey] = useState(createIdempotencyKey);
+  // Stable across a double tap, new for other inputs or another template, within 64 characters.
   const idempotencyKey = `${inputsKey}-${template.id.slice(-12)}`;
   const isPending = useIsRequestPending(idempotencyKey);
 

@@ -12,13 +12,13 @@ import {
   EmptyState,
   fetchNextPageIfIdle,
   FormScrollView,
+  IconTile,
   ListRow,
   NoResultsState,
   QueryView,
   RowGroup,
   SearchField,
   Sheet,
-  IconTile,
 } from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
@@ -50,7 +50,12 @@ function TemplateOption({ preview: { template, text }, onPress }: TemplateOption
         media ? (
           <VideoThumbnail asset={media} width={THUMBNAIL_WIDTH} />
         ) : (
-          <IconTile icon={CHANNEL_ICONS[channel]} size={THUMBNAIL_WIDTH / THUMBNAIL_ASPECT_RATIO} />
+          <View style={styles.iconFrame}>
+            <IconTile
+              icon={CHANNEL_ICONS[channel]}
+              size={THUMBNAIL_WIDTH / THUMBNAIL_ASPECT_RATIO}
+            />
+          </View>
         )
       }
       trailing={<TemplateApprovalPill approval={approval} />}
@@ -192,5 +197,6 @@ export function TemplatePickerSheet({ isVisible, ...pickerProps }: TemplatePicke
 const styles = StyleSheet.create({
   // A fixed height keeps the search field still while the matches change.
   picker: { flexShrink: 1, height: 620 },
+  iconFrame: { width: THUMBNAIL_WIDTH, alignItems: 'center' },
   search: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 });

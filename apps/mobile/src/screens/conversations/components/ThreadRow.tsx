@@ -22,22 +22,36 @@ import type { ThreadItem } from '../thread-items';
 import { MessageBubble } from './MessageBubble';
 import { MessageFailure } from './MessageFailure';
 
-function DateSeparator({ date }: { date: DateKey }) {
+interface DateSeparatorProps {
+  date: DateKey;
+}
+
+function DateSeparator({ date }: DateSeparatorProps) {
   const { formatRelativeDate } = useFormatters();
   return (
-    <AppText role="heading" variant="caption" isCentered style={styles.date}>
+    <AppText
+      role="heading"
+      variant="captionStrong"
+      color={colors.textSecondary}
+      isCentered
+      style={styles.date}
+    >
       {formatRelativeDate(date, 'long')}
     </AppText>
   );
 }
 
-function ActivityEntry({ activity }: { activity: Activity }) {
+interface ActivityEntryProps {
+  activity: Activity;
+}
+
+function ActivityEntry({ activity }: ActivityEntryProps) {
   const { icon, title, detail } = useDescribeActivity()(activity);
   return (
     <View accessible style={styles.activity}>
       <View style={styles.activityLine}>
         <Icon icon={icon} size={14} color={colors.textCaption} />
-        <AppText variant="caption" style={styles.activityTitle}>
+        <AppText variant="caption" isCentered style={styles.activityTitle}>
           {joinDetails(title, detail)}
         </AppText>
       </View>
@@ -50,7 +64,11 @@ function ActivityEntry({ activity }: { activity: Activity }) {
   );
 }
 
-function DeliveryFailure({ message }: { message: Message }) {
+interface StoredEntryProps {
+  message: Message;
+}
+
+function DeliveryFailure({ message }: StoredEntryProps) {
   const { t } = useTranslation();
   const retryDelivery = useRetryDelivery(message.id);
   return (
@@ -62,7 +80,7 @@ function DeliveryFailure({ message }: { message: Message }) {
   );
 }
 
-const StoredEntry = memo(function StoredEntry({ message }: { message: Message }) {
+const StoredEntry = memo(function StoredEntry({ message }: StoredEntryProps) {
   const member = useMembership();
   const { activity, direction, status, senderId, senderName } = message;
   if (activity) return <ActivityEntry activity={activity} />;
@@ -135,8 +153,8 @@ export function ThreadRow({ conversationId, item }: ThreadRowProps) {
 }
 
 const styles = StyleSheet.create({
-  date: { paddingVertical: spacing.sm },
-  activity: { alignItems: 'center', gap: 2, paddingVertical: 6, paddingHorizontal: spacing.lg },
+  date: { paddingTop: spacing.md, paddingBottom: 6 },
+  activity: { alignItems: 'center', gap: 2, paddingVertical: 6 },
   activityLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   activityTitle: { flexShrink: 1 },
 });

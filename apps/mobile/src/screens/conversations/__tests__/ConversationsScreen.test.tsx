@@ -1,0 +1,45 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchSignedInApp, showSection } from '../../../__tests__/support/render-app';
+import { buildPage, createTestServer } from '../../../__tests__/support/test-server';
+import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { buildConversation, buildMessage } from './conversation-fixtures';
+
+let server;
+
+beforeEach(async () => {
+  server = createTestServer();
+  const lastMessage = buildMessage({ channel: 'sms', direction: 'in', body: 'We’re here' });
+  const conversation = buildConversation({ unreadCount: 2, lastMessage });
+  server.onGet('/conversations').reply(200, buildPage([conversation]));
+  server.onGet('/conversations/unread').reply(200, { unreadCount: 2, conversationCount: 1 });
+  await launchSignedInApp();
+});
+
+function getLatestFilters() {
+  return server.history.get.findLast(({ url }) => url === '/conversations').params;
+}
+
+test('labels a row with its unread count, channel and last message', async () => {
+  await showSection('Conversations');
+  const name = /^Amara Nwosu · 2 unread · SMS · We’re here/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('updates the tab badge when a message arrives', async () => {
+  await screen.findByRole('tab', { name: 'Conversations, 2 unread' });
+  server.onGet('/conversations/unread').reply(200, { unreadCount: 3, conversationCount: 1 });
+  emitServerEvent('message:new');
+  expect(await screen.findByRole('tab', { name: 'Conversations, 3 unread' })).toBeOnTheScreen();
+});
+
+test('the awaitingReply param replaces the current search', async () => {
+  await showSection('Conversations');
+  fireEvent.changeText(screen.getByLabelText('Search conversations'), 'Noor');
+  await waitFor(() => expect(getLatestFilters()).toMatchObject({ search: 'Noor' }));
+  await showSection('Conversations', { awaitingReply: true });
+  await waitFor(() =>
+    expect(getLatestFilters()).toMatchObject({ search: '', awaitingReply: true }),
+  );
+  expect(screen.getByLabelText('Search conversations')).toHaveDisplayValue('');
+});

@@ -58,6 +58,9 @@ test('empty and failing conversations', async ({ page, owner }) => {
   await openApp(page, owner);
   await openSection(page, 'Conversations');
   await captureScreen(page, 'conversations-empty');
+  await openThread(page, owner, randomUUID());
+  await expect(page.getByText('This isn’t here any more')).toBeVisible();
+  await captureScreen(page, 'thread-missing');
 
   const contact = await createContact(owner, {
     firstName: 'Maximiliana-Wilhelmina',

@@ -115,7 +115,7 @@ test('the draft and the outbox survive a restart', async () => {
   const services = await openThread();
   await sendWithoutResponse('On our way');
   typeMessage('Half a thought');
-  terminateApp();
+  await terminateApp();
   await openThread({ services });
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
   expect(screen.getByText('On our way')).toBeOnTheScreen();

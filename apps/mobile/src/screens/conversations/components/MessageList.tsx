@@ -74,6 +74,7 @@ export function MessageList({ conversation }: MessageListProps) {
   );
   const scrollToLatest = useCallback(() => listRef.current?.scrollToOffset({ offset: 0 }), []);
   const latestAttemptAt = outbox.at(-1)?.createdAt;
+  const isReplyInProgress = outbox.length > 0 || messages[0]?.status === 'queued';
 
   useReadReceipt(conversation, isAtLatest ? messages[0]?.id : undefined);
   useEffect(() => {
@@ -118,7 +119,9 @@ export function MessageList({ conversation }: MessageListProps) {
         onEndReached={() => fetchNextPageIfIdle(query)}
         onEndReachedThreshold={1}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<MarkAnsweredButton conversation={conversation} />}
+        ListHeaderComponent={
+          isReplyInProgress ? null : <MarkAnsweredButton conversation={conversation} />
+        }
         ListFooterComponent={
           <QueryView query={query} skeleton={<ThreadSkeleton />}>
             {() => <NextPageFooter query={query} />}

@@ -1,0 +1,60 @@
+import { getButton, getTextField } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { createTemplate, openTemplates } from '../support/templates';
+import { generateVideo, MEGABYTE, pickVideo } from '../support/videos';
+
+test('templates', async ({ page, demoOwner }) => {
+  await openTemplates(page, demoOwner);
+  await captureScreen(page, 'templates-list');
+  await getButton(page, /^Summer offer/).click();
+  await captureScreen(page, 'templates-pending');
+  await page.route('**/media/files/**/*.mp4*', (route) => route.abort());
+  await getButton(page, 'Play preview video').click();
+  await expect(page.getByText('This video won’t play right now.')).toBeVisible();
+  await captureScreen(page, 'templates-player-error');
+  await getButton(page, 'Edit template').click();
+  await captureScreen(page, 'templates-editor');
+  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'templates-editor-video');
+});
+
+test('template states', async ({ page, owner }) => {
+  await openTemplates(page, owner);
+  await captureScreen(page, 'templates-empty');
+  const { id } = await createTemplate(owner, {
+    channel: 'email',
+    name: 'Thank you for choosing us for your three-day destination wedding in the Scottish Highlands',
+    body: 'Dear {{full_name}},\n\nWe will see you on {{appointment_time}}.\n\n{{sender_name}}',
+  });
+  await owner.post(`/templates/${id}/reject`, { reason: 'Mention the travel costs as well.' });
+  await getButton(page, /^Thank you/).click();
+  await captureScreen(page, 'templates-rejected');
+});
+
+test('upload states', async ({ page, owner }) => {
+  const captureVideoField = async (name: string) => {
+    await page.getByRole('switch').scrollIntoViewIfNeeded();
+    await captureScreen(page, name);
+  };
+  await openTemplates(page, owner);
+  await getButton(page, 'New template').click();
+  await getTextField(page, 'Message').fill('It costs {{price}}');
+  await getButton(page, 'Save and approve').click();
+  await captureScreen(page, 'templates-editor-errors');
+
+  const pendingUpload = Promise.withResolvers<void>();
+  await page.route('**/media/*/upload*', (route) =>
+    pendingUpload.promise.then(() => route.abort()),
+  );
+  await pickVideo(page, 'Video', await generateVideo(2 * MEGABYTE));
+  await captureVideoField('upload-progress');
+  pendingUpload.resolve();
+  await expect(page.getByText('Upload failed')).toBeVisible();
+  await captureVideoField('upload-failed');
+
+  await getButton(page, 'Dismiss').click();
+  await page.evaluate(() => localStorage.setItem('preview:library', 'denied'));
+  await getButton(page, 'Video: Add a video').click();
+  await captureVideoField('upload-denied');
+});

@@ -1,0 +1,56 @@
+import { createContact } from '../support/accounts';
+import { getButton, openApp, selectOption } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { createTemplate } from '../support/templates';
+import { chooseStepType, openWorkflows, submitStep } from '../support/workflows';
+
+test('workflows', async ({ page, demoOwner }) => {
+  await openWorkflows(page, demoOwner);
+  await captureScreen(page, 'workflows-list');
+  await getButton(page, /^Follow-up/).click();
+  await captureScreen(page, 'workflows-editor');
+  await chooseStepType(page, 'Wait');
+  await captureScreen(page, 'workflows-step-wait');
+  await submitStep(page);
+  await chooseStepType(page, 'Send a template');
+  await selectOption(page, 'Template', 'Summer offer');
+  await captureScreen(page, 'workflows-step-template');
+  await submitStep(page);
+  await getButton(page, 'Add a step').click();
+  await captureScreen(page, 'workflows-step-types');
+});
+
+test('no workflows', async ({ page, owner }) => {
+  await openWorkflows(page, owner);
+  await captureScreen(page, 'workflows-empty');
+  await getButton(page, 'Build my own').click();
+  await getButton(page, 'Save workflow').click();
+  await captureScreen(page, 'workflows-editor-errors');
+});
+
+test('workflow runs', async ({ page, owner }) => {
+  const contact = await createContact(owner);
+  const template = await createTemplate(owner, { body: 'See you {{shoot_date}}', approve: true });
+  const tagStep = { type: 'add_tag', tag: 'wedding' };
+  const notifyStep = { type: 'notify_member', memberId: null };
+  const stepsByName = {
+    'Tag as a wedding': [tagStep],
+    'Follow-up': [tagStep, { type: 'delay', minutes: 2880 }, notifyStep],
+    'Welcome a couple who booked a three-day destination wedding': [
+      { type: 'send_template', templateId: template.id },
+      notifyStep,
+    ],
+  };
+  for (const [name, steps] of Object.entries(stepsByName)) {
+    const { id } = await owner.post('/workflows', { name, steps });
+    await owner.post(`/contacts/${contact.id}/workflow-runs`, { workflowId: id });
+  }
+  await openApp(page, owner, `slatebook://contacts/${contact.id}`);
+  await expect(getButton(page, /^Retry Welcome/)).toBeVisible();
+  await getButton(page, 'Start a workflow').evaluate((button) => button.scrollIntoView());
+  await captureScreen(page, 'workflows-runs');
+  await getButton(page, 'Start a workflow').click();
+  await page.getByRole('radio', { name: 'Welcome' }).click();
+  await captureScreen(page, 'workflows-start');
+});

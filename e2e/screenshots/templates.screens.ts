@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { getButton, getTextField } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -43,13 +45,10 @@ test('upload states', async ({ page, owner }) => {
   await getButton(page, 'Save and approve').click();
   await captureScreen(page, 'templates-editor-errors');
 
-  const pendingUpload = Promise.withResolvers<void>();
-  await page.route('**/media/*/upload*', (route) =>
-    pendingUpload.promise.then(() => route.abort()),
-  );
+  const pendingUpload = new Promise<Route>((resolve) => page.route('**/media/*/upload*', resolve));
   await pickVideo(page, 'Video', await generateVideo(2 * MEGABYTE));
   await captureVideoField('upload-progress');
-  pendingUpload.resolve();
+  await (await pendingUpload).abort();
   await expect(page.getByText('Upload failed')).toBeVisible();
   await captureVideoField('upload-failed');
 

@@ -6,6 +6,7 @@ import type {
 } from '@slatebook/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { hasStatus } from './api-error';
 import { apiClient } from './client';
 import { getRecordKey } from './queries';
 
@@ -16,15 +17,17 @@ export function fetchMediaAsset(assetId: string, signal?: AbortSignal): Promise<
   return apiClient.get(`/media/${assetId}`, undefined, signal);
 }
 
-/** Polls until the asset is ready or failed, in case the socket is down. */
+/** Polls until the asset is ready, failed or inaccessible, in case the socket is down. */
 export function useMediaAsset(assetId: string | null): UseQueryResult<MediaAsset> {
   return useQuery({
     queryKey: getRecordKey(`/media/${assetId}`),
     queryFn: ({ signal }) => fetchMediaAsset(assetId!, signal),
     enabled: assetId !== null,
     meta: { refetchOn: ['media:changed'] },
-    refetchInterval: ({ state }) =>
-      state.data?.status === 'uploading' && PROCESSING_POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { data, error } }) => {
+      const isSettled = data ? data.status !== 'uploading' : hasStatus(error, 403, 404);
+      return !isSettled && PROCESSING_POLL_INTERVAL_MS;
+    },
   });
 }
 

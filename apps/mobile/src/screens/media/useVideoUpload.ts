@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { ApiError } from '../../api/api-error';
+import { ApiError, hasStatus } from '../../api/api-error';
 import { reportUploadFailure, useMediaAsset } from '../../api/media-api';
 import type { PickedFile } from '../../services/files';
 import { usePlatformServices } from '../../services/platform-services';
@@ -26,13 +26,12 @@ export function useVideoUpload(onReady: (assetId: string) => void) {
   );
 
   const finishProcessing = useEffectEvent(() => {
-    if (state.status !== 'processing' || asset?.status === 'uploading') return;
-    if (!asset && !assetError) return;
+    if (state.status !== 'processing') return;
     if (asset?.status === 'ready') {
       controllerRef.current = null;
       setState({ status: 'idle' });
       onReady(asset.id);
-    } else {
+    } else if (asset?.status === 'failed' || hasStatus(assetError, 403, 404)) {
       const errorCode = asset?.errorCode ?? getErrorCode(assetError);
       setState({ status: 'failed', file: state.file, errorCode });
     }

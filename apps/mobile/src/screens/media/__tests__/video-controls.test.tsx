@@ -83,6 +83,15 @@ describe('upload', () => {
     expect(screen.getByRole('button', { name: 'Save and approve' })).toBeEnabled();
   });
 
+  test('keeps polling after a status request times out', async () => {
+    server.onGet('/media/asset-1').timeout();
+    await startUpload();
+    await finishTransfer();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    server.onGet('/media/asset-1').reply(200, asset);
+    expect(await screen.findByText('Video added')).toBeOnTheScreen();
+  });
+
   test('shows why processing failed', async () => {
     await startUpload();
     await finishTransfer();

@@ -13,6 +13,8 @@ interface UploadCardProps {
   icon?: LucideIcon;
   tone?: Tone;
   trailing?: ReactNode;
+  /** A small button beside the text. It wraps below the text on a narrow card. */
+  action?: ReactNode;
   closeLabel: string;
   onClose(): void;
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function UploadCard({
   icon = Film,
   tone,
   trailing,
+  action,
   closeLabel,
   onClose,
   children,
@@ -34,15 +37,18 @@ export function UploadCard({
     <Card style={styles.card}>
       <View style={styles.row}>
         <IconTile icon={icon} tone={tone} />
-        <View
-          role={isError ? 'alert' : undefined}
-          aria-live={isError ? 'polite' : undefined}
-          style={styles.texts}
-        >
-          <AppText variant="bodyStrong" numberOfLines={2} ellipsizeMode="middle">
-            {title}
-          </AppText>
-          <AppText variant="secondary">{message}</AppText>
+        <View style={styles.content}>
+          <View
+            role={isError ? 'alert' : undefined}
+            aria-live={isError ? 'polite' : undefined}
+            style={styles.texts}
+          >
+            <AppText variant="bodyStrong" numberOfLines={2} ellipsizeMode="middle">
+              {title}
+            </AppText>
+            <AppText variant="secondary">{message}</AppText>
+          </View>
+          {action}
         </View>
         {trailing}
         <IconButton
@@ -61,6 +67,13 @@ export function UploadCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   close: { marginHorizontal: -spacing.md },
 });

@@ -58,16 +58,17 @@ export function UploadStatus({ upload }: UploadStatusProps) {
           tone="red"
           title={t('media.upload.failed')}
           message={getMessageForCode(state.errorCode, 'unknown')}
+          action={
+            <Button
+              label={t(retryFile ? 'common.actions.retry' : 'media.upload.chooseAnother')}
+              variant="secondary"
+              size="small"
+              requiresNetwork
+              onPress={() => (retryFile ? startUpload(retryFile) : pickVideo())}
+            />
+          }
           {...dismissProps}
-        >
-          <Button
-            label={t(retryFile ? 'common.actions.retry' : 'media.upload.chooseAnother')}
-            variant="secondary"
-            size="small"
-            requiresNetwork
-            onPress={() => (retryFile ? startUpload(retryFile) : pickVideo())}
-          />
-        </UploadCard>
+        />
       );
     }
     case 'denied':
@@ -77,15 +78,16 @@ export function UploadStatus({ upload }: UploadStatusProps) {
           tone="amber"
           title={t('media.upload.deniedTitle')}
           message={t('media.upload.deniedMessage')}
+          action={
+            <Button
+              label={t('media.upload.openSettings')}
+              variant="secondary"
+              size="small"
+              onPress={() => links.openAppSettings().then(cancelUpload)}
+            />
+          }
           {...dismissProps}
-        >
-          <Button
-            label={t('media.upload.openSettings')}
-            variant="secondary"
-            size="small"
-            onPress={() => links.openAppSettings().then(cancelUpload)}
-          />
-        </UploadCard>
+        />
       );
     default:
       return null;

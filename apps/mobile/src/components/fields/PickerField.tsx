@@ -17,6 +17,8 @@ export interface PickerFieldProps extends FieldProps {
   /** Replaces the chevron. */
   icon?: LucideIcon;
   disabled?: boolean;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
   onPress(): void;
   /** Adds a clear button while there is a value. */
   onClear?(): void;
@@ -28,6 +30,7 @@ export function PickerField({
   placeholder,
   icon,
   disabled,
+  isInvalid,
   onPress,
   onClear,
   ...fieldProps
@@ -38,7 +41,9 @@ export function PickerField({
   const isClearable = Boolean(onClear && valueText);
   return (
     <Field {...fieldProps}>
-      <View style={[fieldStyles.box, styles.box, Boolean(error) && fieldStyles.invalid]}>
+      <View
+        style={[fieldStyles.box, styles.box, Boolean(error || isInvalid) && fieldStyles.invalid]}
+      >
         <Touchable
           aria-label={`${label}: ${text}`}
           disabled={disabled}

@@ -49,7 +49,9 @@ test('editors', async ({ page, demoOwner }) => {
   await captureScreen(page, 'contacts-editor-errors');
   await getTextField(page, 'First name').fill('Tunde');
   await getTextField(page, 'Phone').fill('07700 900123');
-  await getButton(page, 'Add tag wedding').click();
+  await getButton(page, /^Add tag/)
+    .first()
+    .click();
   await captureScreen(page, 'contacts-editor');
   await getButton(page, /^Package:/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'contacts-editor-custom-fields');

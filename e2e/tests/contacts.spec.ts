@@ -83,7 +83,8 @@ test('acceptance 10: a 20 MB video uploads and plays in Overview', async ({ page
   await getButton(page, 'Edit contact').click();
 
   // Holding the status request keeps the completed progress bar on screen.
-  const { promise: progressChecked, resolve: releaseStatus } = Promise.withResolvers<void>();
+  let releaseStatus!: () => void;
+  const progressChecked = new Promise<void>((resolve) => (releaseStatus = resolve));
   await page.route(/\/media\/[0-9a-f-]{36}$/, (route) =>
     progressChecked.then(() => route.continue()),
   );
@@ -123,11 +124,12 @@ test('a call logged offline survives a restart and is sent once', async ({
   await getButton(page, 'Log call').click();
   await expect(page.getByTestId('timeline-entry')).toHaveText([/Voicemail.*Pending/]);
 
-  await page.goto('about:blank');
+  await page.close();
   await context.setOffline(false);
-  await openApp(page);
+  const restartedPage = await context.newPage();
+  await openApp(restartedPage);
 
-  await expect(page.getByText('Call with Amara Nwosu logged')).toBeVisible();
+  await expect(restartedPage.getByText('Call with Amara Nwosu logged')).toBeVisible();
   const { results } = await owner.get<PaginatedActivityList>(`/contacts/${contact.id}/activities`);
   expect(results).toMatchObject([{ kind: 'call', outcome: 'voicemail' }]);
 });

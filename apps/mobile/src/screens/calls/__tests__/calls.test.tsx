@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   launchApp,
@@ -38,8 +38,9 @@ beforeEach(async () => {
 
 afterEach(terminateWithQueue);
 
-function terminateWithQueue() {
-  terminateApp();
+async function terminateWithQueue() {
+  await cleanupAsync();
+  await terminateApp();
   useCallQueueStore.setState({}, true);
   useSeenRefusalStore.setState({ seenKeys: [] });
 }
@@ -76,7 +77,7 @@ test('offers to log the call when no dialer opens', async () => {
 
 test('asks for the outcome after the app was terminated during the call', async () => {
   await pressButton('Call');
-  terminateWithQueue();
+  await terminateWithQueue();
   await launchApp({ services });
   expect(await screen.findByText('Call with Amara Nwosu')).toBeOnTheScreen();
 });
@@ -102,12 +103,12 @@ test('replays an offline call once after a restart, with its original time', asy
   await logCall();
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   const loggedAt = Date.now();
-  terminateWithQueue();
+  await terminateWithQueue();
   jest.setSystemTime(loggedAt + 60_000);
 
   await launchApp({ services });
   await screen.findByText('Call with Amara Nwosu logged');
-  terminateWithQueue();
+  await terminateWithQueue();
   await launchApp({ services });
   await waitForReplayInterval();
 
@@ -121,7 +122,7 @@ test.each([
 ])('does not replay a call under another %s', async (_scope, overrides) => {
   services.network.emit(false);
   await logCall();
-  terminateWithQueue();
+  await terminateWithQueue();
 
   const membership = buildMembership(overrides);
   server.onGet('/me').reply(200, buildMe(membership));
@@ -129,7 +130,7 @@ test.each([
   await waitForReplayInterval();
   expect(listSentCalls()).toEqual([]);
 
-  terminateWithQueue();
+  await terminateWithQueue();
   server.onGet('/me').reply(200, buildMe());
   await launchSignedInApp({ services });
   await waitFor(() => expect(listSentCalls()).toHaveLength(1));
@@ -150,7 +151,7 @@ test('keeps showing a refused call after a restart, without sending it again', a
   server.onPost(callsPath).reply(404, { code: 'not_found' });
   await logCall();
   await screen.findByText('This contact has been deleted.');
-  terminateWithQueue();
+  await terminateWithQueue();
   await launchApp({ services });
   expect(await screen.findByText('Try after six')).toBeOnTheScreen();
   expect(listSentCalls()).toHaveLength(1);

@@ -1,5 +1,6 @@
-require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+// After Testing Library, whose import reinstalls the fake timers that Reanimated queues work on.
+require('react-native-reanimated').setUpTests();
 
 jest.mock(
   'react-native-safe-area-context',
@@ -15,8 +16,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Tests open no network connection. `emitServerEvent` drives the socket.
 jest.mock('socket.io-client', () => ({ io: () => require('./test-socket').createTestSocket() }));
 
-// The stack navigator reads a deprecated React Native export when it loads.
+const LIBRARY_WARNINGS = [
+  // From @react-navigation/stack.
+  'InteractionManager has been deprecated',
+  // From react-native-reorderable-list.
+  'Dependencies should only be used on the web',
+];
 const { warn } = console;
 console.warn = (message, ...args) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...args);
+  if (!LIBRARY_WARNINGS.some((text) => String(message).includes(text))) warn(message, ...args);
 };

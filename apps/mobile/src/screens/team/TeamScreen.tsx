@@ -53,7 +53,11 @@ function MemberSection({ title, members }: MemberSectionProps) {
                 <Avatar name={member.name} />
               )
             }
-            trailing={<MemberPill member={member} />}
+            trailing={
+              (member.status === 'invited' || member.role === 'owner') && (
+                <MemberPill member={member} />
+              )
+            }
             isSelected={member.id === openMemberId}
             onPress={() => navigation.navigate('MemberDetails', { memberId: member.id })}
           />

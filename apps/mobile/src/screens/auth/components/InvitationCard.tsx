@@ -41,7 +41,9 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
           </AppText>
         </View>
       </View>
-      <AppText variant="secondary">{summarizeAccess(invitation)}</AppText>
+      <AppText variant="secondary">
+        {t('auth.invitations.access', { summary: summarizeAccess(invitation) })}
+      </AppText>
       <View style={styles.row}>
         <Button
           label={t('auth.invitations.decline')}

@@ -33,7 +33,7 @@ export function NotificationBanner({ banner, onDismiss }: NotificationBannerProp
   }, [banner, onDismiss]);
 
   return (
-    <View style={[styles.positioner, { top: top + spacing.sm }]}>
+    <View style={[styles.positioner, { top: top + spacing.xs }]}>
       <Animated.View
         testID="notification-banner"
         entering={FadeIn.duration(durations.fast)}

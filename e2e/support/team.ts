@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { e2eStack } from '../../dev/scripts/environment';
+import { getButton, getTextField, isPhone, openSection } from './app';
+import { consumeSignInCode } from './inbox';
+
+export async function signInWithCode(page: Page, email: string): Promise<void> {
+  await getTextField(page, 'E-mail').fill(email);
+  await getButton(page, 'E-mail me a code').click();
+  await getTextField(page, 'Code').fill(await consumeSignInCode(email));
+}
+
+export async function openSetting(page: Page, name: string): Promise<void> {
+  await openSection(page, 'Settings');
+  await getButton(page.getByTestId('settings-list'), name).click();
+}
+
+/** On a tablet, More opens from the avatar in the sidebar. */
+export function openMore(page: Page, userName = 'Maya Osei'): Promise<void> {
+  if (isPhone(page)) return openSection(page, 'More');
+  return getButton(page, new RegExp(`^${userName}, `)).click();
+}
+
+export function confirmDialog(page: Page, label: string): Promise<void> {
+  return getButton(page.getByRole('dialog'), label).click();
+}
+
+/** Gives the page a platform authenticator that verifies the user without a prompt. */
+export async function addVirtualAuthenticator(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('WebAuthn.enable');
+  await session.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}
+
+/** Restarts the app while the device is offline. Only the app's own files still load. */
+export async function restartOffline(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await page.route(`${e2eStack.urls.preview}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await page.reload();
+}
+
+/** The offline cache, as the device has stored it. */
+export function readStoredCache(page: Page): Promise<string> {
+  return page.evaluate(() => localStorage.getItem('storage:query-cache') ?? '');
+}

@@ -40,13 +40,14 @@ export async function addVirtualAuthenticator(page: Page): Promise<void> {
   });
 }
 
-/** Restarts the app while the device is offline. Only the app's own files still load. */
+/** Restarts the app with the API unreachable, and leaves the browser context offline. */
 export async function restartOffline(page: Page): Promise<void> {
-  await page.context().setOffline(true);
-  await page.route(`${e2eStack.urls.preview}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
+  // The preview's own files need the network, so the context goes offline after they have loaded.
+  const apiPattern = `${e2eStack.urls.api}/**`;
+  await page.route(apiPattern, (route) => route.abort('internetdisconnected'));
   await page.reload();
+  await page.context().setOffline(true);
+  await page.unroute(apiPattern);
 }
 
 /** The offline cache, as the device has stored it. */

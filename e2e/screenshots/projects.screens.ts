@@ -79,7 +79,8 @@ test('projects in a new workspace', async ({ page, owner }) => {
 });
 
 test('projects that fail to load', async ({ page, owner }) => {
-  const { promise: failure, resolve: failRequest } = Promise.withResolvers<void>();
+  let failRequest!: () => void;
+  const failure = new Promise<void>((resolve) => (failRequest = resolve));
   await page.route('**/projects/board*', async (route) => {
     await failure;
     await route.fulfill({ status: 500, json: {}, headers: { 'Access-Control-Allow-Origin': '*' } });

@@ -6,7 +6,7 @@ import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBoard } from '../../api/board-api';
 import {
@@ -30,6 +30,8 @@ import { NoProjectsState } from './components/NoProjectsState';
 import { ProjectList } from './components/ProjectList';
 import { useProjectsView } from './useProjectsView';
 
+/** Below this, a fourth header button leaves the title no room. */
+const MIN_FULL_HEADER_WIDTH = 360;
 const SKELETON_CARD_COUNT = { phone: 3, wide: 6 };
 
 function BoardSkeleton() {
@@ -48,6 +50,7 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const isWide = useIsWide();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
   const selectedId = useOpenDetail()?.params?.projectId as string | undefined;
   const view = useProjectsView(route.params);
   const { filters, hasFilters, isList } = view;
@@ -63,6 +66,14 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
     onPress: () => navigation.navigate('ProjectEditor'),
   };
 
+  const viewToggle = (
+    <IconButton
+      icon={isList ? SquareKanban : List}
+      label={t(isList ? 'projects.view.showBoard' : 'projects.view.showList')}
+      onPress={() => view.setIsList(!isList)}
+    />
+  );
+
   function toggleSearch(): void {
     if (hasFilters) view.clearFilters();
     setIsSearchOpen(!showsFilters);
@@ -72,6 +83,7 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
     if (isList)
       return (
         <ProjectList
+          key={view.resetCount}
           filters={filters}
           ordering={view.ordering}
           selectedId={selectedId}
@@ -115,11 +127,7 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
               onPress={toggleSearch}
             />
           )}
-          <IconButton
-            icon={isList ? SquareKanban : List}
-            label={t(isList ? 'projects.view.showBoard' : 'projects.view.showList')}
-            onPress={() => view.setIsList(!isList)}
-          />
+          {!isNarrow && viewToggle}
           {isWide ? (
             <Button size="header" {...createProps} />
           ) : (
@@ -130,13 +138,16 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
     >
       {showsFilters && (
         <View style={isWide ? styles.wideFilters : styles.filters}>
-          <SearchField
-            key={view.resetCount}
-            placeholder={t('projects.filters.search')}
-            onSearch={(search) => view.changeFilters({ search: search || undefined })}
-            style={isWide ? styles.wideSearch : styles.search}
-          />
-          <View style={isWide && styles.wideChips}>
+          <View style={[styles.searchRow, isWide && styles.wideSearchRow]}>
+            <SearchField
+              key={view.resetCount}
+              placeholder={t('projects.filters.search')}
+              onSearch={(search) => view.changeFilters({ search: search || undefined })}
+              style={styles.fill}
+            />
+            {isNarrow && viewToggle}
+          </View>
+          <View style={isWide && styles.fill}>
             <FilterChips
               filters={filters}
               overdueCount={board?.overdueCount}
@@ -152,15 +163,20 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.xs, marginTop: spacing.xs },
-  search: { marginHorizontal: spacing.gutter },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+  },
   wideFilters: {
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: spacing.xs,
     marginBottom: spacing.md,
   },
-  wideSearch: { width: 256, marginLeft: spacing.gutter, marginRight: -spacing.sm },
-  wideChips: { flex: 1 },
+  wideSearchRow: { width: 256, marginRight: -spacing.sm },
+  fill: { flex: 1 },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   skeletonCard: { flexGrow: 1, flexBasis: 220 },
 });

@@ -8,7 +8,7 @@ import type { ProjectStatus } from './project-status';
 interface Selection {
   filters: BoardFilters;
   requestedStatus?: ProjectStatus;
-  /** Changes when the filters are replaced, to reset the search field. */
+  /** Changes when the filters are replaced, to reset the controls that keep their own state. */
   resetCount: number;
 }
 

@@ -3,14 +3,7 @@ import { colors, radii, spacing } from '@slatebook/design-tokens';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import Animated, {
-  scrollTo,
-  useAnimatedReaction,
-  useAnimatedRef,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useLoadColumnPage, type BoardFilters } from '../../../api/board-api';
 import { AppText, ToneDot } from '../../../components';
@@ -23,29 +16,10 @@ import { COLUMN_FOOTER_HEIGHT, ColumnFooter } from './ColumnFooter';
 import { ColumnLayoutContext, ColumnSlot, DropGap, type ColumnLayout } from './ColumnSlot';
 import { DRAG_TIMING } from './drag-state';
 import type { BoardScroll } from './useBoardScroll';
+import { useColumnScroll } from './useColumnScroll';
 
 // `Animated.FlatList` does not accept a `CellRendererComponent`.
 const AnimatedCardList = Animated.createAnimatedComponent(FlatList<ProjectCard>);
-
-/** Reports the column's offset to the board, and follows the board's auto-scroll. */
-function useColumnScroll(columnIndex: number, { offsets, columnScrollRequest }: BoardScroll) {
-  const listRef = useAnimatedRef<FlatList<ProjectCard>>();
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    const { horizontal, vertical } = offsets.get();
-    offsets.set({
-      horizontal,
-      vertical: vertical.map((offset, index) => (index === columnIndex ? contentOffset.y : offset)),
-    });
-  });
-  useAnimatedReaction(
-    () => columnScrollRequest.get(),
-    (request, previousRequest) => {
-      if (request !== previousRequest && request?.columnIndex === columnIndex)
-        scrollTo(listRef, 0, request.offset, false);
-    },
-  );
-  return { listRef, handleScroll };
-}
 
 interface StatusColumnProps extends ColumnLayout {
   column: BoardColumn;

@@ -24,6 +24,10 @@ function StatusCell({ status, target }: StatusCellProps) {
     const isActive = dropTarget?.isStatusGrid && dropTarget.columnIndex === columnIndex;
     return { opacity: withTiming(isActive ? 1 : 0, { duration: durations.fast }) };
   });
+  // The grid covers the column headers, so the outline names the column under the card.
+  const outlineStyle = useAnimatedStyle(() => ({
+    borderColor: target.get()?.columnIndex === columnIndex ? text : tint,
+  }));
   const renderLabel = (color: string) => (
     <AppText
       variant="captionStrong"
@@ -35,14 +39,17 @@ function StatusCell({ status, target }: StatusCellProps) {
     </AppText>
   );
   return (
-    <View testID={`drop-${status}`} style={[styles.face, styles.cell, { backgroundColor: tint }]}>
+    <Animated.View
+      testID={`drop-${status}`}
+      style={[styles.face, styles.cell, { backgroundColor: tint }, outlineStyle]}
+    >
       {renderLabel(text)}
       <Animated.View
         style={[styles.face, styles.activeFace, { backgroundColor: text }, activeStyle]}
       >
         {renderLabel(colors.onPrimary)}
       </Animated.View>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -84,7 +91,7 @@ const styles = StyleSheet.create({
   },
   row: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   face: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
-  cell: { flex: 1 },
+  cell: { flex: 1, borderWidth: 2 },
   // Larger than the cell, so that it shows around the thumb.
-  activeFace: { position: 'absolute', top: -3, right: -3, bottom: -3, left: -3 },
+  activeFace: { position: 'absolute', top: -5, right: -5, bottom: -5, left: -5 },
 });

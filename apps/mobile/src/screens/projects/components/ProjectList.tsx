@@ -1,13 +1,14 @@
 import type { ProjectCard } from '@slatebook/contracts';
-import { spacing } from '@slatebook/design-tokens';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { BoardFilters } from '../../../api/board-api';
 import { useProjects } from '../../../api/projects-api';
-import { PagedList, SegmentedControl } from '../../../components';
+import { Chip, ChipRow, NoResultsState, PagedList } from '../../../components';
+import type { ProjectStatus } from '../project-status';
 import { ProjectRow } from './ProjectRow';
+import { SelectChip } from './SelectChip';
+import { getStatusOptions } from './StatusSheet';
 
 const ORDERINGS = ['shootDate', 'dueDate'] as const;
 
@@ -29,7 +30,8 @@ export function ProjectList({
   onChangeOrdering,
 }: ProjectListProps) {
   const { t } = useTranslation();
-  const query = useProjects({ ...filters, ordering });
+  const [status, setStatus] = useState<ProjectStatus>();
+  const query = useProjects({ ...filters, status, ordering });
   const renderRow = useCallback(
     (project: ProjectCard) => (
       <ProjectRow project={project} dateField={ordering} isSelected={project.id === selectedId} />
@@ -38,19 +40,30 @@ export function ProjectList({
   );
   return (
     <>
-      <View style={styles.ordering}>
-        <SegmentedControl
-          label={t('projects.view.sort')}
-          options={ORDERINGS.map((value) => ({ value, label: t(`projects.view.${value}`) }))}
-          value={ordering}
-          onChange={onChangeOrdering}
+      <ChipRow>
+        {ORDERINGS.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={t(`projects.view.${value}`)}
+            isSelected={value === ordering}
+            onPress={() => onChangeOrdering(value)}
+          />
+        ))}
+        <SelectChip
+          title={t('projects.editor.status')}
+          anyLabel={t('projects.filters.anyStatus')}
+          options={getStatusOptions()}
+          value={status}
+          onChange={setStatus}
         />
-      </View>
-      <PagedList testID="project-list" query={query} renderRow={renderRow} empty={empty} />
+      </ChipRow>
+      <PagedList
+        testID="project-list"
+        query={query}
+        renderRow={renderRow}
+        empty={status ? <NoResultsState /> : empty}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  ordering: { maxWidth: 420, marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
-});

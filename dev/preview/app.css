@@ -43,3 +43,8 @@ textarea {
 [data-testid='stage-drag-handle'] {
   touch-action: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

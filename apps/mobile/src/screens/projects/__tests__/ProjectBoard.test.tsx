@@ -188,8 +188,9 @@ describe('dragging', () => {
     expect(getTitles('inquiry')).toEqual(['Dune', 'Atlas', 'Cedar', 'Birch']);
   });
 
-  test('the gesture is disabled while offline', () => {
+  test('the gesture is disabled while offline', async () => {
     services.network.emit(false);
+    await advanceTime();
     expect(getByGestureTestId('board-drag').config.enabled).toBe(false);
   });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchSignedInApp, showDetail, showEditor } from '../../../__tests__/support/render-app';
 import {
@@ -49,8 +49,10 @@ function expectRequest(method, path, body) {
 describe('details', () => {
   test('calls the client', async () => {
     const { links } = await showDetails();
-    await pressButton('Call Amara Nwosu');
-    await waitFor(() => expect(links.openUrl).toHaveBeenCalledWith('tel:+447700900123'));
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: 'Call Amara Nwosu' })),
+    );
+    expect(links.openUrl).toHaveBeenCalledWith('tel:+447700900123');
   });
 
   test('shows only the name of a client that the member cannot see', async () => {

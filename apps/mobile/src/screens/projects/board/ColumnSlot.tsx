@@ -46,7 +46,7 @@ export function ColumnSlot({ index, children }: ColumnSlotProps) {
       : index;
     return { transform: [{ translateY: withTiming(displayedIndex * cardStride, DRAG_TIMING) }] };
   });
-  return <Animated.View style={[styles.slot, animatedStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.slot, styles.row, animatedStyle]}>{children}</Animated.View>;
 }
 
 interface DropGapProps {
@@ -69,6 +69,8 @@ export function DropGap({ origin }: DropGapProps) {
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', top: 0, left: COLUMN_PADDING, right: COLUMN_PADDING },
+  // The list's spacers overlap the rows, and would take their touches.
+  row: { zIndex: 1 },
   gap: {
     borderWidth: 2,
     borderStyle: 'dashed',

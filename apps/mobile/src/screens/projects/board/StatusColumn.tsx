@@ -45,7 +45,7 @@ export function StatusColumn({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { status, results: cards } = column;
-  const { columnWidth, cardHeight, cardStride } = geometry;
+  const { columnWidth, columnHeight, cardHeight, cardStride } = geometry;
   const { listRef, handleScroll } = useColumnScroll(columnIndex, scroll);
   const nextPage = useLoadColumnPage(filters, status);
   const layout = useMemo(
@@ -62,7 +62,10 @@ export function StatusColumn({
   }
 
   return (
-    <View testID={`column-${status}`} style={[styles.column, { width: columnWidth }]}>
+    <View
+      testID={`column-${status}`}
+      style={[styles.column, { width: columnWidth, height: columnHeight }]}
+    >
       <Animated.View style={[styles.highlight, highlightStyle]} />
       <View accessible role="heading" style={styles.header}>
         <ToneDot tone={PROJECT_STATUS_TONES[status]} />
@@ -97,7 +100,7 @@ export function StatusColumn({
             length: cardStride,
             offset: index * cardStride,
           })}
-          initialNumToRender={Math.ceil(geometry.height / cardStride)}
+          initialNumToRender={Math.ceil(columnHeight / cardStride)}
           windowSize={5}
           // Clipping goes by layout position, which is the top of the list for every row.
           removeClippedSubviews={false}
@@ -129,7 +132,6 @@ export function StatusColumn({
 
 const styles = StyleSheet.create({
   column: {
-    height: '100%',
     overflow: 'hidden',
     borderRadius: radii.bar,
     backgroundColor: colors.column,

@@ -34,6 +34,7 @@ export interface BoardGeometry {
   /** The phone layout: columns snap one by one, under the status chips. */
   isPaged: boolean;
   columnWidth: number;
+  columnHeight: number;
   columnStride: number;
   cardHeight: number;
   cardStride: number;
@@ -66,16 +67,18 @@ export function computeGeometry(
   const columnWidth = isPaged
     ? Math.min(MAX_PAGED_COLUMN_WIDTH, width - BOARD_GUTTER - NEXT_COLUMN_PEEK)
     : Math.round(WIDE_COLUMN_WIDTH * textScale);
+  const columnTop = isPaged ? STATUS_CHIPS_HEIGHT : 0;
   const cardHeight = Math.round(CARD_HEIGHT + CARD_TEXT_HEIGHT * (textScale - 1));
   return {
     width,
     height,
     isPaged,
     columnWidth,
+    columnHeight: height - columnTop,
     columnStride: columnWidth + COLUMN_GAP,
     cardHeight,
     cardStride: cardHeight + CARD_GAP,
-    listTop: (isPaged ? STATUS_CHIPS_HEIGHT : 0) + COLUMN_HEADER_HEIGHT,
+    listTop: columnTop + COLUMN_HEADER_HEIGHT,
   };
 }
 

@@ -141,7 +141,7 @@ if S3_BUCKET:
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["slatebook.core.permissions.DenyAll"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["slatebook.core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_PARSER_CLASSES": ["slatebook.core.parsers.SizeLimitedJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "slatebook.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "slatebook.core.schema.ApiSchema",

@@ -1,6 +1,7 @@
 """The timezones, currencies and phone regions that a workspace can choose."""
 
 from functools import cache
+from importlib.resources import files
 from typing import Any
 from zoneinfo import available_timezones
 
@@ -23,14 +24,18 @@ def get_timezone_region(timezone: str) -> str | None:
     return str(region) if region in PHONE_REGIONS else None
 
 
+def list_city_timezones() -> list[str]:
+    """Return the names in tzdata's zone.tab, which omits aliases such as Africa/Asmera."""
+    lines = (files("tzdata.zoneinfo") / "zone.tab").read_text(encoding="utf-8").splitlines()
+    names = [line.split("\t")[2] for line in lines if not line.startswith("#")]
+    return sorted(name for name in names if get_timezone_region(name))
+
+
 @cache
 def list_regional_options() -> dict[str, Any]:
     region_names = Locale("en").territories
-    city_timezones = [
-        name for name in sorted(TIMEZONE_NAMES) if "/" in name and get_timezone_region(name)
-    ]
     return {
-        "timezones": [*city_timezones, "UTC"],
+        "timezones": [*list_city_timezones(), "UTC"],
         "currencies": [
             {
                 "code": code,

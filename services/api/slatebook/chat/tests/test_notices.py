@@ -115,8 +115,12 @@ def test_retries_are_bounded(advance_clock, link, monkeypatch):
 def test_message_published_during_an_attempt_gets_the_next_notice(
     advance_clock, link, mailoutbox, monkeypatch
 ):
+    def publish_later_message(*args):
+        advance_clock(seconds=1)
+        publish_message(link, body="Late")
+
     with monkeypatch.context() as patch:
-        patch.setattr(notices, "transmit_notice", lambda *args: publish_message(link, body="Late"))
+        patch.setattr(notices, "transmit_notice", publish_later_message)
         publish_message(link)
     advance_clock(minutes=15)
     assert ["Late" in email.body for email in mailoutbox] == [True]

@@ -70,3 +70,9 @@ def test_locked_currency_can_be_sent_unchanged(owner, owner_client):
 def test_workspace_count_is_limited(owner_client, monkeypatch):
     monkeypatch.setattr("slatebook.workspaces.membership.MAX_MEMBERSHIP_COUNT", 1)
     assert owner_client.post("/workspaces", BODY).json()["code"] == "workspace_limit_reached"
+
+
+def test_timezone_options_omit_old_aliases(owner_client):
+    timezones = set(owner_client.get("/regional-options").json()["timezones"])
+    assert {"Africa/Asmara", "Asia/Kolkata", "Europe/Kyiv", "Europe/Oslo", "UTC"} <= timezones
+    assert timezones.isdisjoint({"Africa/Asmera", "Asia/Calcutta", "Europe/Kiev"})

@@ -1,0 +1,19 @@
+from djangorestframework_camel_case import render
+from hypothesis import given
+from hypothesis import strategies as st
+
+from slatebook.core.renderers import CamelCaseJSONRenderer
+
+KEYS = st.sampled_from(["custom_values", "variables", "phone_e164", "steps.0.member_id"]) | st.text(
+    "ab1_", max_size=6
+)
+DOCUMENTS = st.recursive(
+    st.none() | st.integers() | st.uuids() | st.text("a_b"),
+    lambda children: st.lists(children) | st.dictionaries(KEYS, children),
+)
+
+
+@given(DOCUMENTS)
+def test_renderer_matches_the_camel_case_package(document):
+    expected = render.CamelCaseJSONRenderer().render(document)
+    assert CamelCaseJSONRenderer().render(document) == expected

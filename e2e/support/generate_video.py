@@ -21,7 +21,7 @@ def encode_video(max_bytes: int) -> bytes:
     """Encode a gradient, then incompressible noise until the file approaches `max_bytes`."""
     gradient = Image.linear_gradient("L").resize((WIDTH, HEIGHT))
     gradient = ImageOps.colorize(gradient, "#4B92DB", "#FDD68D")
-    generator = random.Random(0)  # noqa: S311
+    generator = random.Random(0)
     buffer = BytesIO()
     with av.open(buffer, "w", format="mp4") as output:
         stream = output.add_stream("h264", rate=FRAME_RATE, options=ENCODER_OPTIONS)

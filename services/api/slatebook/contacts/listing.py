@@ -4,17 +4,16 @@ from typing import Any, cast
 from uuid import UUID
 
 from django.db.models import Case, F, Q, QuerySet, Value, When
-from rest_framework.request import Request
-from rest_framework.response import Response
-from rest_framework.views import APIView
 
-from slatebook.contacts.models import Contact, ContactTag
+from slatebook.contacts.models import Contact, ContactTag, match_visible_contact
+from slatebook.core.conditions import match_per_row
 from slatebook.core.pagination import KeysetPagination
 from slatebook.core.phone_numbers import normalize_phone
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member
 
 MAX_TOTAL = 5000
+NO_TOTAL = {"total": None, "is_total_capped": False}
 MAX_TAG_SUGGESTION_COUNT = 100
 MAX_DUPLICATE_COUNT = 5
 
@@ -52,24 +51,19 @@ def list_contacts(
     return contacts.order_by("full_name", "id")
 
 
+def count_contacts(*, member: Member, **filters: Any) -> dict[str, Any]:
+    """Return the `total` of a list that is not a search, counted up to `MAX_TOTAL`."""
+    if filters.get("search"):
+        return NO_TOTAL
+    rows: QuerySet[Any] = list_contacts(member=member, **filters)
+    if filters.keys() - {"search"} == {"tag"}:
+        rows = ContactTag.objects.filter(match_visible_tag(member), name=filters["tag"])
+    row_count = rows.order_by().values("id")[: MAX_TOTAL + 1].count()
+    return {"total": min(row_count, MAX_TOTAL), "is_total_capped": row_count > MAX_TOTAL}
+
+
 class ContactPagination(KeysetPagination):
-    """Adds a total to the first page of a list that is not a search, counted up to `MAX_TOTAL`."""
-
-    row_count: int | None = None
-
-    def paginate_queryset(
-        self, queryset: Any, request: Request, view: APIView | None = None
-    ) -> list[Any]:
-        if not (request.query_params.get("cursor") or request.query_params.get("search")):
-            self.row_count = queryset.order_by().values("id")[: MAX_TOTAL + 1].count()
-        return super().paginate_queryset(queryset, request, view)
-
-    def get_paginated_response(self, data: Any) -> Response:
-        response = super().get_paginated_response(data)
-        is_capped = (self.row_count or 0) > MAX_TOTAL
-        response.data["total"] = MAX_TOTAL if is_capped else self.row_count
-        response.data["is_total_capped"] = is_capped
-        return response
+    """Documents the fields of `count_contacts`, which only a first page fills."""
 
     def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
         page_schema = super().get_paginated_response_schema(schema)
@@ -92,9 +86,11 @@ def list_duplicates(
     normalized_phone = normalize_phone(phone, region=member.workspace.phone_region)
     same_email = Q(email=email.lower()) if email else Q(pk__in=[])
     same_phone = Q(phone=normalized_phone) if normalized_phone else Q(pk__in=[])
+    in_workspace = Q(workspace_id=member.workspace_id)
     duplicates = (
-        Contact.objects.filter_by_access(member)
-        .filter(same_email | same_phone)
+        # In this form, the only indexes that apply are those of the two addresses.
+        Contact.objects.filter((in_workspace & same_email) | (in_workspace & same_phone))
+        .filter(match_per_row(match_visible_contact(member)))
         .exclude(id__in=[exclude_id] if exclude_id else [])
         .annotate(matched_field=Case(When(same_email, then=Value("email")), default=Value("phone")))
     )

@@ -1,10 +1,12 @@
 from datetime import timedelta
 from typing import Self
+from uuid import UUID
 
 from django.db import models
 from django.utils import timezone
 
 from slatebook.contacts.search import MAX_TOKEN_LENGTH, split_search_terms
+from slatebook.core.conditions import match_per_row
 from slatebook.core.models import BINARY_COLLATION
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
@@ -12,6 +14,7 @@ from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
 MAX_TAG_COUNT = 30
 MAX_TAG_LENGTH = 50
 COMMON_TERM_TOKEN_COUNT = 3000
+MAX_SORTED_CONTACT_COUNT = 1000
 
 
 def match_visible_contact(member: Member, *, prefix: str = "") -> models.Q:
@@ -22,6 +25,25 @@ def match_visible_contact(member: Member, *, prefix: str = "") -> models.Q:
     if member.has_access(Access.CONTACTS):
         return is_live & models.Q(**{f"{prefix}owner_id": member.id})
     return models.Q(pk__in=[])
+
+
+def match_visible_contact_for_page(member: Member) -> models.Q:
+    """Return the same condition on a row's `contact`, in the faster form for a sorted page.
+
+    The rows of a few contacts are read through those contacts and sorted. Otherwise each row is
+    tested in list order, which fills a page early.
+    """
+    is_visible = match_visible_contact(member, prefix="contact__")
+    further_contacts = Contact.objects.filter_by_access(member)[MAX_SORTED_CONTACT_COUNT:]
+    if member.has_access(Access.ALL_CONTACTS) or further_contacts.exists():
+        return match_per_row(is_visible)
+    return is_visible
+
+
+def match_live_contact(workspace_id: UUID) -> models.Q:
+    """Exclude the few deleted contacts by ID, which spares a total one join for each row."""
+    deleted = Contact.objects.filter(workspace_id=workspace_id, deleted_at__isnull=False)
+    return ~models.Q(contact__in=deleted)
 
 
 class ContactQuerySet(models.QuerySet["Contact"]):
@@ -90,7 +112,16 @@ class Contact(WorkspaceModel):
             # The last two columns let the list of one owner be counted from the index alone.
             models.Index(fields=["owner", "deleted_at", "full_name", "id", "workspace", "type"]),
             models.Index(fields=["workspace", "deleted_at", "type", "full_name", "id"]),
-            models.Index(fields=["workspace", "counts_as_new_lead", "deleted_at", "created_at"]),
+            models.Index(
+                fields=[
+                    "workspace",
+                    "counts_as_new_lead",
+                    "deleted_at",
+                    "created_at",
+                    "id",
+                    "owner",
+                ]
+            ),
             models.Index(fields=["workspace", "email"]),
             models.Index(fields=["workspace", "phone"]),
         ]

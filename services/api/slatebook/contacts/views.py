@@ -39,7 +39,12 @@ class ContactViewSet(RetrieveModelMixin, WorkspaceViewSet[Contact]):
     def list(self, request: Request) -> Response:
         filters = self.validate_query(serializers.ContactQuerySerializer)
         page = self.paginate_queryset(listing.list_contacts(member=self.member, **filters))
-        return self.get_paginated_response(serializers.ContactSerializer(page, many=True).data)
+        response = self.get_paginated_response(serializers.ContactSerializer(page, many=True).data)
+        if request.query_params.get("cursor"):
+            response.data |= listing.NO_TOTAL
+        else:
+            response.data |= listing.count_contacts(member=self.member, **filters)
+        return response
 
     @extend_schema(request=serializers.ContactSerializer)
     def create(self, request: Request) -> Response:

@@ -11,8 +11,8 @@ from slatebook.funnels.models import TOTALS, Opportunity
 from slatebook.funnels.periods import get_day_bounds, get_day_start
 from slatebook.messaging.models import Conversation
 from slatebook.messaging.previews import load_conversation_rows
-from slatebook.projects.board import order_cards
-from slatebook.projects.models import Project
+from slatebook.projects.board import list_cards, total_by_status
+from slatebook.projects.cards import build_cards
 from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member
@@ -81,14 +81,13 @@ def get_opportunity_metrics(member: Member) -> dict[str, Any]:
 
 
 def get_project_metrics(member: Member) -> dict[str, Any]:
-    projects = Project.objects.filter_by_access(member)
-    status_counts = dict(projects.values_list("status").annotate(Count("id")))
-    overdue = projects.filter_overdue(member.workspace.get_today())
-    cards = order_cards(overdue, "dueDate").prefetch_related("assignees")
+    totals = total_by_status(member)
+    overdue_count = sum(row["overdue_count"] for row in totals.values())
+    overdue_rows = list_cards(member, overdue=True, ordering="dueDate")[:MAX_PREVIEW_ROWS]
     return {
-        "projects_by_status": dict.fromkeys(Project.Status.values, 0) | status_counts,
-        "overdue_project_count": overdue.count() if member.has_access(Access.PROJECTS) else None,
-        "overdue_projects": cards[:MAX_PREVIEW_ROWS],
+        "projects_by_status": {status: row["count"] for status, row in totals.items()},
+        "overdue_project_count": overdue_count if member.has_access(Access.PROJECTS) else None,
+        "overdue_projects": build_cards(list(overdue_rows), today=member.workspace.get_today()),
     }
 
 
@@ -108,7 +107,7 @@ def get_appointment_metrics(member: Member) -> dict[str, Any]:
 
 
 def get_conversation_metrics(member: Member) -> dict[str, Any]:
-    conversations = Conversation.objects.filter_by_access(member).filter_awaiting_reply()
+    conversations = Conversation.objects.filter_page_by_access(member).filter_awaiting_reply()
     newest = conversations.select_related("contact").order_by("-last_message_at", "-id")
     rows = load_conversation_rows(list(newest[:MAX_PREVIEW_ROWS]), member=member)
     can_see_conversations = member.has_access(Access.CONVERSATIONS)

@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from slatebook.messaging.serializers import ConversationSerializer
@@ -10,6 +11,13 @@ from slatebook.scheduling.serializers import AppointmentSerializer
 class WeeklyLeadCountSerializer(serializers.Serializer[Any]):
     week_start = serializers.DateField()
     count = serializers.IntegerField()
+
+
+@extend_schema_field(ProjectCardSerializer(many=True))
+class ProjectCardListField(serializers.Field[Any, Any, Any, Any]):
+    def to_representation(self, cards: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        """`build_cards` returns cards in their final form."""
+        return cards
 
 
 class DashboardSerializer(serializers.Serializer[Any]):
@@ -31,7 +39,7 @@ class DashboardSerializer(serializers.Serializer[Any]):
 
     projects_by_status = serializers.DictField(child=serializers.IntegerField())
     overdue_project_count = serializers.IntegerField(allow_null=True)
-    overdue_projects = ProjectCardSerializer(many=True)
+    overdue_projects = ProjectCardListField()
 
     appointments_today = serializers.IntegerField(allow_null=True)
     next_appointment_start_utc = serializers.DateTimeField(allow_null=True)

@@ -6,7 +6,12 @@ from django.db import models
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
-from slatebook.contacts.models import Contact, match_visible_contact
+from slatebook.contacts.models import (
+    Contact,
+    match_live_contact,
+    match_visible_contact,
+    match_visible_contact_for_page,
+)
 from slatebook.core.models import BINARY_COLLATION
 from slatebook.funnels.periods import get_month_bounds
 from slatebook.workspaces.access import Access
@@ -71,9 +76,13 @@ class OpportunityQuerySet(models.QuerySet["Opportunity"]):
         opportunities = self.filter(workspace_id=member.workspace_id)
         if not member.has_access(Access.ALL_CONTACTS):
             return opportunities.filter(match_visible_contact(member, prefix="contact__"))
-        # Excluding the few deleted contacts lets totals read one index, without a join per row.
-        deleted = Contact.objects.filter(workspace_id=member.workspace_id, deleted_at__isnull=False)
-        return opportunities.exclude(contact_id__in=deleted.values("id"))
+        return opportunities.filter(match_live_contact(member.workspace_id))
+
+    def filter_page_by_access(self, member: Member) -> Self:
+        """Keep the rows of `filter_by_access`, with a query plan for a sorted page."""
+        if not member.has_access(Access.FUNNELS):
+            return self.none()
+        return self.filter(match_visible_contact_for_page(member), workspace_id=member.workspace_id)
 
     def select_display_fields(self) -> Self:
         # Joined, the small tables lead the query plan and a page sorts every opportunity.

@@ -40,7 +40,8 @@ def build_board(
     in_funnel = opportunities.filter(funnel=funnel, status__in=Opportunity.Status.values)
     rows: list[Any] = list(in_funnel.values("status", "stage_id").annotate(**TOTALS))
     stage_totals = {row["stage_id"]: row for row in rows if row["status"] == status}
-    listed = opportunities.filter(status=status).select_related("contact").order_by_newest()
+    listed = Opportunity.objects.filter_page_by_access(member).filter(status=status)
+    listed = listed.select_related("contact").order_by_newest()
     stages = []
     for stage in funnel.stages.all():
         page, next_cursor = get_page(listed.filter(stage=stage), limit=limit)

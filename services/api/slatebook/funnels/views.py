@@ -1,9 +1,9 @@
 from typing import Any
 from uuid import UUID
 
-from drf_spectacular.utils import extend_schema, extend_schema_view
+from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -95,8 +95,7 @@ class StageViewSet(WorkspaceViewSet[Stage]):
         return Response(status=204)
 
 
-@extend_schema_view(list=extend_schema(parameters=[serializers.OpportunityQuerySerializer]))
-class OpportunityViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[Opportunity]):
+class OpportunityViewSet(RetrieveModelMixin, WorkspaceViewSet[Opportunity]):
     queryset = Opportunity.objects.select_display_fields().order_by_newest()
     serializer_class = serializers.OpportunitySerializer
     required_access = dict.fromkeys(
@@ -116,6 +115,12 @@ class OpportunityViewSet(ListModelMixin, RetrieveModelMixin, WorkspaceViewSet[Op
             member=self.member,
             record_id=self.kwargs["pk"],
         )
+
+    @extend_schema(parameters=[serializers.OpportunityQuerySerializer])
+    def list(self, request: Request) -> Response:
+        rows = self.filter_queryset(self.queryset.filter_page_by_access(self.member))
+        page = self.paginate_queryset(rows)
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     def create(self, request: Request) -> Response:
         fields = self.validate_body(serializers.OpportunitySerializer)

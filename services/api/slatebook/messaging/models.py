@@ -9,6 +9,7 @@ from slatebook.contacts.models import (
     Contact,
     list_visible_subjects,
     match_visible_contact,
+    match_visible_contact_for_page,
 )
 from slatebook.core.models import BINARY_COLLATION
 from slatebook.workspaces.access import Access
@@ -28,6 +29,12 @@ def match_visible_conversation(member: Member, *, prefix: str = "") -> models.Q:
 class ConversationQuerySet(models.QuerySet["Conversation"]):
     def filter_by_access(self, member: Member) -> Self:
         return self.filter(match_visible_conversation(member), workspace_id=member.workspace_id)
+
+    def filter_page_by_access(self, member: Member) -> Self:
+        """Keep the rows of `filter_by_access`, with a query plan for a sorted page."""
+        if not member.has_access(Access.CONVERSATIONS):
+            return self.none()
+        return self.filter(match_visible_contact_for_page(member), workspace_id=member.workspace_id)
 
     def filter_awaiting_reply(self) -> Self:
         return self.filter(is_awaiting_reply=True)

@@ -3,6 +3,7 @@
 from django.db import transaction
 from django.db.models import Count, F, Sum
 
+from slatebook.core.conditions import match_per_row
 from slatebook.messaging.conversations import lock_conversation
 from slatebook.messaging.models import (
     Conversation,
@@ -51,7 +52,7 @@ def mark_read(*, conversation: Conversation, member: Member, through: Message | 
 
 def get_unread_totals(member: Member) -> dict[str, int]:
     counters = UnreadCounter.objects.filter(
-        match_visible_conversation(member, prefix="conversation__"), member=member
+        match_per_row(match_visible_conversation(member, prefix="conversation__")), member=member
     )
     return counters.aggregate(
         unread_count=Sum("message_count", default=0), conversation_count=Count("id")

@@ -84,8 +84,8 @@ class ConversationViewSet(WorkspaceViewSet[Any]):
         parameters=[ConversationQuerySerializer], responses=ConversationSerializer(many=True)
     )
     def list(self, request: Request) -> Response:
-        conversations = self.filter_queryset(self.get_queryset().only(*LIST_COLUMNS))  # type: ignore[arg-type]
-        page: Any = self.paginate_queryset(conversations)
+        conversations = self.queryset.filter_page_by_access(self.member).only(*LIST_COLUMNS)
+        page: Any = self.paginate_queryset(self.filter_queryset(conversations))
         rows: Any = load_conversation_rows(page, member=self.member)
         return self.get_paginated_response(ConversationSerializer(rows, many=True).data)
 

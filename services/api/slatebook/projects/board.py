@@ -1,11 +1,9 @@
 """The read side: filters, orderings and the board's seven columns."""
 
-from datetime import date
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, F, QuerySet, Sum, Value
-from django.db.models.functions import Coalesce
+from django.db.models import Count, F, QuerySet, Sum
 
 from slatebook.core.pagination import get_page
 from slatebook.projects.cards import build_cards, select_card_rows
@@ -13,10 +11,15 @@ from slatebook.projects.models import Project, ProjectQuerySet, match_overdue
 from slatebook.workspaces.models import Member
 
 DEFAULT_COLUMN_PAGE_SIZE = 20
-DATE_FIELDS_BY_ORDERING = {"shootDate": "shoot_date", "dueDate": "due_date"}
+SORT_FIELDS_BY_ORDERING = {
+    "position": "position",
+    "shootDate": "shoot_date_sort_key",
+    "dueDate": "due_date_sort_key",
+}
 
 
 def filter_projects(
+    projects: ProjectQuerySet,
     member: Member,
     *,
     search: str = "",
@@ -24,7 +27,7 @@ def filter_projects(
     overdue: bool = False,
     **exact_values: Any,
 ) -> ProjectQuerySet:
-    projects = Project.objects.filter_by_access(member).filter(**exact_values)
+    projects = projects.filter(**exact_values)
     if assignee_id:
         projects = projects.filter(assignees=assignee_id)
     if overdue:
@@ -32,35 +35,45 @@ def filter_projects(
     return projects.filter_by_search(search, member=member)
 
 
-def order_cards(projects: ProjectQuerySet, ordering: str = "position") -> QuerySet[Project]:
-    """Order by board position, or by a date with the undated projects last."""
-    date_field = DATE_FIELDS_BY_ORDERING.get(ordering)
-    sort_key = Coalesce(date_field, Value(date.max)) if date_field else F("position")
-    return projects.select_related("contact").annotate(sort_key=sort_key).order_by("sort_key", "id")
+def list_cards(member: Member, *, ordering: str = "position", **filters: Any) -> QuerySet[Any, Any]:
+    """Return the rows for `build_cards` by board position, or by a date with undated ones last."""
+    sort_field = SORT_FIELDS_BY_ORDERING[ordering]
+    if ordering == "dueDate" and filters.get("overdue"):
+        # The same order, from the index that holds no delivered or archived project's date.
+        sort_field = "open_due_date"
+    projects = filter_projects(Project.objects.filter_page_by_access(member), member, **filters)
+    return select_card_rows(projects.annotate(sort_key=F(sort_field)).order_by("sort_key", "id"))
+
+
+def total_by_status(member: Member, **filters: Any) -> dict[str, dict[str, int]]:
+    """Return `count`, `value_sum` and `overdue_count` for every status."""
+    projects = filter_projects(Project.objects.filter_by_access(member), member, **filters)
+    aggregates = {
+        "count": Count("*"),
+        "value_sum": Sum("value_minor"),
+        "overdue_count": Count("status", filter=match_overdue(member.workspace.get_today())),
+    }
+    rows: Any = projects.values("status").annotate(**aggregates)
+    zero_totals = dict.fromkeys(Project.Status.values, dict.fromkeys(aggregates, 0))
+    return zero_totals | {row["status"]: row for row in rows}
 
 
 def build_board(
     member: Member, *, limit: int = DEFAULT_COLUMN_PAGE_SIZE, **filters: Any
 ) -> dict[str, Any]:
-    projects = filter_projects(member, **filters)
-    today = member.workspace.get_today()
-    totals = projects.values("status").annotate(
-        count=Count("id"),
-        value_sum=Sum("value_minor"),
-        overdue_count=Count("id", filter=match_overdue(today)),
-    )
-    totals_by_status: dict[str, Any] = {row["status"]: row for row in totals}
-    card_rows = select_card_rows(order_cards(projects))
+    totals = total_by_status(member, **filters)
+    card_rows = list_cards(member, **filters)
     pages = {
         status: get_page(card_rows.filter(status=status), limit=limit)
         for status in Project.Status.values
     }
+    today = member.workspace.get_today()
     cards = build_cards([row for rows, _ in pages.values() for row in rows], today=today)
     columns = [
         {
             "status": status,
-            "count": totals_by_status.get(status, {}).get("count", 0),
-            "total_value_minor": totals_by_status.get(status, {}).get("value_sum", 0),
+            "count": totals[status]["count"],
+            "total_value_minor": totals[status]["value_sum"],
             "results": [card for card in cards if card["status"] == status],
             "next_cursor": next_cursor,
         }
@@ -68,7 +81,7 @@ def build_board(
     ]
     return {
         "columns": columns,
-        "count": sum(row["count"] for row in totals),
-        "total_value_minor": sum(row["value_sum"] for row in totals),
-        "overdue_count": sum(row["overdue_count"] for row in totals),
+        "count": sum(row["count"] for row in totals.values()),
+        "total_value_minor": sum(row["value_sum"] for row in totals.values()),
+        "overdue_count": sum(row["overdue_count"] for row in totals.values()),
     }

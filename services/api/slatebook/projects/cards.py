@@ -28,7 +28,7 @@ CARD_COLUMNS = [
 
 
 def select_card_rows(projects: QuerySet[Project]) -> QuerySet[Any, Any]:
-    """Select the card columns and the sort key of `projects`, a result of `order_cards`."""
+    """Select the card columns and the sort key of `projects`, which `list_cards` ordered."""
     rows = projects.annotate(contact_name=F("contact__full_name"))
     return rows.values_list(*CARD_COLUMNS, "sort_key", named=True)
 

@@ -2,9 +2,11 @@ from datetime import date
 from typing import Any, Self
 
 from django.db import models
+from django.db.models.functions import Coalesce
 
-from slatebook.contacts.models import Contact, match_visible_contact
+from slatebook.contacts.models import Contact, match_live_contact, match_visible_contact
 from slatebook.contacts.search import MAX_TERM_COUNT
+from slatebook.core.conditions import match_per_row
 from slatebook.core.models import BaseModel
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
@@ -26,7 +28,13 @@ class AsciiField(models.CharField[str, str]):
 
 
 def match_overdue(today: date) -> models.Q:
-    return models.Q(due_date__lt=today) & ~models.Q(status__in=CLOSED_STATUSES)
+    return models.Q(open_due_date__lt=today)
+
+
+def generate_date_column(expression: models.Expression) -> "models.GeneratedField":
+    return models.GeneratedField(
+        expression=expression, output_field=models.DateField(), db_persist=True
+    )
 
 
 def compute_days_overdue(due_date: date | None, *, status: str, today: date) -> int:
@@ -39,16 +47,28 @@ class ProjectQuerySet(models.QuerySet["Project"]):
     def filter_by_access(self, member: Member) -> Self:
         if not member.has_access(Access.PROJECTS):
             return self.none()
-        # Excluding the few deleted contacts spares the totals a join for each row.
-        deleted = Contact.objects.filter(workspace_id=member.workspace_id, deleted_at__isnull=False)
-        projects = self.filter(workspace_id=member.workspace_id).exclude(contact__in=deleted)
+        projects = self.filter(
+            match_live_contact(member.workspace_id), workspace_id=member.workspace_id
+        )
         if member.has_access(Access.ALL_CONTACTS):
             return projects
         assignments = Project.assignees.through.objects.filter(member_id=member.id)
         return projects.filter(
-            match_visible_contact(member, prefix="contact__")
+            models.Q(contact__in=Contact.objects.filter_by_access(member))
             | models.Q(id__in=assignments.values("project_id"))
         )
+
+    def filter_page_by_access(self, member: Member) -> Self:
+        """Keep the rows of `filter_by_access`, with a query plan for a sorted page."""
+        if not member.has_access(Access.PROJECTS):
+            return self.none()
+        is_visible = match_visible_contact(member, prefix="contact__")
+        if not member.has_access(Access.ALL_CONTACTS):
+            assignment = Project.assignees.through.objects.filter(
+                member_id=member.id, project_id=models.OuterRef("id")
+            )
+            is_visible |= models.Q(models.Exists(assignment), contact__deleted_at=None)
+        return self.filter(match_per_row(is_visible), workspace_id=member.workspace_id)
 
     def filter_overdue(self, today: date) -> Self:
         return self.filter(match_overdue(today))
@@ -91,6 +111,12 @@ class Project(WorkspaceModel):
     position = AsciiField(max_length=MAX_POSITION_LENGTH, db_collation="ascii_bin", editable=False)
     shoot_date = models.DateField(null=True)
     due_date = models.DateField(null=True)
+    # Indexed forms of the two dates. A sort key puts undated projects last.
+    shoot_date_sort_key = generate_date_column(Coalesce("shoot_date", models.Value(date.max)))
+    due_date_sort_key = generate_date_column(Coalesce("due_date", models.Value(date.max)))
+    open_due_date = generate_date_column(
+        models.Case(models.When(~models.Q(status__in=CLOSED_STATUSES), then="due_date"))
+    )
     value_minor = models.BigIntegerField(default=0)
     assignees = models.ManyToManyField(Member, related_name="+")
     notes = models.TextField(blank=True, max_length=10_000)
@@ -104,9 +130,12 @@ class Project(WorkspaceModel):
     class Meta:
         indexes = [
             models.Index(fields=["workspace", "status", "position", "id"]),
-            models.Index(fields=["workspace", "due_date"]),
+            models.Index(fields=["workspace", "position", "id"]),
+            models.Index(fields=["workspace", "shoot_date_sort_key", "id"]),
+            models.Index(fields=["workspace", "due_date_sort_key", "id"]),
+            models.Index(fields=["workspace", "open_due_date", "id", "contact"]),
             # Covers the totals of the board.
-            models.Index(fields=["workspace", "status", "contact", "due_date", "value_minor"]),
+            models.Index(fields=["workspace", "status", "contact", "open_due_date", "value_minor"]),
         ]
 
 

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from slatebook.contacts.models import Activity, Contact
 from slatebook.core.pagination import MAX_PAGE_SIZE
 from slatebook.core.serializers import MoneyMinorField, SearchField
-from slatebook.projects.board import DATE_FIELDS_BY_ORDERING
+from slatebook.projects.board import SORT_FIELDS_BY_ORDERING
 from slatebook.projects.models import (
     MAX_DELIVERABLE_COUNT,
     MAX_DELIVERABLE_LENGTH,
@@ -166,7 +166,7 @@ class ProjectFilterSerializer(serializers.Serializer[Any]):
 
 class ProjectQuerySerializer(ProjectFilterSerializer):
     status = serializers.ChoiceField(Project.Status.choices, required=False)
-    ordering = serializers.ChoiceField(["position", *DATE_FIELDS_BY_ORDERING], required=False)
+    ordering = serializers.ChoiceField(list(SORT_FIELDS_BY_ORDERING), required=False)
 
 
 class BoardQuerySerializer(ProjectFilterSerializer):

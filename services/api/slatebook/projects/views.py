@@ -7,8 +7,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from slatebook.projects import deliverables, serializers, services
-from slatebook.projects.board import build_board, filter_projects, order_cards
-from slatebook.projects.cards import build_cards, select_card_rows
+from slatebook.projects.board import build_board, list_cards
+from slatebook.projects.cards import build_cards
 from slatebook.projects.models import Project
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.base_views import WorkspaceViewSet
@@ -43,9 +43,7 @@ class ProjectViewSet(RetrieveModelMixin, WorkspaceViewSet[Project]):
     )
     def list(self, request: Request) -> Response:
         filters = self.validate_query(serializers.ProjectQuerySerializer)
-        ordering = filters.pop("ordering", "position")
-        rows = select_card_rows(order_cards(filter_projects(self.member, **filters), ordering))
-        page = list(self.paginate_queryset(rows) or [])
+        page = list(self.paginate_queryset(list_cards(self.member, **filters)) or [])
         return self.get_paginated_response(
             build_cards(page, today=self.member.workspace.get_today())
         )

@@ -78,16 +78,17 @@ def find_clashes(proposal: Proposal) -> list[Clash]:
         .filter_overlapping(slot.start_utc - MAX_BUFFER, slot.end_utc + MAX_BUFFER)
         .exclude_cancelled()
         .exclude(id=appointment.id)
+        .only("start_utc", "end_utc", "buffer_min")
         .order_by("start_utc", "id")
     )
     overlapping_appointments = [
         other for other in nearby_appointments if slot.clashes_with(Slot.from_appointment(other))
     ]
     member_bookings = Appointment.members.through.objects.filter(
-        appointment__in=overlapping_appointments
+        appointment__in=overlapping_appointments, member__in=proposal.members
     )
     resource_bookings = Appointment.resources.through.objects.filter(
-        appointment__in=overlapping_appointments
+        appointment__in=overlapping_appointments, resource__in=proposal.resources
     )
     bookings = {
         *member_bookings.values_list("appointment_id", "member_id"),

@@ -1,12 +1,12 @@
 from datetime import datetime, timedelta
-from typing import Any, Self
+from typing import Self
 from uuid import UUID
 
 from django.db import models
-from django.db.models.lookups import Exact
 from django.utils import timezone as django_timezone
 
 from slatebook.contacts.models import Contact, match_visible_contact
+from slatebook.core.conditions import match_per_row
 from slatebook.projects.models import Project
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
@@ -60,32 +60,25 @@ class Service(CatalogItem):
         indexes = [models.Index(fields=["workspace", "created_at", "id"])]
 
 
-def match_related_row(rows: models.QuerySet[Any]) -> models.Q:
-    """Return EXISTS(`rows`) in a form that the optimizer cannot turn into a join.
-
-    With a join it reads and sorts the whole history instead of one page of the start index.
-    """
-    exists = models.Case(models.When(models.Exists(rows), then=1), default=0)
-    return models.Q(Exact(exists, 1))
-
-
 def match_booked_member(member_id: UUID) -> models.Q:
     bookings = Appointment.members.through.objects.filter(appointment_id=models.OuterRef("id"))
-    return match_related_row(bookings.filter(member_id=member_id))
+    return match_per_row(models.Exists(bookings.filter(member_id=member_id)))
 
 
 def match_booked_resource(resource_id: UUID) -> models.Q:
     bookings = Appointment.resources.through.objects.filter(appointment_id=models.OuterRef("id"))
-    return match_related_row(bookings.filter(resource_id=resource_id))
+    return match_per_row(models.Exists(bookings.filter(resource_id=resource_id)))
 
 
 def match_visible_appointment(member: Member) -> models.Q:
     """Return the condition for an appointment that `member` sees in full, not just as busy."""
     contact = Contact.objects.filter(id=models.OuterRef("contact_id"))
-    has_visible_contact = match_related_row(contact.filter(match_visible_contact(member)))
+    has_visible_contact = match_per_row(
+        models.Exists(contact.filter(match_visible_contact(member)))
+    )
     if member.has_access(Access.ALL_CONTACTS):
         return has_visible_contact
-    has_live_contact = match_related_row(contact.filter(deleted_at=None))
+    has_live_contact = match_per_row(models.Exists(contact.filter(deleted_at=None)))
     return has_visible_contact | (match_booked_member(member.id) & has_live_contact)
 
 

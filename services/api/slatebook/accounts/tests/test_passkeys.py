@@ -14,7 +14,7 @@ from slatebook.accounts.tests.authenticator import (
     SoftwareAuthenticator,
     create_passkey,
 )
-from slatebook.core.tests.api_client import create_client, get_result_ids
+from slatebook.core.tests.api_client import count_queries, create_client, get_result_ids
 from slatebook.workspaces.tests.factories import OwnerFactory, UserFactory
 
 REGISTER_PATH = "/auth/passkey/register/verify"
@@ -181,3 +181,9 @@ def test_sign_in_records_the_last_use(owner_client, authenticator):
 def test_removed_passkey_cannot_sign_in(owner, owner_client, authenticator):
     owner_client.delete(f"/me/passkeys/{owner.user.passkeys.get().id}")
     assert sign_in(authenticator).json()["code"] == "passkey_unknown"
+
+
+def test_passkey_list_takes_two_queries(owner_client, owner):
+    for _ in range(3):
+        create_passkey(owner.user, SoftwareAuthenticator())
+    assert count_queries(owner_client, "/me/passkeys") == 2

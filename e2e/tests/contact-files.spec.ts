@@ -38,5 +38,5 @@ test('a CSV is imported with an edited mapping, then exported', async ({ page, o
   await getButton(page, 'Import and export').click();
   await getButton(page, /^Export contacts/).click();
   const csv = await readFile(await (await download).path(), 'utf8');
-  expect(csv).toContain("Zoë,Müller,zoe@example.com,'+442079460958,'=Kite");
+  expect(csv).toContain(`"Zoë","Müller","zoe@example.com","'+442079460958","'=Kite"`);
 });

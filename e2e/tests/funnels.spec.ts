@@ -5,6 +5,9 @@ import { createMember, type Account } from '../support/accounts';
 import { getButton, getTextField, openApp, openSection, selectOption } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { createFunnel, createOpportunity, openFunnel } from '../support/funnels';
+import { getCenter, TouchPointer } from '../support/touch';
+
+const DRAGGED_BORDER_COLOR = 'rgb(22, 104, 199)';
 
 function getStageHeadings(page: Page) {
   return page.getByTestId('stage').getByRole('heading');
@@ -63,26 +66,19 @@ test('a form submission becomes a lead, a win, a project and dashboard figures @
   });
 });
 
-test('dragging a stage by touch saves the new order', async ({ page, context, owner }) => {
+test('dragging a stage by touch saves the new order', async ({ page, owner }) => {
   const funnel = await createFunnel(owner);
   await openApp(page, owner);
   await openFunnel(page, 'Weddings');
   const handles = page.getByTestId('stage-drag-handle');
+  // Hovering waits until the screen's transition has ended.
   await handles.first().hover();
-  const [source, target] = await Promise.all([0, 1].map((i) => handles.nth(i).boundingBox()));
-  const x = source!.x + source!.width / 2;
-  const startY = source!.y + source!.height / 2;
-  const distance = target!.y - source!.y;
+  const destination = await getCenter(handles.nth(1));
 
-  const session = await context.newCDPSession(page);
-  const sendTouch = (type: 'touchStart' | 'touchMove', y: number) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-  await sendTouch('touchStart', startY);
-  await expect(page.getByTestId('stage').first()).toHaveCSS('border-color', 'rgb(22, 104, 199)');
-  for (let step = 1; step <= 10; step++) {
-    await sendTouch('touchMove', startY + (distance * step) / 10);
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const pointer = await TouchPointer.pressAt(page, await getCenter(handles.first()));
+  await expect(page.getByTestId('stage').first()).toHaveCSS('border-color', DRAGGED_BORDER_COLOR);
+  await pointer.moveTo(destination);
+  await pointer.release();
 
   const expectedNames = ['Call booked', 'New enquiry', 'Proposal sent'];
   await expect(getStageHeadings(page)).toHaveText(expectedNames);

@@ -28,15 +28,18 @@ const PREVIEW = {
   matchedCount: 0,
   refusedCount: 0,
 };
+const CUSTOM_FIELDS = [
+  { id: 'venue-id', label: 'Venue', kind: 'text' },
+  { id: 'guests-id', label: 'Guests', kind: 'number' },
+  { id: 'field-id', label: 'Anniversary', kind: 'date' },
+];
 const START_PATH = '/contact-imports/import-id/start';
 let server;
 let files;
 
 beforeEach(async () => {
   server = createTestServer();
-  server
-    .onGet('/custom-fields')
-    .reply(200, buildPage([{ id: 'field-id', label: 'Anniversary', kind: 'date' }]));
+  server.onGet('/custom-fields').reply(200, buildPage(CUSTOM_FIELDS));
   ({ files } = await launchSignedInApp());
   files.pickDocument.mockResolvedValue({ status: 'picked', file: FILE });
   files.upload.mockResolvedValue({ status: 201, body: JSON.stringify(PREVIEW) });
@@ -105,6 +108,7 @@ test('asks for the date order of a column mapped to a date field', async () => {
   server.onPost(START_PATH).reply(409, { code: 'import_in_progress' });
   await pressControl('Choose a file');
   await pressControl('Day: Don’t import');
+  fireEvent.changeText(await screen.findByLabelText('Search'), 'Anniv');
   await pressControl(/^Anniversary/, 'radio');
   await pressControl(/^01\/02\/2027 means/);
   await pressControl('1 February', 'radio');

@@ -31,6 +31,9 @@ const TABS: { value: ContactTab; access: Access }[] = [
   { value: 'appointments', access: 'calendar' },
 ];
 
+/** The scroll offset past which the name moves to the header. */
+const NAME_OFFSET = 110;
+
 interface ContactDetailsProps {
   contactId: string;
 }
@@ -42,6 +45,7 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
   const query = useContact(contactId);
   const findListedContact = useFindListedContact();
   const [tab, setTab] = useState<ContactTab>('overview');
+  const [isNameHidden, setIsNameHidden] = useState(false);
   // The list row lets a member call someone offline whose details were never fetched. After any
   // failure it may belong to a contact that is now deleted or denied.
   const contact =
@@ -61,9 +65,15 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
     label: t(`contacts.details.tabs.${value}`),
   }));
   return (
-    <Screen actions={<ContactHeaderActions contact={contact} />}>
+    <Screen
+      title={isNameHidden ? contact.fullName : undefined}
+      isTitleCompact
+      actions={<ContactHeaderActions contact={contact} />}
+    >
       <ScreenScrollView
         contentContainerStyle={styles.content}
+        scrollEventThrottle={100}
+        onScroll={(event) => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_OFFSET)}
         onRefresh={() => client.refetchQueries({ type: 'active' })}
       >
         <ContactSummary contact={contact} />

@@ -2,8 +2,10 @@ import type { CustomField } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import {
@@ -26,6 +28,9 @@ import { useIsOnline } from '../../stores/connection-store';
 import { showErrorToast } from '../../stores/toast-store';
 import { CustomFieldRow } from './components/CustomFieldRow';
 
+/** Just above a row's 500 ms long press, so that scrolling and swipe back are not captured. */
+const PAN_ACTIVATION_DELAY_MS = 520;
+
 interface FieldListProps {
   fields: CustomField[];
 }
@@ -34,6 +39,10 @@ function FieldList({ fields }: FieldListProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const reorderFields = useReorderCustomFields();
+  const panGesture = useMemo(
+    () => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_DELAY_MS),
+    [],
+  );
   const paddingBottom = useBottomInset() + spacing.gutter;
   const moveField = (from: number, to: number) =>
     reorderFields.mutate(reorderItems(fields, from, to));
@@ -41,6 +50,7 @@ function FieldList({ fields }: FieldListProps) {
     <ReorderableList
       data={fields}
       keyExtractor={(field) => field.id}
+      panGesture={panGesture}
       dragEnabled={isOnline}
       onReorder={({ from, to }) => moveField(from, to)}
       contentContainerStyle={[styles.content, { paddingBottom }]}

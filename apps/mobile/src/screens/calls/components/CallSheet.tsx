@@ -79,7 +79,8 @@ export function CallSheet({ call, onClose, ...sheetProps }: CallSheetProps) {
   }
 
   async function closeUnlessEdited(): Promise<void> {
-    if (!body.trim() || (await confirmDiscard())) onClose();
+    const hasInput = outcome !== undefined || body.trim() !== '';
+    if (!hasInput || (await confirmDiscard())) onClose();
   }
 
   return (

@@ -99,3 +99,13 @@ test('a failed upload leaves the video empty and keeps the rest of the form', as
     expect(getRequestBodies(server, 'patch', contactPath)).toEqual([{ company: 'Kite' }]),
   );
 });
+
+test('opens a duplicate once the typed input is discarded', async () => {
+  const duplicate = { id: contact.id, fullName: contact.fullName, matchedField: 'email' };
+  server.onGet('/contacts/duplicates').reply(200, { duplicates: [duplicate] });
+  await showEditor('ContactEditor');
+  fireEvent.changeText(screen.getByLabelText('E-mail'), contact.email);
+  fireEvent.press(await screen.findByRole('button', { name: 'View Amara Nwosu' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  expect(await screen.findByRole('heading', { name: 'Amara Nwosu' })).toBeOnTheScreen();
+});

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchSignedInApp, showSection } from '../../../__tests__/support/render-app';
-import { buildPage, createTestServer } from '../../../__tests__/support/test-server';
+import {
+  buildPage,
+  createTestServer,
+  getRequestBodies,
+} from '../../../__tests__/support/test-server';
 import { UNDO_DURATION_MS } from '../useContactDeletion';
-import { buildContact, buildDeletionSummary } from './contact-fixtures';
+import { buildActivity, buildContact, buildDeletionSummary } from './contact-fixtures';
 
 const contact = buildContact();
 const contactPath = `/contacts/${contact.id}`;
@@ -92,4 +96,47 @@ test('Undo names the appointments that are no longer free', async () => {
   await deleteContact();
   await pressButton('Undo');
   expect(await screen.findByText(/Consultation · 12 Jun 2037, 10:00/)).toBeOnTheScreen();
+});
+
+async function openTimeline(activities) {
+  server.onGet(`${contactPath}/activities`).reply(200, buildPage(activities));
+  await pressButton(/Amara Nwosu/);
+  fireEvent.press(await screen.findByRole('tab', { name: 'Activity' }));
+}
+
+test('adds a note', async () => {
+  server.onPost(`${contactPath}/notes`).reply(201, buildActivity());
+  await openTimeline([]);
+  await pressButton('Add note');
+  fireEvent.changeText(await screen.findByPlaceholderText('Only your team sees this'), 'No drone');
+  await pressButton('Save note');
+  expect(getRequestBodies(server, 'post', `${contactPath}/notes`)).toEqual([{ body: 'No drone' }]);
+});
+
+test('edits a note', async () => {
+  server.onPatch('/notes/activity-1').reply(200, buildActivity());
+  await openTimeline([buildActivity({ body: 'No drone' })]);
+  await pressButton('Note actions');
+  await pressButton('Edit note');
+  fireEvent.changeText(await screen.findByDisplayValue('No drone'), 'Drone until six');
+  await pressButton('Save note');
+  expect(getRequestBodies(server, 'patch', '/notes/activity-1')).toEqual([
+    { body: 'Drone until six' },
+  ]);
+});
+
+test('deletes a note after a confirmation', async () => {
+  server.onDelete('/notes/activity-1').reply(204);
+  await openTimeline([buildActivity()]);
+  await pressButton('Note actions');
+  await pressButton('Delete note');
+  await pressButton('Delete');
+  await waitFor(() => expect(server.history.delete).toMatchObject([{ url: '/notes/activity-1' }]));
+});
+
+test('a listed contact that the server denies is no longer shown', async () => {
+  server.onGet(contactPath).reply(403, { code: 'permission_denied' });
+  await pressButton(/Amara Nwosu/);
+  expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
 });

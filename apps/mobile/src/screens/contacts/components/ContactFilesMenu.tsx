@@ -1,4 +1,3 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -24,11 +23,7 @@ export function ContactFilesMenu() {
   if (!canExport) return <IconButton requiresNetwork {...importAction} />;
   return (
     <>
-      <IconButton
-        icon={ArrowUpDown}
-        label={t('contacts.list.files')}
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton icon={Upload} label={t('contacts.list.files')} onPress={() => setIsOpen(true)} />
       <ActionSheet
         title={t('contacts.list.files')}
         isVisible={isOpen}

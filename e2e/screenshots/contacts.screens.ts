@@ -3,11 +3,8 @@ import type { Page } from '@playwright/test';
 import { createContact } from '../support/accounts';
 import { getButton, getTextField, openApp, openSection } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { openContactTab } from '../support/contacts';
 import { test } from '../support/fixtures';
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
 
 async function openCustomFields(page: Page): Promise<void> {
   await openSection(page, 'Settings');
@@ -28,7 +25,7 @@ test('list and details', async ({ page, demoOwner }) => {
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'contacts-overview-fields');
   for (const tab of ['Projects', 'Appointments', 'Activity']) {
-    await openTab(page, tab);
+    await openContactTab(page, tab);
     await captureScreen(page, `contacts-${tab.toLowerCase()}`);
   }
   await getButton(page, 'More actions').click();
@@ -79,7 +76,7 @@ test('empty, long, offline and refused', async ({ page, context, owner }) => {
   });
   await getButton(page, /^Maximiliana/).click();
   await captureScreen(page, 'contacts-long');
-  await openTab(page, 'Activity');
+  await openContactTab(page, 'Activity');
   await captureScreen(page, 'contacts-activity-empty');
 
   await context.setOffline(true);

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { PaginatedActivityList, PaginatedContactList } from '@slatebook/contracts';
 
 import { createContact, createMember, type Account } from '../support/accounts';
@@ -11,6 +10,7 @@ import {
   selectOption,
   waitForHandoff,
 } from '../support/app';
+import { openContactTab } from '../support/contacts';
 import { expect, test } from '../support/fixtures';
 import { consumeSignInCode } from '../support/inbox';
 import { expectVideoToPlay, generateVideo, MEGABYTE, pickVideo } from '../support/videos';
@@ -19,10 +19,6 @@ const PHONE = '+447700900123';
 
 function buildContactLink({ workspaceId }: Account, recordId: string): string {
   return `slatebook://contacts/${recordId}?workspace=${workspaceId}`;
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).click();
 }
 
 test('acceptance 2: a contact without an address is refused @tablet', async ({ page, owner }) => {
@@ -50,7 +46,7 @@ test('acceptance 3: a logged call is linked to its workflow @tablet', async ({ p
   await selectOption(page, 'Workflow', 'Follow-up');
   await getButton(page, 'Log call').click();
   await expect(page.getByText('Call with Amara Nwosu logged')).toBeVisible();
-  await openTab(page, 'Activity');
+  await openContactTab(page, 'Activity');
 
   await expect(page.getByTestId('timeline-entry')).toHaveText([/No answer · Follow-up/]);
 });
@@ -117,7 +113,7 @@ test('a call logged offline survives a restart and is sent once', async ({
 }) => {
   const contact = await createContact(owner, { phone: PHONE });
   await openApp(page, owner, buildContactLink(owner, contact.id));
-  await openTab(page, 'Activity');
+  await openContactTab(page, 'Activity');
   await context.setOffline(true);
   await getButton(page, 'Call').click();
   await page.getByRole('radio', { name: 'Voicemail' }).click();

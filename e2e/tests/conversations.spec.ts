@@ -142,6 +142,23 @@ test('the picker asks for the project and a missing value, and a double tap send
   expect(bodies).toEqual(['Engagement film is due on 3 July.']);
 });
 
+test('Message on a project fills templates from that project', async ({ page, owner }) => {
+  const { id: contactId } = await createContact(owner);
+  const project = await owner.post('/projects', {
+    title: 'Barn wedding',
+    contactId,
+    type: 'wedding',
+  });
+  await owner.post('/projects', { title: 'Engagement film', contactId, type: 'wedding' });
+  await createTemplate(owner, { body: 'About {{project_title}}' });
+  await openApp(page, owner, `slatebook://projects/${project.id}`);
+  await getButton(page, /^Message/).click();
+  await getButton(page, 'Choose a template').click();
+  await getButton(page, 'Send to Amara').click();
+
+  await expect(getMessage(page, 'About Barn wedding')).toContainText('Sent');
+});
+
 test('SMS without a workspace number opens the device composer', async ({ page, owner }) => {
   const contact = await createContact(owner, { phone: '+447700900123' });
   await openThread(page, owner, await createConversation(owner, contact.id));

@@ -49,12 +49,12 @@ function ActivityEntry({ activity }: ActivityEntryProps) {
   const { icon, title, detail } = useDescribeActivity()(activity);
   return (
     <View accessible style={styles.activity}>
-      <View style={styles.activityLine}>
-        <Icon icon={icon} size={14} color={colors.textCaption} />
-        <AppText variant="caption" isCentered style={styles.activityTitle}>
-          {joinDetails(title, detail)}
-        </AppText>
-      </View>
+      <AppText variant="caption" isCentered>
+        <View style={styles.inlineIcon}>
+          <Icon icon={icon} size={14} color={colors.textCaption} />
+        </View>
+        {joinDetails(title, detail)}
+      </AppText>
       {activity.body !== '' && (
         <AppText variant="secondary" isCentered numberOfLines={4}>
           {activity.body}
@@ -155,6 +155,6 @@ export function ThreadRow({ conversationId, item }: ThreadRowProps) {
 const styles = StyleSheet.create({
   date: { paddingTop: spacing.md, paddingBottom: 6 },
   activity: { alignItems: 'center', gap: 2, paddingVertical: 6 },
-  activityLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  activityTitle: { flexShrink: 1 },
+  // An inline view sits on the baseline; the offset centres it on the line.
+  inlineIcon: { width: 20, height: 14, transform: [{ translateY: 3 }] },
 });

@@ -34,3 +34,8 @@ export function getInitialPosition(blocks: Interval[]): number {
     .map(({ start }) => start - (start % HOUR_MS));
   return positions.length > 0 ? Math.min(...positions) : DEFAULT_FIRST_POSITION;
 }
+
+/** How far the text of a block that starts before `initialPosition` moves to be in view. */
+export function getTextOffset({ start, end }: Interval, initialPosition: number): number {
+  return Math.max(0, Math.min(initialPosition, end - HOUR_MS) - start);
+}

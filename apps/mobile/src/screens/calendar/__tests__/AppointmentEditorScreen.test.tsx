@@ -80,6 +80,15 @@ test('refuses a local time that does not exist', async () => {
   expect(getRequestBodies(server, 'post', '/appointments')).toEqual([]);
 });
 
+test('refuses a date outside the supported years and keeps the previous one', async () => {
+  await startNightShoot('2030-06-12', '10:00');
+
+  await pickValue('Starts', '1820-06-12');
+
+  expect(screen.getByText('Choose a date from 2000 to 2099.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Starts:.*12 Jun/ })).toBeOnTheScreen();
+});
+
 test('books the chosen occurrence of a repeated local time', async () => {
   await startNightShoot('2027-10-31', '01:30');
   fireEvent.press(screen.getByRole('radio', { name: '01:30 GMT' }));

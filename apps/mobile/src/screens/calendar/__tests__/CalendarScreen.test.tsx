@@ -43,7 +43,7 @@ test('keeps the chosen timezone after a restart', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Mine · New York' }));
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
-  terminateApp();
+  await terminateApp();
   await launchApp({ services });
   await screen.findByTestId('main-navigation');
   await showCalendar();

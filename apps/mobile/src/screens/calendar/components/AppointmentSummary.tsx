@@ -34,7 +34,6 @@ export function AppointmentSummary({ appointment }: AppointmentSummaryProps) {
         <AppText role="heading" variant="heading" style={styles.title}>
           {appointment.serviceName}
         </AppText>
-        <StatusPill status={appointment.status} />
       </View>
       <View style={styles.times}>
         <AppText variant="bodyStrong">
@@ -56,6 +55,7 @@ export function AppointmentSummary({ appointment }: AppointmentSummaryProps) {
         )}
       </View>
       <ChipGroup>
+        <StatusPill status={appointment.status} />
         <Pill label={formatDuration(getDurationMin(appointment))} />
         {bufferMin > 0 && (
           <Pill label={t('calendar.details.buffer', { duration: formatDuration(bufferMin) })} />

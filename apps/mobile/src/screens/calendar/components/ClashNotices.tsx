@@ -13,12 +13,10 @@ interface ClashNoticesProps {
   timezone: string;
 }
 
-/** A notice for each clashing member or resource, with a line for each of its appointments. */
+/** A notice for each clashing appointment, naming the members and resources that it holds. */
 export function ClashNotices({ availability, timezone }: ClashNoticesProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { clashes } = availability;
-  const namesById = new Map(clashes.map(({ id, name }) => [id, name]));
 
   function describeClash(clash: Clash): string {
     const isBufferOnly = !hasOverlap(convertToInterval(clash), convertToInterval(availability));
@@ -32,17 +30,24 @@ export function ClashNotices({ availability, timezone }: ClashNoticesProps) {
       .join(', ');
   }
 
+  const namesByMessage = new Map<string, string[]>();
+  for (const clash of availability.clashes) {
+    const message = describeClash(clash);
+    namesByMessage.set(message, [...(namesByMessage.get(message) ?? []), clash.name]);
+  }
+
   return (
     <View style={styles.notices}>
-      {[...namesById].map(([id, name]) => (
+      {[...namesByMessage].map(([message, names]) => (
         <Notice
-          key={id}
+          key={message}
           tone="red"
-          title={t('calendar.availability.clash', { name })}
-          message={clashes
-            .filter((clash) => clash.id === id)
-            .map(describeClash)
-            .join('\n')}
+          title={t('calendar.availability.clash', {
+            count: names.length,
+            others: names.slice(0, -1).join(', '),
+            last: names.at(-1),
+          })}
+          message={message}
         />
       ))}
     </View>

@@ -11,6 +11,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { usePlatformServices } from '../../../services/platform-services';
 import { addDaysToKey } from '../../../utils/dates';
 import { getWeekDates } from '../day-geometry';
+import { acceptPickedDate } from '../supported-dates';
 import { formatWeek } from '../time-text';
 import type { CalendarState } from '../useCalendarState';
 import { DayButton } from './DayButton';
@@ -59,7 +60,7 @@ export function GoToDateButton({ calendar }: DateNavigationProps) {
         onDismiss={() => setIsOpen(false)}
         onConfirm={(date) => {
           setIsOpen(false);
-          calendar.setDate(date);
+          acceptPickedDate(date, calendar.setDate);
         }}
       />
     </>

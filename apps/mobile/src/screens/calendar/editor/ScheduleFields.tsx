@@ -52,6 +52,7 @@ export function ScheduleFields({
         value={schedule.start}
         timezone={timezone}
         error={getError('start')}
+        hasClash={Boolean(availabilityQuery?.data?.clashes.length)}
         onChange={(start) => onChange(changeStart(schedule, start, timezone))}
       />
       {availabilityQuery && (

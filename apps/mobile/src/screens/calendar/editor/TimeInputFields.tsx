@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, ChipGroup, DateField, Field, TimeField } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatUtcOffset } from '../../../utils/dates';
+import { acceptPickedDate } from '../supported-dates';
 import { findInstants, type WallClock } from '../wall-clock';
 import { parseTimeInput, type TimeInput } from './schedule';
 
@@ -16,6 +17,7 @@ interface TimeInputFieldsProps {
   after?: number;
   error: string | undefined;
   hint?: string;
+  hasClash?: boolean;
   onChange(value: TimeInput): void;
 }
 
@@ -27,6 +29,7 @@ export function TimeInputFields({
   after,
   error,
   hint,
+  hasClash,
   onChange,
 }: TimeInputFieldsProps) {
   const { t } = useTranslation();
@@ -41,12 +44,13 @@ export function TimeInputFields({
         <DateField
           label={t(`calendar.editor.${name}.date`)}
           value={value.date}
-          onChange={(date) => changeWallClock({ date })}
+          onChange={(date) => acceptPickedDate(date, () => changeWallClock({ date }))}
           containerStyle={styles.date}
         />
         <TimeField
           label={t(`calendar.editor.${name}.time`)}
           value={value.time}
+          isInvalid={Boolean(error) || hasClash}
           onChange={(time) => changeWallClock({ time })}
           containerStyle={styles.time}
         />

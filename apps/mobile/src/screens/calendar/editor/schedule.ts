@@ -1,10 +1,9 @@
 import { addDaysToKey, type DateKey } from '../../../utils/dates';
 import type { Interval } from '../day-geometry';
+import { isSupportedDate } from '../supported-dates';
 import { convertToWallClock, DAY_MS, findInstants, HOUR_MS, type WallClock } from '../wall-clock';
 
 const MAX_DURATION_MS = 31 * DAY_MS;
-const FIRST_DATE = '2000-01-01';
-const LAST_DATE = '2099-12-31';
 const DEFAULT_START_TIME = '09:00';
 
 /** What a pair of date and time fields shows. `instant` is null inside a DST gap. */
@@ -62,10 +61,8 @@ export function findScheduleError({
   start,
   end,
 }: Schedule): { field: 'start' | 'end'; code: ScheduleErrorCode } | undefined {
-  const isOutOfRange = ({ date }: TimeInput) => date < FIRST_DATE || date > LAST_DATE;
-  if (isOutOfRange(start)) return { field: 'start', code: 'out_of_range' };
   if (start.instant === null) return { field: 'start', code: 'nonexistent_time' };
-  if (isOutOfRange(end)) return { field: 'end', code: 'out_of_range' };
+  if (!isSupportedDate(end.date)) return { field: 'end', code: 'out_of_range' };
   if (end.instant === null) return { field: 'end', code: 'nonexistent_time' };
   const durationMs = end.instant - start.instant;
   if (durationMs <= 0) return { field: 'end', code: 'end_before_start' };

@@ -3,7 +3,7 @@ import { colors, spacing } from '@slatebook/design-tokens';
 import Camera from 'lucide-react-native/icons/camera';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, AvatarStack, cardStyle, Icon, Pill, ToneDot } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -14,6 +14,7 @@ import { StatusPill } from '../components/StatusPill';
 import { countMissingMembers } from '../member-count';
 import { useEntryPresenter } from '../useEntryPresenter';
 import { EntryFrame } from './EntryFrame';
+import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 interface EntryBadgeProps {
   entry: CalendarEntry;
@@ -42,6 +43,7 @@ export const AgendaCard = memo(function AgendaCard({ row, isHighlighted }: Agend
   const { entry, dayIndex, dayCount } = row;
   const presenter = useEntryPresenter(entry);
   const { appointment, memberNames, timezone } = presenter;
+  const timeColumnWidth = useTimeColumnWidth() * useWindowDimensions().fontScale;
   const isLastDay = dayIndex === dayCount - 1;
   const continuationText = t(isLastDay ? 'calendar.list.until' : 'calendar.list.allDay');
   const dayText =
@@ -51,7 +53,7 @@ export const AgendaCard = memo(function AgendaCard({ row, isHighlighted }: Agend
 
   return (
     <View style={styles.row}>
-      <View style={styles.times}>
+      <View style={[styles.times, { minWidth: timeColumnWidth }]}>
         <AppText variant="bodyStrong" style={styles.time}>
           {dayIndex === 0 ? formatTime(entry.startUtc, timezone) : continuationText}
         </AppText>
@@ -99,7 +101,7 @@ export const AgendaCard = memo(function AgendaCard({ row, isHighlighted }: Agend
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md },
-  times: { minWidth: 50, paddingTop: 15 },
+  times: { paddingTop: 15 },
   time: { fontVariant: ['tabular-nums'] },
   card: { ...cardStyle, flex: 1, gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   muted: {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getGap, getLength, listHourMarks, type Day, type TimeAxis } from '../day-geometry';
-import type { GridBlock } from '../grid-blocks';
+import { getTextOffset, type GridBlock } from '../grid-blocks';
 import { HOUR_MS } from '../wall-clock';
 import { EmptySlot } from './EmptySlot';
 import { EntryBlock } from './EntryBlock';
@@ -21,12 +21,21 @@ interface DayColumnProps {
   axis: TimeAxis;
   day: Day;
   blocks: GridBlock[];
+  initialPosition: number;
   timezone: string;
   memberId: string | undefined;
   width: number;
 }
 
-export function DayColumn({ axis, day, blocks, timezone, memberId, width }: DayColumnProps) {
+export function DayColumn({
+  axis,
+  day,
+  blocks,
+  initialPosition,
+  timezone,
+  memberId,
+  width,
+}: DayColumnProps) {
   const { formatDate, formatTime } = useFormatters();
   const marks = useMemo(() => listHourMarks(axis, day, timezone), [axis, day, timezone]);
   const dateText = formatDate(day.date, 'medium');
@@ -60,7 +69,12 @@ export function DayColumn({ axis, day, blocks, timezone, memberId, width }: DayC
         />
       ))}
       {blocks.map((block) => (
-        <EntryBlock key={block.entry.id} entry={block.entry} frame={getBlockFrame(block)} />
+        <EntryBlock
+          key={block.entry.id}
+          entry={block.entry}
+          frame={getBlockFrame(block)}
+          textOffset={{ top: convertToHeight(getTextOffset(block, initialPosition)) }}
+        />
       ))}
       <NowLine axis={axis} day={day} hourSize={HOUR_HEIGHT} orientation="horizontal" />
     </View>

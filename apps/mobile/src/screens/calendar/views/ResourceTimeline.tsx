@@ -1,7 +1,7 @@
 import type { CalendarEntry, Resource } from '@slatebook/contracts';
 import { colors, spacing } from '@slatebook/design-tokens';
 import Users from 'lucide-react-native/icons/users-round';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -9,13 +9,14 @@ import { AppText, cardStyle, IconTile } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RESOURCE_ICONS } from '../appearance';
 import { buildTimeAxis, getDay, getLength, listHourMarks } from '../day-geometry';
-import { getInitialPosition, layOutBlocks, type GridBlock } from '../grid-blocks';
+import { getInitialPosition, getTextOffset, layOutBlocks, type GridBlock } from '../grid-blocks';
 import type { CalendarState } from '../useCalendarState';
 import { HOUR_MS } from '../wall-clock';
 import { EmptySlot } from './EmptySlot';
 import { EntryBlock } from './EntryBlock';
 import { HourLabel } from './HourLabel';
 import { NowLine } from './NowLine';
+import { useInitialScroll } from './useInitialScroll';
 
 const HOUR_WIDTH = 76;
 const HEADER_HEIGHT = 44;
@@ -44,7 +45,6 @@ export function ResourceTimeline({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { date, timezone, memberId } = calendar;
-  const scrollRef = useRef<ScrollView>(null);
   const { nameWidth, laneHeight } = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
   const { day, axis, marks } = useMemo(() => {
     const day = getDay(date, timezone);
@@ -64,6 +64,7 @@ export function ResourceTimeline({
     })
     .filter(({ resource, blocks }) => blocks.length > 0 || (resource && !resource.isArchived));
   const initialPosition = getInitialPosition(rows.flatMap(({ blocks }) => blocks));
+  const scrollProps = useInitialScroll({ x: convertToWidth(initialPosition) });
 
   const getBlockFrame = (block: GridBlock) => ({
     left: convertToWidth(block.start) + 1,
@@ -93,13 +94,7 @@ export function ResourceTimeline({
           </View>
         ))}
       </View>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollTo({ x: convertToWidth(initialPosition), animated: false })
-        }
-      >
+      <ScrollView {...scrollProps} horizontal>
         <View style={{ width: convertToWidth(axis.length) }}>
           <View style={styles.header}>
             {marks.map((mark) => (
@@ -138,6 +133,8 @@ export function ResourceTimeline({
                     key={block.entry.id}
                     entry={block.entry}
                     frame={getBlockFrame(block)}
+                    textOffset={{ left: convertToWidth(getTextOffset(block, initialPosition)) }}
+                    hidesTime
                   />
                 ))}
               </View>

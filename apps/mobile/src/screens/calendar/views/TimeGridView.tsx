@@ -1,10 +1,9 @@
 import type { CalendarEntry } from '@slatebook/contracts';
 import { colors, spacing } from '@slatebook/design-tokens';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { cardStyle } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useBottomInset } from '../../../hooks/usePane';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { DayButton } from '../components/DayButton';
@@ -16,9 +15,10 @@ import { useDaysQuery } from '../useDaysQuery';
 import { convertToHeight, DayColumn } from './DayColumn';
 import { GridFallback } from './GridFallback';
 import { HourLabel } from './HourLabel';
+import { useInitialScroll } from './useInitialScroll';
+import { useTimeColumnWidth } from './useTimeColumnWidth';
 
 const LABEL_OVERHANG = 8;
-const AXIS_WIDTHS = { hours24: 48, hours12: 68 };
 const MIN_GUTTER_WIDTH = 500;
 
 interface TimeGridViewProps {
@@ -28,8 +28,6 @@ interface TimeGridViewProps {
 
 function TimeGrid({ calendar, width, entries }: TimeGridViewProps & { entries: CalendarEntry[] }) {
   const { date, view, timezone, memberId } = calendar;
-  const scrollRef = useRef<ScrollView>(null);
-  const { formatTime } = useFormatters();
   const { days, axis, marks } = useMemo(() => {
     const days = (view === 'week' ? getWeekDates(date) : [date]).map((key) =>
       getDay(key, timezone),
@@ -39,10 +37,11 @@ function TimeGrid({ calendar, width, entries }: TimeGridViewProps & { entries: C
   }, [date, view, timezone]);
   const columns = days.map((day) => ({ day, blocks: layOutBlocks(entries, axis, day) }));
   const initialPosition = getInitialPosition(columns.flatMap(({ blocks }) => blocks));
+  const scrollProps = useInitialScroll({ y: convertToHeight(initialPosition) });
 
   const isWeek = view === 'week';
   const margin = isWeek && width < MIN_GUTTER_WIDTH ? spacing.sm : spacing.gutter;
-  const axisWidth = formatTime(0).length > 5 ? AXIS_WIDTHS.hours12 : AXIS_WIDTHS.hours24;
+  const axisWidth = useTimeColumnWidth();
   const columnWidth = (width - 2 * (margin + cardStyle.borderWidth) - axisWidth) / days.length;
   const marginBottom = useBottomInset() + spacing.md;
 
@@ -65,13 +64,10 @@ function TimeGrid({ calendar, width, entries }: TimeGridViewProps & { entries: C
         </View>
       )}
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         testID="time-grid"
         refreshControl={useRefreshControl(useCalendarRefresh())}
         contentContainerStyle={styles.content}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollTo({ y: convertToHeight(initialPosition), animated: false })
-        }
       >
         <View style={[styles.grid, { height: convertToHeight(axis.length) }]}>
           {marks.map((mark) => (
@@ -97,6 +93,7 @@ function TimeGrid({ calendar, width, entries }: TimeGridViewProps & { entries: C
               axis={axis}
               day={day}
               blocks={blocks}
+              initialPosition={initialPosition}
               timezone={timezone}
               memberId={memberId}
               width={columnWidth}

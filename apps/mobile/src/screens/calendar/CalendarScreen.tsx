@@ -76,11 +76,13 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
     view === 'week' ? formatWeek(date, formatters) : formatters.formatDate(date, 'long');
   const todayEntries = useDaysQuery({ firstDate: today, timezone, memberId }).data;
   const todayCount = todayEntries?.filter(({ visibility }) => visibility === 'full').length;
+  const timezoneText = formatDatesTimezone(shownDates, timezone);
   // The list labels each date with the timezone.
-  const summary =
-    isCompact && view === 'list' && todayCount !== undefined
+  const compactSummary =
+    view === 'list' && todayCount !== undefined
       ? t('calendar.todayCount', { count: todayCount })
-      : t('calendar.timesIn', { timezone: formatDatesTimezone(shownDates, timezone) });
+      : timezoneText;
+  const summary = isCompact ? compactSummary : t('calendar.timesIn', { timezone: timezoneText });
   const filteredMember = useMembersById().get(memberId ?? '');
 
   return (

@@ -21,7 +21,6 @@ export function TodayButton({ onPress }: TodayButtonProps) {
     <Button
       label={t('common.dates.today')}
       icon={CalendarDays}
-      variant="secondary"
       size="small"
       onPress={onPress}
       style={[styles.button, { bottom }]}

@@ -1,6 +1,6 @@
 import type { Service } from '@slatebook/contracts';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Field, Notice, SelectField, ToneDot } from '../../../components';
@@ -32,14 +32,18 @@ export function ServiceField({
   const findService = (serviceId?: string) => services.find(({ id }) => id === serviceId);
   const selectedService = findService(value);
 
-  function selectService(serviceId: string | undefined): void {
+  function selectService(serviceId: string): void {
     const service = findService(serviceId);
     if (service && service.id !== value) onChange(service);
   }
 
-  const applyPreselection = useEffectEvent(selectService);
-  const loadedPreselectedId = findService(preselectedId)?.id;
-  useEffect(() => applyPreselection(loadedPreselectedId), [loadedPreselectedId]);
+  const appliedIdRef = useRef<string>(undefined);
+  const preselectedService = findService(preselectedId);
+  useEffect(() => {
+    if (!preselectedService || appliedIdRef.current === preselectedService.id) return;
+    appliedIdRef.current = preselectedService.id;
+    onChange(preselectedService);
+  }, [preselectedService, onChange]);
 
   const options = services
     .filter((service) => !service.isArchived || service.id === value)

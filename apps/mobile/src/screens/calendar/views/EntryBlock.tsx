@@ -11,7 +11,7 @@ import { useEntryPresenter } from '../useEntryPresenter';
 import { EntryFrame } from './EntryFrame';
 
 const NARROW_WIDTH = 64;
-const MIN_WORD_WIDTH = 32;
+const MIN_WORD_WIDTH = 26;
 const MAX_WORD_COUNT = 3;
 const PADDED_HEIGHT = 66;
 const TEXT_VARIANTS = {

@@ -90,11 +90,16 @@ test('acceptance 12: Refresh shows a new appointment while the socket is down', 
   page,
   owner,
 }) => {
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  let blockedSocketCount = 0;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    blockedSocketCount++;
+    return socket.close();
+  });
   const bookAppointment = await arrangeBooking(owner);
   await openCalendar(page, owner);
   const emptyTitle = page.getByText('Nothing booked from here on');
   await expect(emptyTitle).toBeVisible();
+  await expect.poll(() => blockedSocketCount).toBeGreaterThan(0);
   await bookAppointment(getLondonInstant('15:00'));
   await expect(emptyTitle).toBeVisible();
 

@@ -1,5 +1,5 @@
 import type { Notification } from '@slatebook/contracts';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useNotificationSummary } from '../../api/notifications-api';
 
@@ -8,7 +8,6 @@ export function useNewNotificationListener(listener: (notification: Notification
   const { data, dataUpdatedAt } = useNotificationSummary();
   const [mountedAt] = useState(Date.now);
   const latestTimestampRef = useRef<number | null>(null);
-  const notifyListener = useEffectEvent(listener);
   // Data restored from storage is no baseline: it lacks what arrived while the app was closed.
   const page = dataUpdatedAt >= mountedAt ? data : undefined;
 
@@ -18,6 +17,6 @@ export function useNewNotificationListener(listener: (notification: Notification
     const timestamp = newest ? Date.parse(newest.createdAt) : 0;
     const previousTimestamp = latestTimestampRef.current ?? timestamp;
     latestTimestampRef.current = Math.max(timestamp, previousTimestamp);
-    if (newest && !newest.readAt && timestamp > previousTimestamp) notifyListener(newest);
-  }, [page]);
+    if (newest && !newest.readAt && timestamp > previousTimestamp) listener(newest);
+  }, [page, listener]);
 }

@@ -12,6 +12,7 @@ import {
   ScreenScrollView,
   Section,
 } from '../../components';
+import { useIsWide } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useMembership';
 import { openSection, useAppNavigation } from '../../navigation/navigation-actions';
 import type { SectionName } from '../../navigation/route-types';
@@ -32,6 +33,7 @@ export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const member = useMembership();
+  const hasSidebar = useIsWide();
   const invitations = useSessionStore((state) => state.me?.invitations) ?? [];
   const sections = useAccessibleSections().filter((section) => section.isInMore);
   // No socket event announces an invitation to another workspace.
@@ -39,7 +41,7 @@ export function MoreScreen() {
 
   return (
     <Screen title={t('common.sections.More')} actions={<NotificationsButton />}>
-      <ScreenScrollView onRefresh={() => fetchAccount().catch(() => undefined)}>
+      <ScreenScrollView isFullWidth onRefresh={() => fetchAccount().catch(() => undefined)}>
         <RowGroup>
           <ListRow
             title={member.name}
@@ -56,19 +58,21 @@ export function MoreScreen() {
             ))}
           </Section>
         )}
-        <RowGroup testID="more-sections">
-          {sections.map(({ name, icon }) => (
-            <ListRow
-              key={name}
-              aria-label={t(`common.sections.${name}`)}
-              title={t(`common.sections.${name}`)}
-              subtitle={t(`settings.more.${name}`, { defaultValue: '' })}
-              leading={<IconTile icon={icon} tone={SECTION_TONES[name]} />}
-              hasChevron
-              onPress={() => openSection(name)}
-            />
-          ))}
-        </RowGroup>
+        {!hasSidebar && (
+          <RowGroup testID="more-sections">
+            {sections.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                aria-label={t(`common.sections.${name}`)}
+                title={t(`common.sections.${name}`)}
+                subtitle={t(`settings.more.${name}`, { defaultValue: '' })}
+                leading={<IconTile icon={icon} tone={SECTION_TONES[name]} />}
+                hasChevron
+                onPress={() => openSection(name)}
+              />
+            ))}
+          </RowGroup>
+        )}
         <WorkspaceSwitcher />
       </ScreenScrollView>
     </Screen>

@@ -85,7 +85,7 @@ function TeamList() {
       subtitle={query.data && t('team.peopleCount', { count: members.length })}
       actions={<Button label={t('team.invite')} size="header" {...inviteProps} />}
     >
-      <ScreenScrollView onRefresh={query.refetch}>
+      <ScreenScrollView isFullWidth onRefresh={query.refetch}>
         <QueryView query={query}>
           {() => (
             <>

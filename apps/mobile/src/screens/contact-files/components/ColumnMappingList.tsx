@@ -35,7 +35,9 @@ export function ColumnMappingList({ columns, customFields, onChange }: ColumnMap
 
   function changeTarget(value: string): void {
     onChange(
-      columns.map((column) => (column === editedColumn ? setTargetValue(column, value) : column)),
+      columns.map((column) =>
+        column.index === editedColumn?.index ? setTargetValue(column, value) : column,
+      ),
     );
   }
 

@@ -102,11 +102,6 @@ export function ImportPreviewStep({ contactImport, onRestart }: ImportPreviewSte
           onChange={(value) => changeSettings({ defaultType: value })}
         />
       </Field>
-      <ColumnMappingList
-        columns={columns}
-        customFields={customFields}
-        onChange={(value) => changeSettings({ columns: value })}
-      />
       {hasMappedField('date') && (
         <SelectField
           label={t('contactFiles.preview.dateOrder')}
@@ -131,6 +126,11 @@ export function ImportPreviewStep({ contactImport, onRestart }: ImportPreviewSte
           onChange={(value) => changeSettings({ decimalSeparator: value })}
         />
       )}
+      <ColumnMappingList
+        columns={columns}
+        customFields={customFields}
+        onChange={(value) => changeSettings({ columns: value })}
+      />
       <Notice message={t('contactFiles.preview.matching')} />
     </EditorScreen>
   );

@@ -63,47 +63,61 @@ export function ActionLists({ dashboard, columnCount }: ActionListsProps) {
   const navigation = useAppNavigation();
   const { overdueProjectCount, appointmentsToday, awaitingReplyCount } = dashboard;
 
+  const projectList = overdueProjectCount !== null && (
+    <ActionList
+      title={t('dashboard.overdue.title')}
+      emptyText={t('dashboard.overdue.none')}
+      totalCount={overdueProjectCount}
+      rows={dashboard.overdueProjects.map((project) => (
+        <ProjectRow key={project.id} project={project} />
+      ))}
+      onSeeAll={() => openSection('Projects', { overdue: true })}
+    />
+  );
+  const appointmentList = appointmentsToday !== null && (
+    <ActionList
+      title={t('dashboard.appointments.section')}
+      emptyText={t('dashboard.appointments.none')}
+      totalCount={appointmentsToday}
+      rows={pickUpcomingAppointments(dashboard.todayAppointments, Date.now()).map((appointment) => (
+        <AppointmentRow key={appointment.id} appointment={appointment} />
+      ))}
+      onSeeAll={() => navigation.navigate('TodayAppointments')}
+    />
+  );
+  const conversationList = awaitingReplyCount !== null && (
+    <ActionList
+      title={t('dashboard.replies.title')}
+      emptyText={t('dashboard.replies.none')}
+      totalCount={awaitingReplyCount}
+      rows={dashboard.awaitingReplyConversations.map((conversation) => (
+        <ConversationRow
+          key={conversation.id}
+          conversation={conversation}
+          onPress={() => navigation.navigate('Thread', { conversationId: conversation.id })}
+        />
+      ))}
+      onSeeAll={() => openSection('Conversations', { awaitingReply: true })}
+    />
+  );
+
+  if (columnCount === 1 || !appointmentList || !(projectList || conversationList)) {
+    return (
+      <Grid columnCount={columnCount}>
+        {projectList}
+        {appointmentList}
+        {conversationList}
+      </Grid>
+    );
+  }
+  // Appointment rows are the tallest, so the other two lists share a column.
   return (
     <Grid columnCount={columnCount}>
-      {overdueProjectCount !== null && (
-        <ActionList
-          title={t('dashboard.overdue.title')}
-          emptyText={t('dashboard.overdue.none')}
-          totalCount={overdueProjectCount}
-          rows={dashboard.overdueProjects.map((project) => (
-            <ProjectRow key={project.id} project={project} />
-          ))}
-          onSeeAll={() => openSection('Projects', { overdue: true })}
-        />
-      )}
-      {appointmentsToday !== null && (
-        <ActionList
-          title={t('dashboard.appointments.section')}
-          emptyText={t('dashboard.appointments.none')}
-          totalCount={appointmentsToday}
-          rows={pickUpcomingAppointments(dashboard.todayAppointments, Date.now()).map(
-            (appointment) => (
-              <AppointmentRow key={appointment.id} appointment={appointment} />
-            ),
-          )}
-          onSeeAll={() => navigation.navigate('TodayAppointments')}
-        />
-      )}
-      {awaitingReplyCount !== null && (
-        <ActionList
-          title={t('dashboard.replies.title')}
-          emptyText={t('dashboard.replies.none')}
-          totalCount={awaitingReplyCount}
-          rows={dashboard.awaitingReplyConversations.map((conversation) => (
-            <ConversationRow
-              key={conversation.id}
-              conversation={conversation}
-              onPress={() => navigation.navigate('Thread', { conversationId: conversation.id })}
-            />
-          ))}
-          onSeeAll={() => openSection('Conversations', { awaitingReply: true })}
-        />
-      )}
+      <View style={styles.column}>
+        {projectList}
+        {conversationList}
+      </View>
+      {appointmentList}
     </Grid>
   );
 }
@@ -111,6 +125,7 @@ export function ActionLists({ dashboard, columnCount }: ActionListsProps) {
 const styles = StyleSheet.create({
   // Aligns the label with the card's edge, and keeps headers with and without it equally tall.
   seeAll: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  column: { gap: spacing.md },
   emptyRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   emptyText: { flex: 1 },
 });

@@ -1,22 +1,35 @@
-import {
-  colors,
-  sizes,
-  spacing,
-  tones,
-  type TextVariant,
-  type Tone,
-} from '@slatebook/design-tokens';
+import { colors, sizes, spacing, tones, type Tone } from '@slatebook/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, cardStyle, Icon, Touchable } from '../../../components';
 
 const CARD_PADDING = 14;
+const MAX_VALUE_FONT_SIZE = 25;
+/** An upper bound of the mean width of a figure's characters, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.62;
 
-/** A long amount gets a smaller size, so that it stays on one line. */
-function getValueVariant(value: string): TextVariant {
-  if (value.length <= 7) return 'title';
-  return value.length <= 11 ? 'heading' : 'secondaryStrong';
+interface MetricValueProps {
+  value: string;
+}
+
+/** Shrinks a long amount to one line. `adjustsFontSizeToFit` covers the system font scale. */
+function MetricValue({ value }: MetricValueProps) {
+  const [width, setWidth] = useState(0);
+  const fittingFontSize = width > 0 ? width / (value.length * CHARACTER_WIDTH_RATIO) : Infinity;
+  return (
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <AppText
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize: Math.min(MAX_VALUE_FONT_SIZE, fittingFontSize) }}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
 }
 
 interface MetricCardProps {
@@ -47,7 +60,7 @@ export function MetricCard({
         </AppText>
         <Icon icon={icon} size={18} color={tones[tone].text} />
       </View>
-      <AppText variant={getValueVariant(value)}>{value}</AppText>
+      <MetricValue value={value} />
     </View>
   );
 

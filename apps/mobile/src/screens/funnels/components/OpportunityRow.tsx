@@ -2,13 +2,15 @@ import type { Opportunity } from '@slatebook/contracts';
 import FunnelIcon from 'lucide-react-native/icons/funnel';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText, Avatar, IconTile, ListRow } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { joinDetails } from '../../../utils/text';
 import { describeTimeInStage, OPPORTUNITY_STATUS_TONES } from '../opportunity-text';
+
+/** A longer amount goes under the name, which it would otherwise squeeze on a small phone. */
+const MAX_TRAILING_VALUE_LENGTH = 10;
 
 interface OpportunityRowProps {
   opportunity: Opportunity;
@@ -24,6 +26,8 @@ export const OpportunityRow = memo(function OpportunityRow({
   const navigation = useAppNavigation();
   const { formatMoney, formatDateTime } = useFormatters();
   const { id, contactName, funnelName, stageName, status, updatedAt, valueMinor } = opportunity;
+  const valueText = valueMinor > 0 ? formatMoney(valueMinor) : '';
+  const isValueLong = valueText.length > MAX_TRAILING_VALUE_LENGTH;
   const closedText =
     status !== 'open' &&
     t(`funnels.opportunity.closed.${status}`, { date: formatDateTime(updatedAt) });
@@ -37,7 +41,8 @@ export const OpportunityRow = memo(function OpportunityRow({
   return (
     <ListRow
       title={context === 'contact' ? funnelName : contactName}
-      subtitle={getSubtitle()}
+      subtitle={isValueLong ? `${valueText}\n${getSubtitle()}` : getSubtitle()}
+      subtitleLineCount={2}
       leading={
         context === 'contact' ? (
           <IconTile icon={FunnelIcon} tone={OPPORTUNITY_STATUS_TONES[status]} />
@@ -46,17 +51,9 @@ export const OpportunityRow = memo(function OpportunityRow({
         )
       }
       trailing={
-        valueMinor > 0 && (
-          <AppText variant="bodyStrong" style={styles.value}>
-            {formatMoney(valueMinor)}
-          </AppText>
-        )
+        valueText !== '' && !isValueLong && <AppText variant="bodyStrong">{valueText}</AppText>
       }
       onPress={() => navigation.navigate('OpportunityDetails', { opportunityId: id })}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, isPhone, openApp, openSection, pickDateOrTime } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -8,11 +6,6 @@ import { getCenter } from '../support/touch';
 
 const LONG_TITLE =
   'The Featherstonehaugh and Wolfeschlegelsteinhausen three-day wedding celebration';
-
-async function searchProjects(page: Page, text: string): Promise<void> {
-  if (isPhone(page)) await getButton(page, 'Search and filter').click();
-  await page.getByRole('searchbox', { name: 'Search projects' }).fill(text);
-}
 
 test('projects', async ({ page, demoOwner }) => {
   await openApp(page, demoOwner);
@@ -35,10 +28,11 @@ test('projects', async ({ page, demoOwner }) => {
   await getButton(page, 'Actions for Amara & Theo wedding').click();
   await captureScreen(page, 'projects-card-menu');
   await getButton(page, 'Close').click();
+  if (isPhone(page)) await getButton(page, 'Search and filter').click();
   await getButton(page, 'Show as a list').click();
   await captureScreen(page, 'projects-list');
   await getButton(page, 'Show as a board').click();
-  await searchProjects(page, 'Isla');
+  await page.getByRole('searchbox', { name: 'Search projects' }).fill('Isla');
   await expect(getCard(page, 'Amara & Theo wedding')).toBeHidden();
   await captureScreen(page, 'projects-search');
 

@@ -135,6 +135,21 @@ test('a drop between two cards survives an edit, on two devices @tablet-only', a
     ]);
 });
 
+test('rotating keeps the column, the open project and dragging', async ({ page, owner }) => {
+  const phoneSize = page.viewportSize()!;
+  await createProjects(owner, [{ title: 'Atlas', status: 'shooting' }]);
+  await openBoard(page, owner);
+  await getCard(page, 'Atlas').click();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByRole('heading', { name: 'Atlas' })).toBeInViewport();
+  await page.setViewportSize(phoneSize);
+  await getButton(page.getByTestId('detail-pane'), 'Back').click();
+
+  await expect(page.getByRole('tab', { name: /Shooting/, selected: true })).toBeInViewport();
+  await liftCard(page, 'Atlas');
+});
+
 test('a shoot date stays the same in Los Angeles and Auckland', async ({ browser, owner }) => {
   const [projectId] = await createProjects(owner, [{ title: 'Atlas', shootDate: '2027-06-12' }]);
   for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

@@ -50,7 +50,8 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const isWide = useIsWide();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_HEADER_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = !isWide && width / fontScale < MIN_FULL_HEADER_WIDTH;
   const selectedId = useOpenDetail()?.params?.projectId as string | undefined;
   const view = useProjectsView(route.params);
   const { filters, hasFilters, isList } = view;
@@ -116,7 +117,10 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
       title={t('common.sections.Projects')}
       subtitle={
         board &&
-        joinDetails(t('projects.count', { count: board.count }), formatMoney(board.totalValueMinor))
+        joinDetails(
+          t('projects.count', { count: board.count }),
+          !isNarrow && formatMoney(board.totalValueMinor),
+        )
       }
       actions={
         <>

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { scrollTo } from 'react-native-reanimated';
 
 import {
   launchSignedInApp,
@@ -41,6 +42,13 @@ jest.mock('react-native-gesture-handler', () => {
   );
   return { ...library, GestureHandlerRootView };
 });
+
+// Reanimated does not support `scrollTo` in Jest.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  scrollTo: jest.fn(),
+}));
 
 function advanceTime(durationMs = 500) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -138,6 +146,14 @@ describe('dragging', () => {
     await dragCedarTo(EDITING_CELL);
     expect(getTitles('editing')).toEqual(['Cedar']);
     expect(screen.getByTestId('column-count-editing')).toHaveTextContent('1');
+  });
+
+  test('a card held at the right edge turns one page', async () => {
+    await liftCedar();
+    scrollTo.mockClear();
+    await movePointer({ x: 380, y: 300 });
+    await advanceTime();
+    expect(scrollTo.mock.calls).toEqual([[expect.anything(), geometry.columnStride, 0, true]]);
   });
 
   test('Undo returns the card to its previous position', async () => {

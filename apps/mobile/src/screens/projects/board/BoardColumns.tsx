@@ -1,5 +1,5 @@
 import type { Board, ProjectCard } from '@slatebook/contracts';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -44,7 +44,11 @@ export function BoardColumns({
   );
   const [menuCard, setMenuCard] = useState<ProjectCard>();
 
-  const revealColumn = useEffectEvent(() => {
+  const revealedFiltersRef = useRef<BoardFilters>(undefined);
+
+  useEffect(() => {
+    if (isPlaceholder || revealedFiltersRef.current === filters) return;
+    revealedFiltersRef.current = filters;
     const firstIndex = scroll.pageIndex.get();
     const visibleColumns = board.columns.slice(
       firstIndex,
@@ -56,9 +60,6 @@ export function BoardColumns({
     );
     if (index >= 0) scroll.scrollToColumn(index, false);
   });
-  useEffect(() => {
-    if (!isPlaceholder) revealColumn();
-  }, [filters, isPlaceholder]);
 
   return (
     <>

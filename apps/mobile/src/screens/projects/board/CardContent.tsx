@@ -35,6 +35,15 @@ export function CardContent({ card }: CardContentProps) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const { shootDate, dueDate, daysOverdue, deliverableCount, doneDeliverableCount } = card;
+
+  /** A date of another year includes the year, which leaves no room for "Due". */
+  function describeDueDate(date: string): string {
+    const text = formatDate(date);
+    return date.startsWith(String(new Date().getFullYear()))
+      ? t('projects.dueOn', { date: text })
+      : text;
+  }
+
   return (
     <View style={styles.content}>
       <View>
@@ -50,9 +59,7 @@ export function CardContent({ card }: CardContentProps) {
         {daysOverdue > 0 && (
           <Pill tone="red" label={t('projects.daysOverdue', { count: daysOverdue })} />
         )}
-        {daysOverdue === 0 && dueDate && (
-          <DateLabel icon={Flag} text={t('projects.dueOn', { date: formatDate(dueDate) })} />
-        )}
+        {daysOverdue === 0 && dueDate && <DateLabel icon={Flag} text={describeDueDate(dueDate)} />}
       </View>
       {deliverableCount === 0 ? (
         <AppText variant="secondary" numberOfLines={1}>
@@ -94,7 +101,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   dates: { minHeight: 22 },
-  date: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  date: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrinking: { flexShrink: 1 },
   progress: { flex: 1 },
   footer: { minHeight: 30 },

@@ -5,7 +5,7 @@ import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-rea
 
 import { AppText } from '../../../components';
 import { PROJECT_STATUS_TONES, PROJECT_STATUSES, type ProjectStatus } from '../project-status';
-import { BOARD_GUTTER, STATUS_GRID_ROWS } from './board-geometry';
+import { STATUS_GRID_INSET, STATUS_GRID_ROWS } from './board-geometry';
 import type { DragState } from './drag-state';
 
 const MAX_LABEL_SCALE = 1.15;
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     gap: spacing.xs,
-    paddingHorizontal: BOARD_GUTTER,
+    paddingHorizontal: STATUS_GRID_INSET,
     paddingVertical: spacing.xs,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

@@ -7,6 +7,7 @@ export const COLUMN_PADDING = 10;
 export const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
 export const CARD_GAP = 10;
 export const STATUS_CHIPS_HEIGHT = 52;
+export const STATUS_GRID_INSET = spacing.md;
 /** The column indexes in each row of the status grid. The longest name is in the shorter row. */
 export const STATUS_GRID_ROWS = [
   [0, 1, 2],
@@ -108,7 +109,7 @@ function findColumnIndex(geometry: BoardGeometry, offsets: BoardOffsets, x: numb
 function findGridColumnIndex(geometry: BoardGeometry, point: Point): number {
   'worklet';
   const row = STATUS_GRID_ROWS[point.y < geometry.listTop / 2 ? 0 : 1] ?? [];
-  const fraction = (point.x - BOARD_GUTTER) / (geometry.width - 2 * BOARD_GUTTER);
+  const fraction = (point.x - STATUS_GRID_INSET) / (geometry.width - 2 * STATUS_GRID_INSET);
   return row[clampIndex(Math.floor(fraction * row.length), row.length)] ?? 0;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
@@ -17,7 +17,13 @@ export function useBoardScroll({ columnStride }: BoardGeometry) {
   const pageIndex = useSharedValue(0);
   /** The column with `columnIndex` scrolls to `offset` whenever this is set. */
   const columnScrollRequest = useSharedValue<{ columnIndex: number; offset: number } | null>(null);
-  const initialIndexRef = useRef<number | null>(0);
+  /** The column to show once the content has its new size. */
+  const pendingIndexRef = useRef<number | null>(null);
+
+  // Read now: scroll events of the resize pair the old offset with the new `columnStride`.
+  useLayoutEffect(() => {
+    pendingIndexRef.current ??= pageIndex.get();
+  }, [pageIndex, columnStride]);
 
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     offsets.set({ horizontal: contentOffset.x, vertical: offsets.get().vertical });
@@ -26,7 +32,7 @@ export function useBoardScroll({ columnStride }: BoardGeometry) {
 
   const scrollToColumn = useCallback(
     (columnIndex: number, animated = true) => {
-      if (initialIndexRef.current !== null) initialIndexRef.current = columnIndex;
+      if (pendingIndexRef.current !== null) pendingIndexRef.current = columnIndex;
       scrollRef.current?.scrollTo({ x: columnIndex * columnStride, animated });
     },
     [scrollRef, columnStride],
@@ -34,9 +40,11 @@ export function useBoardScroll({ columnStride }: BoardGeometry) {
 
   /** Applies a scroll requested before the first layout, and keeps the column through a resize. */
   function handleContentSizeChange(): void {
-    const columnIndex = initialIndexRef.current ?? pageIndex.get();
-    initialIndexRef.current = null;
-    if (columnIndex > 0) scrollToColumn(columnIndex, false);
+    const columnIndex = pendingIndexRef.current;
+    pendingIndexRef.current = null;
+    if (!columnIndex) return;
+    pageIndex.set(columnIndex);
+    scrollToColumn(columnIndex, false);
   }
 
   return {

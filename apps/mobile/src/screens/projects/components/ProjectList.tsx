@@ -50,7 +50,7 @@ export function ProjectList({
             onPress={() => onChangeOrdering(value)}
           />
         ))}
-        <SelectChip
+        <SelectChip<ProjectStatus>
           title={t('projects.editor.status')}
           anyLabel={t('projects.filters.anyStatus')}
           options={getStatusOptions()}

@@ -133,5 +133,5 @@ const styles = StyleSheet.create({
   content: { paddingVertical: spacing.lg },
   grid: { flexDirection: 'row' },
   hourLine: { position: 'absolute', right: 0, height: 1, backgroundColor: colors.divider },
-  label: { left: 0, right: 6, alignItems: 'flex-end' },
+  label: { left: 0, right: 3, alignItems: 'flex-end' },
 });

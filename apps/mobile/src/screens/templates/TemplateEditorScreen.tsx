@@ -94,33 +94,33 @@ function TemplateEditor({ template, options }: TemplateEditorProps) {
           message={template.rejectionReason}
         />
       )}
+      <Controller
+        control={control}
+        name="channel"
+        rules={{ deps: formState.isSubmitted ? 'body' : undefined }}
+        render={({ field }) => (
+          <SegmentedControl
+            label={t('templates.editor.channel')}
+            options={CHANNELS.map((value) => ({
+              value,
+              label: t(`templates.channel.${value}`),
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('templates.editor.name')}
+        placeholder={t('templates.editor.namePlaceholder')}
+        enterKeyHint="next"
+        maxLength={100}
+        onSubmitEditing={() => form.setFocus('body')}
+      />
       <View style={isWide ? styles.columns : styles.stack}>
-        <View style={[styles.stack, isWide && styles.formColumn]}>
-          <Controller
-            control={control}
-            name="channel"
-            rules={{ deps: formState.isSubmitted ? 'body' : undefined }}
-            render={({ field }) => (
-              <SegmentedControl
-                label={t('templates.editor.channel')}
-                options={CHANNELS.map((value) => ({
-                  value,
-                  label: t(`templates.channel.${value}`),
-                }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <FormTextField
-            control={control}
-            name="name"
-            label={t('templates.editor.name')}
-            placeholder={t('templates.editor.namePlaceholder')}
-            enterKeyHint="next"
-            maxLength={100}
-            onSubmitEditing={() => form.setFocus('body')}
-          />
+        <View style={isWide && styles.bodyColumn}>
           <TemplateBodyField form={form} options={options} />
         </View>
         <Field label={t('templates.preview.title')} containerStyle={isWide && styles.previewColumn}>
@@ -183,6 +183,6 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
 const styles = StyleSheet.create({
   stack: { gap: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.gutter },
-  formColumn: { flex: 4 },
+  bodyColumn: { flex: 4 },
   previewColumn: { flex: 3 },
 });

@@ -1,6 +1,5 @@
 import type { TemplateOptions, TemplateVariable } from '@slatebook/contracts';
 import { spacing, tones } from '@slatebook/design-tokens';
-import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -86,7 +85,6 @@ export function TemplateBodyField({ form, options }: TemplateBodyFieldProps) {
                 key={name}
                 label={label}
                 aria-label={t('templates.editor.insertVariable', { label })}
-                icon={Plus}
                 onPress={() => insertAtCursor(name)}
               />
             );

@@ -40,6 +40,7 @@ export function VideoUploadField({
     if (!isBusy) return;
     notifyBusyChange(true);
     return () => notifyBusyChange(false);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   }, [isBusy]);
 
   return (

@@ -36,6 +36,7 @@ export function useVideoUpload(onReady: (assetId: string) => void) {
       setState({ status: 'failed', file: state.file, errorCode });
     }
   });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
   useEffect(() => finishProcessing(), [asset, assetError]);
   useEffect(() => () => controllerRef.current?.abort(), []);
 

@@ -53,11 +53,16 @@ export function UploadStatus({ upload }: UploadStatusProps) {
       );
     case 'failed': {
       const retryFile = isRetryableError(state.errorCode) ? state.file : undefined;
+      // Imports use the code `processing_failed` too, and own its global wording.
+      const message =
+        state.errorCode === 'processing_failed'
+          ? t('media.upload.processingFailed')
+          : getMessageForCode(state.errorCode, 'unknown');
       return (
         <UploadCard
           tone="red"
           title={t('media.upload.failed')}
-          message={getMessageForCode(state.errorCode, 'unknown')}
+          message={message}
           action={
             <Button
               label={t(retryFile ? 'common.actions.retry' : 'media.upload.chooseAnother')}

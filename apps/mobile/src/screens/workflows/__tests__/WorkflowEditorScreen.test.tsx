@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { launchSignedInApp, showEditor } from '../../../__tests__/support/render-app';
 import {
@@ -59,8 +64,26 @@ test('adds one step for a double press', async () => {
   const addButton = await screen.findByRole('button', { name: 'Add step' });
   fireEvent.press(addButton);
   fireEvent.press(addButton);
-  await waitFor(() => expect(screen.queryByLabelText('How long')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('How long'));
   await expectSaveRequest(server, { steps: [{ type: 'delay', minutes: 24 * 60 }] });
+});
+
+test('changes a tag step to a suggested tag', async () => {
+  const server = await openWorkflow([tagStep]);
+  server.onGet('/contacts/tags').reply(200, { tags: ['wedding-2027'] });
+  await pressButton(/^Step 1/);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'wedding-2027' }));
+  await pressButton('Update step');
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Tag'));
+  await expectSaveRequest(server, { steps: [{ type: 'add_tag', tag: 'wedding-2027' }] });
+});
+
+test('deletes a workflow after confirmation', async () => {
+  const server = await openWorkflow([]);
+  server.onDelete(WORKFLOW_PATH).reply(204);
+  await pressButton('Delete workflow');
+  await pressButton('Delete');
+  expect(await screen.findByText('Workflow deleted')).toBeOnTheScreen();
 });
 
 test('shows a server error on the step that it names', async () => {

@@ -2,10 +2,13 @@ import type { Member, Template } from '@slatebook/contracts';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useTagSuggestions } from '../../../api/contacts-api';
 import type { ListQuery } from '../../../api/queries';
 import {
   Avatar,
   CardSkeleton,
+  Chip,
+  ChipGroup,
   FormTextField,
   Notice,
   QueryView,
@@ -13,11 +16,14 @@ import {
   SelectField,
   type Option,
 } from '../../../components';
+import { useAccess } from '../../../hooks/useMembership';
 import { joinDetails } from '../../../utils/text';
 import { TemplatePreview } from '../../templates/components/TemplatePreview';
 import { TemplateThumbnail } from '../../templates/components/TemplateThumbnail';
 import { DELAY_UNITS } from '../delay';
 import { CONTACT_OWNER_OPTION, type StepFormValues } from '../step-form';
+
+const MAX_SUGGESTION_COUNT = 8;
 
 interface StepFieldsProps {
   control: Control<StepFormValues>;
@@ -49,17 +55,38 @@ export function DelayFields({ control }: StepFieldsProps) {
   );
 }
 
+function TagSuggestions({ control }: StepFieldsProps) {
+  const { field } = useController({ control, name: 'tag' });
+  const tags = useTagSuggestions(field.value.trim()).data?.tags ?? [];
+  return (
+    <ChipGroup>
+      {tags.slice(0, MAX_SUGGESTION_COUNT).map((tag) => (
+        <Chip
+          key={tag}
+          label={tag}
+          isSelected={tag === field.value}
+          onPress={() => field.onChange(tag)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
 export function TagField({ control }: StepFieldsProps) {
   const { t } = useTranslation();
+  const canSeeContacts = useAccess('contacts');
   return (
-    <FormTextField
-      control={control}
-      name="tag"
-      label={t('workflows.stepEditor.tag')}
-      autoCapitalize="none"
-      autoFocus
-      maxLength={50}
-    />
+    <>
+      <FormTextField
+        control={control}
+        name="tag"
+        label={t('workflows.stepEditor.tag')}
+        autoCapitalize="none"
+        autoFocus
+        maxLength={50}
+      />
+      {canSeeContacts && <TagSuggestions control={control} />}
+    </>
   );
 }
 

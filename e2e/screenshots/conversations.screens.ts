@@ -6,7 +6,6 @@ import { getButton, getTextField, isPhone, openApp, openSection } from '../suppo
 import { captureScreen } from '../support/capture';
 import {
   createConversation,
-  createTemplate,
   getChatUrl,
   getConversationRow,
   getMessage,
@@ -17,6 +16,7 @@ import {
 } from '../support/conversations';
 import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
+import { createTemplate } from '../support/templates';
 import { uploadVideo } from '../support/videos';
 
 async function closeSheet(page: Page) {
@@ -77,6 +77,7 @@ test('empty and failing conversations', async ({ page, owner }) => {
     await owner.post('/projects', { title, contactId: contact.id, type: 'wedding' });
   }
   await createTemplate(owner, {
+    approve: true,
     body: 'Hi {{first_name}} at {{company}}, about {{project_title}}.',
   });
   await expect(getTextField(page, 'Company')).toBeVisible();
@@ -102,8 +103,12 @@ test('pages and e-mails for the client', async ({ page, owner }) => {
   const contact = await createContact(owner);
   const conversationId = await createConversation(owner, contact.id);
   const { id: mediaAssetId } = await uploadVideo(owner);
-  for (const channel of ['chat', 'email']) {
-    const { id: templateId } = await createTemplate(owner, { channel, mediaAssetId });
+  for (const channel of ['chat', 'email'] as const) {
+    const { id: templateId } = await createTemplate(owner, {
+      approve: true,
+      channel,
+      mediaAssetId,
+    });
     const request = { idempotencyKey: randomUUID(), templateId };
     await owner.post(`/conversations/${conversationId}/messages`, request);
   }

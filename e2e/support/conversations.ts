@@ -9,16 +9,6 @@ export async function createConversation(account: Account, contactId: string): P
   return (await account.post('/conversations', { contactId })).id;
 }
 
-export function createTemplate(owner: Account, fields: object = {}): Promise<{ id: string }> {
-  return owner.post('/templates', {
-    channel: 'chat',
-    name: 'Wedding showreel',
-    body: 'Hi {{first_name}}, here’s our showreel.',
-    approve: true,
-    ...fields,
-  });
-}
-
 export async function getChatUrl(account: Account, conversationId: string): Promise<string> {
   return (await account.get<ChatLink>(`/conversations/${conversationId}/chat-link`)).url;
 }

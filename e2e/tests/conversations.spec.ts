@@ -12,7 +12,6 @@ import {
 } from '../support/app';
 import {
   createConversation,
-  createTemplate,
   getChatUrl,
   getConversationRow,
   getMessage,
@@ -22,6 +21,7 @@ import {
 } from '../support/conversations';
 import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
+import { createTemplate } from '../support/templates';
 import { expectVideoToPlay, generateVideo, pickVideo, uploadVideo } from '../support/videos';
 
 test('acceptance 7: an activity-only thread follows the toggle @tablet', async ({
@@ -54,7 +54,7 @@ test('acceptance 8: a media template moves from queued to sent @tablet', async (
   owner,
 }) => {
   await createContact(owner);
-  await createTemplate(owner, { mediaAssetId: (await uploadVideo(owner)).id });
+  await createTemplate(owner, { approve: true, mediaAssetId: (await uploadVideo(owner)).id });
   await openApp(page, owner);
   await openSection(page, 'Conversations');
   await getButton(page, 'New conversation').click();
@@ -70,7 +70,7 @@ test('acceptance 8: a media template moves from queued to sent @tablet', async (
     await route.continue();
   });
   await getButton(page, 'Send to Amara').click();
-  const message = getMessage(page, 'Hi Amara, here’s our showreel.');
+  const message = getMessage(page, 'Hi Amara, here is our showreel.');
   await expect(message).toContainText('Queued');
   releaseRefetches();
   await expect(message).toContainText('Sent');
@@ -126,7 +126,7 @@ test('the picker asks for the project and a missing value, and a double tap send
   for (const title of ['Barn wedding', 'Engagement film']) {
     await owner.post('/projects', { title, contactId: contact.id, type: 'wedding' });
   }
-  await createTemplate(owner, { body: '{{project_title}} is due on {{due_date}}.' });
+  await createTemplate(owner, { approve: true, body: '{{project_title}} is due on {{due_date}}.' });
   await openThread(page, owner, conversationId);
   await getButton(page, 'Choose a template').click();
   await selectOption(page, 'Project', 'Engagement film');
@@ -150,7 +150,7 @@ test('Message on a project fills templates from that project', async ({ page, ow
     type: 'wedding',
   });
   await owner.post('/projects', { title: 'Engagement film', contactId, type: 'wedding' });
-  await createTemplate(owner, { body: 'About {{project_title}}' });
+  await createTemplate(owner, { approve: true, body: 'About {{project_title}}' });
   await openApp(page, owner, `slatebook://projects/${project.id}`);
   await getButton(page, /^Message/).click();
   await getButton(page, 'Choose a template').click();

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContact, useFindListedContact } from '../../api/contacts-api';
 import {
@@ -78,12 +78,21 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
       >
         <ContactSummary contact={contact} />
         <CallQueueNotice contactId={contactId} />
-        <SegmentedControl<ContactTab>
-          label={t('contacts.details.tabsLabel')}
-          options={tabOptions}
-          value={tab}
-          onChange={setTab}
-        />
+        {/* With large text the tabs scroll sideways instead of truncating. */}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}
+        >
+          <View style={styles.tabs}>
+            <SegmentedControl<ContactTab>
+              label={t('contacts.details.tabsLabel')}
+              options={tabOptions}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+        </ScrollView>
         {tab === 'overview' && <ContactOverview contact={contact} />}
         {tab === 'activity' && <ContactTimeline contactId={contactId} />}
         {tab === 'projects' && <ContactProjects contactId={contactId} />}
@@ -100,4 +109,5 @@ export function ContactDetailsScreen({ route }: ScreenProps<'ContactDetails'>) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
+  tabs: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import Any
 
 from django.db import transaction
+from django.db.models import F
 from django.utils import timezone
 
 from demo.studio import DemoStudio
@@ -69,6 +70,7 @@ def create_demo_conversations(studio: DemoStudio) -> None:
         for age_hours, channel, state, body in rows:
             create_message(studio.contacts[name], age_hours, channel, state, body=body)
     record_unanswered_call(studio)
+    backdate_recent_activities(studio.contacts["Amara"])
     create_showreel_message(studio)
     for name in ANSWERED_NAMES:
         mark_answered(conversation=lock_conversation(studio.contacts[name]))
@@ -116,6 +118,14 @@ def record_unanswered_call(studio: DemoStudio) -> None:
         workflow_name=workflow.name,
         created_at=timezone.now() - timedelta(hours=49),
     )
+
+
+def backdate_recent_activities(contact: Contact) -> None:
+    """Move the entries that loading the demo recorded to before the contact's messages."""
+    recent = {"created_at__gt": timezone.now() - timedelta(days=1)}
+    changes = {"created_at": F("created_at") - timedelta(days=4)}
+    contact.activities.filter(**recent).update(**changes)
+    Message.objects.filter(activity__contact=contact, **recent).update(**changes)
 
 
 def create_showreel_message(studio: DemoStudio) -> None:

@@ -63,7 +63,9 @@ def create_demo_funnels(studio: DemoStudio) -> None:
             opportunity=opportunity, actor=studio.owner, status=Opportunity.Status(status)
         )
         changed_at = timezone.now() - timedelta(days=age_days, hours=2)
-        if status == "won" and age_days < 7:
+        if stage_index == 0:
+            changed_at = opportunity.contact.created_at
+        elif status == "won" and age_days < 7:
             # Recent wins stay in this month when the demo is loaded on its first days.
             changed_at = max(changed_at, month_start)
         backdate_opportunity(opportunity, changed_at=changed_at)

@@ -77,9 +77,12 @@ DATABASES = {
         "TEST": {"CHARSET": "utf8mb4", "COLLATION": "utf8mb4_unicode_520_ci"},
     }
 }
-# Row locks exclude double bookings only if a read after the lock sees committed rows.
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    charset="utf8mb4", isolation_level="read committed"
+    charset="utf8mb4",
+    # Row locks exclude double bookings only if a read after the lock sees committed rows.
+    isolation_level="read committed",
+    # MySQL underestimates skip scans and prefers them to an exact index. MariaDB skips the comment.
+    init_command="/*!80013 SET optimizer_switch = 'skip_scan=off' */",
 )
 
 REDIS_URL = env.str("REDIS_URL")

@@ -1,9 +1,10 @@
 """The queries behind the contact list, tag suggestions and the duplicate warning."""
 
+from operator import attrgetter
 from typing import Any, cast
 from uuid import UUID
 
-from django.db.models import Case, F, Q, QuerySet, Value, When
+from django.db.models import F, Q, QuerySet, Value
 
 from slatebook.contacts.models import Contact, ContactTag, match_visible_contact
 from slatebook.core.conditions import match_per_row
@@ -18,11 +19,16 @@ MAX_TAG_SUGGESTION_COUNT = 100
 MAX_DUPLICATE_COUNT = 5
 
 
-def match_visible_tag(member: Member, *, prefix: str = "") -> Q:
-    """Return the condition on the first column of the tag index that serves `member`."""
+def get_tag_scope(member: Member) -> tuple[str, UUID]:
+    """Return the first column of the tag index that serves `member`, and its value."""
     if member.has_access(Access.ALL_CONTACTS):
-        return Q(**{f"{prefix}workspace_id": member.workspace_id})
-    return Q(**{f"{prefix}owner_id": member.id})
+        return "workspace_id", member.workspace_id
+    return "owner_id", member.id
+
+
+def match_visible_tag(member: Member, *, prefix: str = "") -> Q:
+    column, value = get_tag_scope(member)
+    return Q(**{f"{prefix}{column}": value})
 
 
 def list_contacts(
@@ -58,7 +64,7 @@ def count_contacts(*, member: Member, **filters: Any) -> dict[str, Any]:
     rows: QuerySet[Any] = list_contacts(member=member, **filters)
     if filters.keys() - {"search"} == {"tag"}:
         rows = ContactTag.objects.filter(match_visible_tag(member), name=filters["tag"])
-    row_count = rows.order_by().values("id")[: MAX_TOTAL + 1].count()
+    row_count = rows.values("id")[: MAX_TOTAL + 1].count()
     return {"total": min(row_count, MAX_TOTAL), "is_total_capped": row_count > MAX_TOTAL}
 
 
@@ -76,22 +82,27 @@ def list_tag_suggestions(*, member: Member, search: str = "") -> list[str]:
     tags = ContactTag.objects.filter(match_visible_tag(member))
     if search:
         tags = tags.filter(name__istartswith=search)
-    names = tags.order_by("name").values_list("name", flat=True).distinct()
-    return list(names[:MAX_TAG_SUGGESTION_COUNT])
+    # With the index's first column selected too, MySQL reads one index entry for each name.
+    scope_column, _ = get_tag_scope(member)
+    rows = tags.order_by("name").values_list(scope_column, "name").distinct()
+    return [name for _, name in rows[:MAX_TAG_SUGGESTION_COUNT]]
 
 
 def list_duplicates(
     *, member: Member, email: str, phone: str, exclude_id: UUID | None = None
 ) -> list[Any]:
-    normalized_phone = normalize_phone(phone, region=member.workspace.phone_region)
-    same_email = Q(email=email.lower()) if email else Q(pk__in=[])
-    same_phone = Q(phone=normalized_phone) if normalized_phone else Q(pk__in=[])
-    in_workspace = Q(workspace_id=member.workspace_id)
-    duplicates = (
-        # In this form, the only indexes that apply are those of the two addresses.
-        Contact.objects.filter((in_workspace & same_email) | (in_workspace & same_phone))
-        .filter(match_per_row(match_visible_contact(member)))
-        .exclude(id__in=[exclude_id] if exclude_id else [])
-        .annotate(matched_field=Case(When(same_email, then=Value("email")), default=Value("phone")))
-    )
-    return list(duplicates.order_by("created_at")[:MAX_DUPLICATE_COUNT])
+    addresses = {
+        "email": email.lower(),
+        "phone": normalize_phone(phone, region=member.workspace.phone_region),
+    }
+    candidates = Contact.objects.filter(
+        match_per_row(match_visible_contact(member)), workspace_id=member.workspace_id
+    ).exclude(id__in=[exclude_id] if exclude_id else [])
+    duplicates: dict[UUID, Contact] = {}
+    # One query for each address, so that each uses its own index.
+    for field, address in addresses.items():
+        if address:
+            matches = candidates.filter(**{field: address}).annotate(matched_field=Value(field))
+            for contact in matches.order_by("created_at")[:MAX_DUPLICATE_COUNT]:
+                duplicates.setdefault(contact.id, contact)
+    return sorted(duplicates.values(), key=attrgetter("created_at"))[:MAX_DUPLICATE_COUNT]

@@ -43,7 +43,8 @@ def match_visible_contact_for_page(member: Member) -> models.Q:
 def match_live_contact(workspace_id: UUID) -> models.Q:
     """Exclude the few deleted contacts by ID, which spares a total one join for each row."""
     deleted = Contact.objects.filter(workspace_id=workspace_id, deleted_at__isnull=False)
-    return ~models.Q(contact__in=deleted)
+    # As an antijoin, MySQL finds the deleted contacts by scanning the whole table.
+    return match_per_row(~models.Q(contact__in=deleted))
 
 
 class ContactQuerySet(models.QuerySet["Contact"]):
@@ -108,8 +109,8 @@ class Contact(WorkspaceModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["workspace", "deleted_at", "full_name", "id"]),
-            # The last two columns let the list of one owner be counted from the index alone.
+            # The columns after `id` let a filtered list be counted from the index alone.
+            models.Index(fields=["workspace", "deleted_at", "full_name", "id", "type"]),
             models.Index(fields=["owner", "deleted_at", "full_name", "id", "workspace", "type"]),
             models.Index(fields=["workspace", "deleted_at", "type", "full_name", "id"]),
             models.Index(

@@ -5,25 +5,38 @@ from typing import Any
 from django.db.models import Count, prefetch_related_objects
 
 from slatebook.core.pagination import get_page
-from slatebook.funnels.models import TOTALS, Funnel, Opportunity
+from slatebook.funnels.models import TOTALS, Funnel, Opportunity, OpportunityQuerySet
 from slatebook.workspaces.models import Member
 
 BOARD_PAGE_SIZE = 10
-ZERO_TOTALS = {"count": 0, "total_minor": 0}
 
 
-def summarize_funnels(funnels: list[Funnel], *, member: Member) -> list[dict[str, Any]]:
+def total_by_stage(opportunities: OpportunityQuerySet) -> list[Any]:
+    return list(opportunities.values("status", "funnel_id", "stage_id").annotate(**TOTALS))
+
+
+def add_totals(rows: list[Any], **expected: Any) -> dict[str, int]:
+    """Add the rows of `total_by_stage` that have the `expected` values."""
+    matches = [row for row in rows if expected.items() <= row.items()]
+    return {key: sum(row[key] for row in matches) for key in TOTALS}
+
+
+def summarize_funnels(
+    funnels: list[Funnel], *, member: Member, stage_totals: list[Any] | None = None
+) -> list[dict[str, Any]]:
     """Return the data of `FunnelSerializer` for each funnel, in a fixed number of queries."""
     prefetch_related_objects(funnels, "stages", "default_owner")
     opportunities = Opportunity.objects.filter_by_access(member).filter(funnel__in=funnels)
-    open_rows = opportunities.filter_open().values("funnel_id").annotate(**TOTALS)
-    open_totals = {row["funnel_id"]: row for row in open_rows}
+    if stage_totals is None:
+        stage_totals = total_by_stage(opportunities.filter_open())
     submissions = opportunities.filter_submitted_this_month(member.workspace)
     submission_counts = dict(submissions.values_list("funnel_id").annotate(count=Count("*")))
     return [
         {
             "funnel": funnel,
-            "open_totals": open_totals.get(funnel.id, ZERO_TOTALS),
+            "open_totals": add_totals(
+                stage_totals, funnel_id=funnel.id, status=Opportunity.Status.OPEN
+            ),
             "form_leads_this_month": submission_counts.get(funnel.id, 0),
         }
         for funnel in funnels
@@ -34,12 +47,11 @@ def build_board(
     funnel: Funnel, *, member: Member, status: str, limit: int = BOARD_PAGE_SIZE
 ) -> dict[str, Any]:
     """Return the data of `FunnelBoardSerializer`: each stage's opportunities with `status`."""
-    [summary] = summarize_funnels([funnel], member=member)
     opportunities = Opportunity.objects.filter_by_access(member)
     # Naming every status lets the query use the covering index.
     in_funnel = opportunities.filter(funnel=funnel, status__in=Opportunity.Status.values)
-    rows: list[Any] = list(in_funnel.values("status", "stage_id").annotate(**TOTALS))
-    stage_totals = {row["stage_id"]: row for row in rows if row["status"] == status}
+    rows = total_by_stage(in_funnel)
+    [summary] = summarize_funnels([funnel], member=member, stage_totals=rows)
     listed = Opportunity.objects.filter_page_by_access(member).filter(status=status)
     listed = listed.select_related("contact").order_by_newest()
     stages = []
@@ -50,13 +62,10 @@ def build_board(
         stages.append(
             {
                 "stage": stage,
-                "totals": stage_totals.get(stage.id, ZERO_TOTALS),
+                "totals": add_totals(rows, stage_id=stage.id, status=status),
                 "opportunities": page,
                 "next_cursor": next_cursor,
             }
         )
-    status_totals = {
-        value: {key: sum(row[key] for row in rows if row["status"] == value) for key in TOTALS}
-        for value in Opportunity.Status.values
-    }
+    status_totals = {value: add_totals(rows, status=value) for value in Opportunity.Status.values}
     return {"funnel": summary, "status_totals": status_totals, "stages": stages}

@@ -1,7 +1,11 @@
 """Selects the active members who may see the record that a notification is about."""
 
+from collections.abc import Container
+from uuid import UUID
+
 from slatebook.contacts.models import Contact
 from slatebook.scheduling.models import Appointment
+from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member
 
 
@@ -14,13 +18,26 @@ def can_see_contact(member: Member, contact: Contact) -> bool:
     return Contact.objects.filter_by_access(member).filter(id=contact.id).exists()
 
 
+def list_viewer_candidates(contact: Contact, *, booked_ids: Container[UUID] = ()) -> list[Member]:
+    """Skip the members with no tie to `contact`, because checking a viewer costs a query."""
+    return [
+        member
+        for member in list_active_members(contact)
+        if member.has_access(Access.ALL_CONTACTS)
+        or member.id == contact.owner_id
+        or member.id in booked_ids
+    ]
+
+
 def list_contact_viewers(contact: Contact) -> list[Member]:
-    return [member for member in list_active_members(contact) if can_see_contact(member, contact)]
+    members = list_viewer_candidates(contact)
+    return [member for member in members if can_see_contact(member, contact)]
 
 
 def list_appointment_viewers(appointment: Appointment) -> list[Member]:
     appointments = Appointment.objects.filter(id=appointment.id)
-    members = list_active_members(appointment.contact)
+    booked_ids = set(appointment.members.values_list("id", flat=True))
+    members = list_viewer_candidates(appointment.contact, booked_ids=booked_ids)
     return [member for member in members if appointments.filter_by_access(member).exists()]
 
 

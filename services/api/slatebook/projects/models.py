@@ -45,18 +45,10 @@ def compute_days_overdue(due_date: date | None, *, status: str, today: date) -> 
 
 class ProjectQuerySet(models.QuerySet["Project"]):
     def filter_by_access(self, member: Member) -> Self:
-        if not member.has_access(Access.PROJECTS):
-            return self.none()
-        projects = self.filter(
-            match_live_contact(member.workspace_id), workspace_id=member.workspace_id
-        )
-        if member.has_access(Access.ALL_CONTACTS):
-            return projects
-        assignments = Project.assignees.through.objects.filter(member_id=member.id)
-        return projects.filter(
-            models.Q(contact__in=Contact.objects.filter_by_access(member))
-            | models.Q(id__in=assignments.values("project_id"))
-        )
+        if member.has_access(Access.PROJECTS) and member.has_access(Access.ALL_CONTACTS):
+            is_live = match_live_contact(member.workspace_id)
+            return self.filter(is_live, workspace_id=member.workspace_id)
+        return self.filter_page_by_access(member)
 
     def filter_page_by_access(self, member: Member) -> Self:
         """Keep the rows of `filter_by_access`, with a query plan for a sorted page."""

@@ -33,7 +33,9 @@ def send_appointment_email(pending_email_id: str) -> None:
         if appointment.pending_emails.filter(id__gt=pending_email.id).exists():
             return
         if attempt_delivery(pending_email) or pending_email.attempt_count >= MAX_ATTEMPT_COUNT:
-            appointment.pending_emails.filter(id__lte=pending_email.id).delete()
+            # A range DELETE also locks the next row, and deadlocks with the worker that holds it.
+            for finished_email in appointment.pending_emails.filter(id__lte=pending_email.id):
+                finished_email.delete()
 
 
 def attempt_delivery(pending_email: PendingEmail) -> bool:

@@ -4,13 +4,15 @@ from functools import partial
 from unittest.mock import Mock
 
 import pytest
-from django.db import OperationalError
+from django.db import OperationalError, transaction
+from django.utils import timezone
 
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import create_client
 from slatebook.core.tests.concurrency import run_concurrently
 from slatebook.scheduling.locking import MYSQL_DEADLOCK_ERROR, retry_on_deadlock
-from slatebook.scheduling.models import Appointment
+from slatebook.scheduling.models import Appointment, PendingEmail
+from slatebook.scheduling.tasks import send_appointment_email
 from slatebook.scheduling.tests.api import build_booking_body, parse_time, patch_appointment
 from slatebook.scheduling.tests.factories import create_appointment, create_resource
 from slatebook.scheduling.tests.mail import list_contact_emails
@@ -80,3 +82,16 @@ def test_contact_deleted_during_bookings_keeps_no_active_appointment(owner):
 def test_deadlock_is_retried():
     write = Mock(side_effect=[OperationalError(MYSQL_DEADLOCK_ERROR, "Deadlock found"), "saved"])
     assert retry_on_deadlock(write)() == "saved"
+
+
+def test_sending_an_email_does_not_wait_for_the_lock_of_another(ana):
+    pending_emails = [
+        PendingEmail.objects.create(
+            appointment=create_appointment(ana), sequence=0, due_at=timezone.now()
+        )
+        for _ in range(2)
+    ]
+    with transaction.atomic():
+        PendingEmail.objects.select_for_update().get(id=pending_emails[1].id)
+        run_concurrently(partial(send_appointment_email, str(pending_emails[0].id)))
+    assert list(PendingEmail.objects.all()) == pending_emails[1:]

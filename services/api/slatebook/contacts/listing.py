@@ -64,7 +64,8 @@ def count_contacts(*, member: Member, **filters: Any) -> dict[str, Any]:
     rows: QuerySet[Any] = list_contacts(member=member, **filters)
     if filters.keys() - {"search"} == {"tag"}:
         rows = ContactTag.objects.filter(match_visible_tag(member), name=filters["tag"])
-    row_count = rows.values("id")[: MAX_TOTAL + 1].count()
+    # Unordered, the count stops at the cap on whichever index the optimizer chooses.
+    row_count = rows.order_by().values("id")[: MAX_TOTAL + 1].count()
     return {"total": min(row_count, MAX_TOTAL), "is_total_capped": row_count > MAX_TOTAL}
 
 

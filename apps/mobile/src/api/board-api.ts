@@ -9,6 +9,7 @@ import {
 import type { QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import {
   appendPage,
   applyMove,
@@ -76,6 +77,7 @@ export function useBoard(filters: BoardFilters) {
     queryFn: ({ client, signal }) => fetchBoard(client, filters, signal),
     meta: { refetchOn: ['project:changed'] },
     placeholderData: keepPreviousData,
+    subscribed: useIsTabSelected(),
   });
   const pendingMoves = usePendingMoves();
   const board = useMemo(() => data && pendingMoves.reduce(applyMove, data), [data, pendingMoves]);

@@ -1,4 +1,4 @@
-export const BATCH_INTERVAL_MS = 300;
+const BATCH_INTERVAL_MS = 300;
 const COALESCE_DELAY_MS = 20;
 
 interface EventBatcher<Name> {

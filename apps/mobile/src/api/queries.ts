@@ -2,6 +2,7 @@ import type { RealtimeEventName } from '@slatebook/contracts';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useIsTabSelected } from '../hooks/useIsTabSelected';
 import { apiClient } from './client';
 
 export interface Page<Item> {
@@ -29,9 +30,11 @@ export function getListKey(path: string, params: object = {}) {
   return [path, 'list', params] as const;
 }
 
-function buildSharedOptions({ refetchOn, enabled, keepsPreviousData }: ApiQueryOptions) {
+function useSharedOptions({ refetchOn, enabled, keepsPreviousData }: ApiQueryOptions) {
   return {
     enabled,
+    // An event only marks a hidden tab's query as stale. It refetches when the tab is selected.
+    subscribed: useIsTabSelected(),
     meta: { refetchOn },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
@@ -44,7 +47,7 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function useRecordQuery<Result>(options: ApiQueryOptions): UseQueryResult<Result> {
   const { path, params } = options;
   return useQuery<Result>({
-    ...buildSharedOptions(options),
+    ...useSharedOptions(options),
     queryKey: getRecordKey(path, params),
     queryFn: ({ signal }) => apiClient.get<Result>(path, params, signal),
   });
@@ -54,7 +57,7 @@ export function useRecordQuery<Result>(options: ApiQueryOptions): UseQueryResult
 export function useListQuery<Item>(options: ApiQueryOptions): ListQuery<Item> {
   const { path, params } = options;
   return useInfiniteQuery({
-    ...buildSharedOptions(options),
+    ...useSharedOptions(options),
     queryKey: getListKey(path, params),
     queryFn: ({ pageParam, signal }) =>
       apiClient.get<Page<Item>>(path, { ...params, cursor: pageParam || undefined }, signal),

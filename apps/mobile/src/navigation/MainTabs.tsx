@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageBackground } from '../components';
+import { IsTabSelectedContext } from '../hooks/useIsTabSelected';
 import { useIsWide } from '../hooks/useLayout';
 import { detailScreens, sectionScreens } from './feature-routes';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -13,13 +15,19 @@ import { Sidebar } from './Sidebar';
 const Tabs = createBottomTabNavigator();
 
 function SectionStack({ section }: { section: AppSection }) {
+  // Unlike `useIsFocused`, this stays true under an editor, where a tablet still shows the tab.
+  const isSelected = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === getTabName(section.name),
+  );
   return (
-    <ListDetail.Navigator section={section}>
-      <ListDetail.Screen name={section.name} component={sectionScreens[section.name]} />
-      {Object.entries(detailScreens).map(([name, component]) => (
-        <ListDetail.Screen key={name} name={name} component={component} />
-      ))}
-    </ListDetail.Navigator>
+    <IsTabSelectedContext value={isSelected}>
+      <ListDetail.Navigator section={section}>
+        <ListDetail.Screen name={section.name} component={sectionScreens[section.name]} />
+        {Object.entries(detailScreens).map(([name, component]) => (
+          <ListDetail.Screen key={name} name={name} component={component} />
+        ))}
+      </ListDetail.Navigator>
+    </IsTabSelectedContext>
   );
 }
 

@@ -86,8 +86,14 @@ function getItemId(item: { id: string }): string {
   return item.id;
 }
 
+/** Fetches the next page, after any running refetch: cancelling that would delay new rows. */
 export function fetchNextPageIfIdle(query: ListQuery<unknown>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  if (!query.hasNextPage) return;
+  const rowCount = query.data?.length;
+  void query.fetchNextPage({ cancelRefetch: false }).then((result) => {
+    // A call during a refetch only joins it, and adds no rows.
+    if (!result.isError && result.data?.length === rowCount) fetchNextPageIfIdle(result);
+  });
 }
 
 interface NextPageFooterProps {

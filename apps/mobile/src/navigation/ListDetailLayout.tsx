@@ -44,6 +44,8 @@ export function ListDetailLayout({
   return (
     <View style={styles.container}>
       <View
+        // Otherwise `aria-hidden` toggles view flattening, which reparents the list's native views.
+        collapsable={false}
         aria-hidden={presentation === 'cover' && hasDetail}
         style={isPane ? [styles.listPane, { width: listWidth }] : styles.fill}
       >

@@ -1,7 +1,17 @@
 import { colors, durations, radii, spacing } from '@slatebook/design-tokens';
-import { useEffect, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -13,6 +23,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { registerOverlay, useOverlayStore } from '../../stores/overlay-store';
+
+/**
+ * UIKit completes a dismissal after the commit that requests it, and refuses to present a modal
+ * or a system picker until then. `onDismiss` does not fire for a modal that was never presented.
+ */
+const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 50 : 0;
 
 interface ModalFrameProps {
   label: string;
@@ -40,9 +56,9 @@ export function ModalFrame({
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const prefersReducedMotion = useReducedMotion();
-  const [isMounted, setIsMounted] = useState(false);
+  const [phase, setPhase] = useState<'unmounted' | 'presented' | 'dismissing'>('unmounted');
   const isBlocked = useOverlayStore((state) => state.closingIds.length > 0);
-  const isClosing = isMounted && !isVisible;
+  const isClosing = phase === 'dismissing' || (phase === 'presented' && !isVisible);
 
   // The content stays as it was during the exit animation, though its data may be gone.
   const contentRef = useRef(children);
@@ -54,10 +70,24 @@ export function ModalFrame({
   );
   useEffect(() => {
     // Read afresh: a modal that closes in this commit has registered since the render.
-    if (isVisible && useOverlayStore.getState().closingIds.length === 0) setIsMounted(true);
-  }, [isVisible, isBlocked]);
+    if (!isVisible || phase !== 'unmounted' || useOverlayStore.getState().closingIds.length > 0)
+      return;
+    // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    setPhase('presented');
+  }, [isVisible, isBlocked, phase]);
 
-  if (!isMounted) return null;
+  const finishDismissal = useEffectEvent(() => {
+    setPhase('unmounted');
+    if (!isVisible) onHidden?.();
+  });
+  useEffect(() => {
+    if (phase !== 'dismissing') return undefined;
+    const timer = setTimeout(() => finishDismissal(), DISMISSAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+
+  if (phase === 'unmounted') return null;
   const isFaded = dialogWidth !== undefined || prefersReducedMotion;
   const panelStyle = dialogWidth
     ? [styles.dialog, { maxWidth: dialogWidth, marginBottom: bottom + spacing.xl }]
@@ -66,7 +96,7 @@ export function ModalFrame({
   return (
     <Modal
       aria-label={label}
-      isVisible={isVisible}
+      isVisible={!isClosing}
       animationIn={isFaded ? 'fadeIn' : 'slideInUp'}
       animationOut={isFaded ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durations.normal}
@@ -81,10 +111,7 @@ export function ModalFrame({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       useNativeDriver
       onBackButtonPress={onClose}
-      onModalHide={() => {
-        setIsMounted(false);
-        onHidden?.();
-      }}
+      onModalHide={() => setPhase('dismissing')}
       style={styles.modal}
     >
       <GestureHandlerRootView style={styles.fill}>

@@ -9,7 +9,7 @@ const MAX_STACKED_COUNT = 3;
 const STACKED_SIZE = 26;
 
 /** The same text always gets the same tone. */
-export function getToneForText(text: string): Tone {
+function getToneForText(text: string): Tone {
   const hash = [...text].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
   return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'blue';
 }

@@ -7,7 +7,7 @@ export type Instant = Date | number | string;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export const DATE_STYLES = {
+const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },

@@ -7,6 +7,7 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { buildBoard, buildProject } from './project-fixtures';
 
 const PATH = '/projects/Atlas';
@@ -36,10 +37,6 @@ async function showProjectEditor(overrides, membership) {
   await launchWithProject(overrides, membership);
   await showEditor('ProjectEditor', { projectId: 'Atlas' });
   await screen.findByLabelText('Title');
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function expectRequest(method, path, body) {

@@ -5,7 +5,7 @@ export const BOARD_GUTTER = spacing.gutter;
 export const COLUMN_GAP = spacing.md;
 export const COLUMN_PADDING = 10;
 export const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
-export const CARD_GAP = 10;
+const CARD_GAP = 10;
 export const STATUS_CHIPS_HEIGHT = 52;
 export const STATUS_GRID_INSET = spacing.md;
 /** The column indexes in each row of the status grid. The longest name is in the shorter row. */

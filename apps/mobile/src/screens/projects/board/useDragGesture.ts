@@ -14,7 +14,7 @@ import type { BoardGeometry, DropTarget, Point, Slot } from './board-geometry';
 import { DRAG_TIMING, type DragState } from './drag-state';
 import type { BoardScroll } from './useBoardScroll';
 
-export const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 300;
 const MOVE_THRESHOLD = 12;
 
 interface DragGestureOptions {

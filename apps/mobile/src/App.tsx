@@ -12,6 +12,7 @@ import type { AppConfig } from './config/app-config';
 import { SessionRouter } from './navigation/SessionRouter';
 import { PlatformServicesContext, type PlatformServices } from './services/platform-services';
 import { openLink } from './stores/link-store';
+import { dismissOverlaysOnScopeChange } from './stores/overlay-scope';
 import { persistStores, restoreStores } from './stores/store-persistence';
 
 interface AppProps {
@@ -30,6 +31,7 @@ export function App({ services, config }: AppProps) {
       .finally(() => setIsRestored(true));
   }, [services, config]);
   useEffect(() => (isRestored ? persistStores(services) : undefined), [isRestored, services]);
+  useEffect(dismissOverlaysOnScopeChange, []);
   useEffect(() => monitorConnectivity(services.network), [services]);
   useEffect(() => {
     void services.links.getInitialUrl().then((url) => url && openLink(url));

@@ -36,3 +36,10 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
     useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
 }
+
+/** Removes the pending confirmation, and resolves it with `isConfirmed`. */
+export function resolveConfirmation(isConfirmed: boolean): void {
+  const { confirmation } = useOverlayStore.getState();
+  useOverlayStore.setState({ confirmation: null });
+  confirmation?.resolve(isConfirmed);
+}

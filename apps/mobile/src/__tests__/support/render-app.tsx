@@ -36,6 +36,10 @@ export async function terminateApp() {
 
 afterEach(terminateApp);
 
+export function advanceTime(durationMs = 500) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 export function resizeWindow(size) {
   const metrics = { ...size, scale: 2, fontScale: 1 };
   act(() => Dimensions.set({ window: metrics, screen: metrics }));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useOverlayStore } from '../../stores/overlay-store';
+import { resolveConfirmation, useOverlayStore } from '../../stores/overlay-store';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ModalFrame } from './ModalFrame';
@@ -14,8 +14,11 @@ const DIALOG_WIDTH = 380;
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const confirmation = useOverlayStore((state) => state.confirmation);
-  const [answer, setAnswer] = useState<boolean | null>(null);
+  // Stored with its request, so that it never answers a later one.
+  const [response, setResponse] = useState<{ request: unknown; answer: boolean }>();
   if (!confirmation) return null;
+  const answer = response?.request === confirmation ? response.answer : null;
+  const setAnswer = (value: boolean) => setResponse({ request: confirmation, answer: value });
 
   return (
     <ModalFrame
@@ -23,11 +26,7 @@ export function ConfirmationDialog() {
       isVisible={answer === null}
       dialogWidth={DIALOG_WIDTH}
       onClose={() => setAnswer(false)}
-      onHidden={() => {
-        useOverlayStore.setState({ confirmation: null });
-        setAnswer(null);
-        confirmation.resolve(answer === true);
-      }}
+      onHidden={() => resolveConfirmation(answer === true)}
     >
       <ScrollView contentContainerStyle={styles.content}>
         <AppText role="heading" variant="heading">

@@ -10,7 +10,8 @@ from slatebook.contact_files.tasks import run_import
 from slatebook.contacts.models import CustomField
 from slatebook.core.errors import ApiError, raise_field_error
 from slatebook.core.tasks import enqueue_on_commit
-from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.locking import lock_workspace
+from slatebook.workspaces.models import LockScope, Member
 
 NAME_TARGETS = {ColumnTarget.FIRST_NAME, ColumnTarget.LAST_NAME, ColumnTarget.FULL_NAME}
 ADDRESS_TARGETS = {ColumnTarget.EMAIL, ColumnTarget.PHONE}
@@ -44,7 +45,7 @@ def start_import(
     if contact_import.status != ContactImport.Status.PREVIEW:
         return contact_import
     # Two imports at once would not see each other's uncommitted contacts, and so not match them.
-    Workspace.objects.select_for_update().get(id=contact_import.workspace_id)
+    lock_workspace(contact_import.workspace_id, LockScope.IMPORTS)
     if ContactImport.objects.filter(
         workspace_id=contact_import.workspace_id, status=ContactImport.Status.RUNNING
     ).exists():

@@ -1,44 +1,22 @@
-from datetime import UTC, datetime
-from typing import Any
 from uuid import UUID
 
-from django.core.validators import MinValueValidator
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
 from rest_framework.exceptions import PermissionDenied
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from slatebook.contacts.access import get_visible_contact
 from slatebook.contacts.activities import delete_note, record_activity, update_note
+from slatebook.contacts.activity_serializers import (
+    CallKeySerializer,
+    CallSerializer,
+    NoteSerializer,
+)
 from slatebook.contacts.calls import log_call
-from slatebook.contacts.models import Activity, Contact
+from slatebook.contacts.models import Activity
 from slatebook.contacts.serializers import ActivitySerializer
-from slatebook.workflows.models import Workflow
 from slatebook.workspaces.access import Access
-from slatebook.workspaces.base_views import WorkspaceViewSet, get_accessible_record
-from slatebook.workspaces.fields import AccessibleRelatedField
-
-MAX_NOTE_LENGTH = 10_000
-EARLIEST_CALL_TIME = datetime(2000, 1, 1, tzinfo=UTC)
-
-
-class NoteSerializer(serializers.Serializer[Any]):
-    body = serializers.CharField(max_length=MAX_NOTE_LENGTH)
-
-
-class CallKeySerializer(serializers.Serializer[Any]):
-    idempotency_key = serializers.CharField(max_length=64)
-
-
-class CallSerializer(CallKeySerializer):
-    outcome = serializers.ChoiceField(Activity.Outcome.choices)
-    body = serializers.CharField(max_length=MAX_NOTE_LENGTH, required=False, allow_blank=True)
-    workflow_id = AccessibleRelatedField(
-        source="workflow", queryset=Workflow.objects.all(), required=False, allow_null=True
-    )
-    occurred_at = serializers.DateTimeField(
-        required=False, validators=[MinValueValidator(EARLIEST_CALL_TIME)]
-    )
+from slatebook.workspaces.base_views import WorkspaceViewSet
 
 
 class ContactActivityViewSet(WorkspaceViewSet[Activity]):
@@ -48,19 +26,15 @@ class ContactActivityViewSet(WorkspaceViewSet[Activity]):
     serializer_class = ActivitySerializer
     required_access = dict.fromkeys(["list", "create_note", "create_call"], Access.CONTACTS)
 
-    def get_contact(self) -> Contact:
-        return get_accessible_record(
-            Contact.objects.filter(deleted_at=None), member=self.member, record_id=self.kwargs["pk"]
-        )
-
     def list(self, request: Request, pk: UUID) -> Response:
-        page = self.paginate_queryset(self.get_queryset().filter(contact=self.get_contact()))
+        contact = get_visible_contact(member=self.member, contact_id=pk)
+        page = self.paginate_queryset(self.get_queryset().filter(contact=contact))
         return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     @extend_schema(request=NoteSerializer, responses={201: ActivitySerializer})
     def create_note(self, request: Request, pk: UUID) -> Response:
         note = record_activity(
-            contact=self.get_contact(),
+            contact=get_visible_contact(member=self.member, contact_id=pk),
             kind=Activity.Kind.NOTE,
             actor=self.member,
             **self.validate_body(NoteSerializer),
@@ -73,7 +47,9 @@ class ContactActivityViewSet(WorkspaceViewSet[Activity]):
         call = Activity.objects.filter(
             actor=self.member, contact_id=pk, **self.validate_body(CallKeySerializer)
         ).first() or log_call(
-            contact=self.get_contact(), actor=self.member, **self.validate_body(CallSerializer)
+            contact=get_visible_contact(member=self.member, contact_id=pk),
+            actor=self.member,
+            **self.validate_body(CallSerializer),
         )
         return Response(self.get_serializer(call).data, status=201)
 

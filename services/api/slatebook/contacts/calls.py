@@ -8,11 +8,13 @@ from slatebook.contacts.models import Activity, Contact
 from slatebook.core.errors import ApiError, raise_field_error
 from slatebook.workflows.models import Workflow
 from slatebook.workflows.services import start_workflow
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member
 
 CALL_TRIGGERS = (Workflow.Trigger.MANUAL, Workflow.Trigger.CALL_LOGGED)
 
 
+@retry_on_deadlock
 @transaction.atomic
 def log_call(
     *,

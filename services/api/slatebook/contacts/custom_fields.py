@@ -4,13 +4,15 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F, Func, JSONField, Value
+from django.shortcuts import get_object_or_404
 
 from slatebook.contacts.custom_values import MAX_CUSTOM_FIELD_COUNT
 from slatebook.contacts.events import publish_bulk_contact_change
 from slatebook.contacts.models import Contact, ContactQuerySet, CustomField
 from slatebook.core.errors import ApiError, raise_field_error
 from slatebook.realtime.events import publish_event
-from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.locking import lock_workspace, retry_on_deadlock
+from slatebook.workspaces.models import LockScope, Member, Workspace
 
 
 @transaction.atomic
@@ -28,13 +30,14 @@ def create_custom_field(*, workspace: Workspace, **fields: Any) -> CustomField:
     return field
 
 
+@retry_on_deadlock
 @transaction.atomic
 def update_custom_field(
     *, field: CustomField, renamed_options: list[dict[str, str]] | None = None, **changes: Any
 ) -> CustomField:
     """Values follow a renamed option, and are cleared with a removed one."""
-    lock_custom_fields(field.workspace_id)
-    field.refresh_from_db()
+    lock_workspace(field.workspace_id, LockScope.CUSTOM_FIELDS)
+    field = get_object_or_404(CustomField, id=field.id)
     if changes.get("kind", field.kind) != field.kind:
         raise_field_error("kind", code="immutable", message="kind cannot be changed.")
     previous_options = field.options
@@ -58,12 +61,14 @@ def update_custom_field(
     return field
 
 
+@retry_on_deadlock
 @transaction.atomic
 def delete_custom_field(*, field: CustomField) -> None:
+    lock_workspace(field.workspace_id, LockScope.CUSTOM_FIELDS)
     filter_with_value(field).update(custom_values=build_value_update(field, None))
     publish_field_change(field)
     publish_bulk_contact_change(field.workspace_id)
-    field.delete()
+    CustomField.objects.filter(id=field.id).delete()
 
 
 @transaction.atomic
@@ -88,7 +93,7 @@ def count_field_usage(*, field: CustomField, member: Member) -> dict[str, Any]:
 
 
 def lock_custom_fields(workspace_id: UUID) -> list[CustomField]:
-    Workspace.objects.select_for_update().get(id=workspace_id)
+    lock_workspace(workspace_id, LockScope.CUSTOM_FIELDS)
     return list(CustomField.objects.filter(workspace_id=workspace_id))
 
 

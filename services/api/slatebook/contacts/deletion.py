@@ -1,9 +1,7 @@
 from typing import Any
-from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework.exceptions import NotFound, PermissionDenied
 
 from slatebook.contacts.models import Contact
 from slatebook.contacts.services import save_contact
@@ -11,10 +9,10 @@ from slatebook.contacts.signals import contact_deleted, contact_restored
 from slatebook.funnels.models import Opportunity
 from slatebook.messaging.models import Conversation
 from slatebook.projects.models import Project
-from slatebook.scheduling.locking import retry_on_deadlock
 from slatebook.scheduling.models import Appointment
 from slatebook.workflows.models import WorkflowRun
 from slatebook.workspaces.access import Access
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member
 
 
@@ -48,16 +46,6 @@ def delete_contact(*, contact: Contact, actor: Member) -> None:
     contact.deleted_at = timezone.now()
     save_contact(contact)
     contact_deleted.send(Contact, contact=contact, actor=actor)
-
-
-def get_restorable_contact(*, member: Member, contact_id: UUID) -> Contact:
-    """Return the contact, deleted or not, if `member` would see it once restored."""
-    contact = Contact.objects.filter(workspace_id=member.workspace_id, id=contact_id).first()
-    if contact is None:
-        raise NotFound
-    if not (member.has_access(Access.ALL_CONTACTS) or contact.owner_id == member.id):
-        raise PermissionDenied
-    return contact
 
 
 @retry_on_deadlock

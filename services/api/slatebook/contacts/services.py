@@ -3,14 +3,16 @@ from typing import Any
 from django.db import transaction
 
 from slatebook.contacts.events import publish_contact_change
-from slatebook.contacts.indexing import create_index_rows, delete_index_rows
+from slatebook.contacts.indexing import create_index_rows, update_index_rows
 from slatebook.contacts.models import MAX_TAG_COUNT, Contact
 from slatebook.contacts.signals import contact_address_replaced, contact_created
 from slatebook.core.errors import raise_field_error
 from slatebook.workspaces.access import Access
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member, Workspace
 
 
+@retry_on_deadlock
 @transaction.atomic
 def create_contact(*, workspace: Workspace, actor: Member | None, **fields: Any) -> Contact:
     """Create a contact. `email` must be lowercase and `phone` in E.164."""
@@ -32,6 +34,7 @@ def bulk_create_contacts(contacts: list[Contact]) -> None:
     create_index_rows(contacts)
 
 
+@retry_on_deadlock
 @transaction.atomic
 def update_contact(
     *, contact: Contact, custom_values: dict[str, Any] | None = None, **changes: Any
@@ -69,9 +72,10 @@ def save_contact(contact: Contact) -> None:
     prepare_contact(contact)
     is_new = contact._state.adding
     contact.save()
-    if not is_new:
-        delete_index_rows(contact)
-    create_index_rows([contact])
+    if is_new:
+        create_index_rows([contact])
+    else:
+        update_index_rows(contact)
     publish_contact_change(contact)
 
 

@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from slatebook.contacts import deletion, listing, serializers
+from slatebook.contacts.access import get_restorable_contact
 from slatebook.contacts.models import Contact
 from slatebook.contacts.services import create_contact, update_contact
 from slatebook.workspaces.access import Access
@@ -70,7 +71,7 @@ class ContactViewSet(RetrieveModelMixin, WorkspaceViewSet[Contact]):
     @action(detail=True, methods=["post"])
     def restore(self, request: Request, pk: UUID) -> Response:
         contact, appointments = deletion.restore_contact(
-            contact=deletion.get_restorable_contact(member=self.member, contact_id=pk),
+            contact=get_restorable_contact(member=self.member, contact_id=pk),
             actor=self.member,
         )
         restoration = {"contact": contact, "unrestored_appointments": appointments}

@@ -1,5 +1,5 @@
 import secrets
-from typing import Self
+from typing import Self, TypeVar
 
 from django.conf import settings
 from django.db import models
@@ -17,6 +17,8 @@ from slatebook.funnels.periods import get_month_bounds
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
 
+ModelT = TypeVar("ModelT", bound=models.Model)
+
 MAX_NOTES_LENGTH = 5000
 # Aggregates over opportunities, for `aggregate` and `annotate`.
 TOTALS = {"count": models.Count("*"), "total_minor": Coalesce(models.Sum("value_minor"), 0)}
@@ -26,7 +28,9 @@ def generate_form_slug() -> str:
     return secrets.token_hex(8)
 
 
-class FunnelQuerySet(models.QuerySet["Funnel"]):
+class FunnelQuerySet(models.QuerySet[ModelT]):
+    """Funnels or stages."""
+
     def filter_by_access(self, member: Member) -> Self:
         if not member.has_access(Access.FUNNELS):
             return self.none()
@@ -41,7 +45,7 @@ class Funnel(WorkspaceModel):
     # The owner of each contact that the lead form creates.
     default_owner = models.ForeignKey(Member, models.SET_NULL, null=True, related_name="+")
 
-    objects = FunnelQuerySet.as_manager()
+    objects = FunnelQuerySet["Funnel"].as_manager()
 
     class Meta:
         indexes = [models.Index(fields=["workspace", "created_at", "id"])]
@@ -50,20 +54,13 @@ class Funnel(WorkspaceModel):
         return f"{settings.PUBLIC_URL}/f/{self.form_slug}"
 
 
-class StageQuerySet(models.QuerySet["Stage"]):
-    def filter_by_access(self, member: Member) -> Self:
-        if not member.has_access(Access.FUNNELS):
-            return self.none()
-        return self.filter(workspace_id=member.workspace_id)
-
-
 class Stage(WorkspaceModel):
     funnel = models.ForeignKey(Funnel, models.CASCADE, related_name="stages")
     name = models.CharField(max_length=100)
     # The zero-based index within the funnel, without gaps.
     order = models.PositiveSmallIntegerField(editable=False)
 
-    objects = StageQuerySet.as_manager()
+    objects = FunnelQuerySet["Stage"].as_manager()
 
     class Meta:
         ordering = ["order"]

@@ -13,9 +13,11 @@ from slatebook.core.errors import ApiError, raise_field_error
 from slatebook.funnels.models import Funnel, Opportunity, Stage
 from slatebook.funnels.services import lock_funnel
 from slatebook.realtime.events import publish_event
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member
 
 
+@retry_on_deadlock
 @transaction.atomic
 def create_opportunity(*, funnel: Funnel, stage: Stage | None = None, **fields: Any) -> Opportunity:
     """Open an opportunity in `stage`, or in the funnel's first stage."""
@@ -31,6 +33,7 @@ def create_opportunity(*, funnel: Funnel, stage: Stage | None = None, **fields: 
     return opportunity
 
 
+@retry_on_deadlock
 @transaction.atomic
 def update_opportunity(
     *, opportunity: Opportunity, actor: Member, stage: Stage | None = None, **changes: Any
@@ -53,6 +56,7 @@ def update_opportunity(
     return opportunity
 
 
+@retry_on_deadlock
 @transaction.atomic
 def set_opportunity_status(
     *, opportunity: Opportunity, actor: Member, status: Opportunity.Status

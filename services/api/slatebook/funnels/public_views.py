@@ -44,7 +44,9 @@ class FunnelPageView(View):
     def dispatch(self, request: HttpRequest, slug: str) -> HttpResponseBase:
         try:
             funnels = Funnel.objects.select_related("workspace")
-            self.funnel = get_object_or_404(funnels, form_slug=slug)
+            self.funnel = get_object_or_404(
+                funnels, form_slug=slug, workspace__is_pending_deletion=False
+            )
             response = super().dispatch(request)
         except Http404:
             response = render(request, "funnels/not_found.html", status=404)

@@ -13,6 +13,7 @@ from slatebook.funnels.models import Funnel, Opportunity
 from slatebook.funnels.opportunities import create_opportunity, record_opportunity_activity
 from slatebook.funnels.services import lock_funnel
 from slatebook.funnels.signals import form_submitted
+from slatebook.workspaces.locking import retry_on_deadlock
 
 SUBMISSION_WINDOW = timedelta(hours=1)
 MAX_SUBMISSIONS_PER_WINDOW = 300
@@ -46,6 +47,7 @@ class Submission:
         return f"{self.message}\n\n{details}".strip()
 
 
+@retry_on_deadlock
 @transaction.atomic
 def submit_lead_form(*, funnel: Funnel, submission: Submission) -> Opportunity:
     """Open an opportunity. The same values within SUBMISSION_WINDOW return the first one."""

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
+from rest_framework.exceptions import PermissionDenied
 from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -34,6 +35,8 @@ class MediaViewSet(RetrieveModelMixin, WorkspaceViewSet[MediaAsset]):
     def fail(self, request: Request, pk: UUID) -> Response:
         """Report a cancelled or failed upload. A ready or failed asset is returned unchanged."""
         asset = self.get_object()
+        if asset.uploaded_by_id != self.member.id and not self.member.has_access(Access.OWNER):
+            raise PermissionDenied
         fail_asset(asset=asset, **self.validate_body(MediaFailSerializer))
         asset.refresh_from_db()
         return Response(self.get_serializer(asset).data)

@@ -11,6 +11,7 @@ from slatebook.contacts.models import Contact
 from slatebook.projects.models import Project
 from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.models import Member
+from slatebook.workspaces.regions import format_timezone_label
 
 PLACEHOLDER_PATTERN = re.compile(r"\{\{([^{}]*)\}\}")
 MAX_VALUE_LENGTH = 200
@@ -48,8 +49,8 @@ def format_appointment_time(start_utc: datetime, *, timezone: str, today: date) 
     """Return a text such as "Saturday 12 June at 15:00 (London time)"."""
     start = start_utc.astimezone(ZoneInfo(timezone))
     weekday = format_datetime(start, "EEEE", locale="en")
-    city = timezone.rpartition("/")[2].replace("_", " ")
-    return f"{weekday} {format_day(start.date(), today=today)} at {start:%H:%M} ({city} time)"
+    label = format_timezone_label(timezone)
+    return f"{weekday} {format_day(start.date(), today=today)} at {start:%H:%M} ({label})"
 
 
 def collect_record_values(

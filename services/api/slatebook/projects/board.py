@@ -25,11 +25,14 @@ def filter_projects(
     search: str = "",
     assignee_id: UUID | None = None,
     overdue: bool = False,
+    open_only: bool = False,
     **exact_values: Any,
 ) -> ProjectQuerySet:
     projects = projects.filter(**exact_values)
     if assignee_id:
         projects = projects.filter(assignees=assignee_id)
+    if open_only:
+        projects = projects.filter_open()
     if overdue:
         projects = projects.filter_overdue(member.workspace.get_today())
     return projects.filter_by_search(search, member=member)

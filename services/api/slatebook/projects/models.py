@@ -9,7 +9,7 @@ from slatebook.contacts.search import MAX_TERM_COUNT
 from slatebook.core.conditions import match_per_row
 from slatebook.core.models import BaseModel
 from slatebook.workspaces.access import Access
-from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
+from slatebook.workspaces.models import Member, WorkspaceModel
 
 # Below MySQL's max_sort_length of 1,024 bytes, beyond which ORDER BY ignores a key's suffix.
 MAX_POSITION_LENGTH = 800
@@ -61,6 +61,9 @@ class ProjectQuerySet(models.QuerySet["Project"]):
             )
             is_visible |= models.Q(models.Exists(assignment), contact__deleted_at=None)
         return self.filter(match_per_row(is_visible), workspace_id=member.workspace_id)
+
+    def filter_open(self) -> Self:
+        return self.exclude(status__in=CLOSED_STATUSES)
 
     def filter_overdue(self, today: date) -> Self:
         return self.filter(match_overdue(today))
@@ -139,9 +142,3 @@ class Deliverable(BaseModel):
 
     class Meta:
         ordering = ["order"]
-
-
-class BoardLock(models.Model):
-    """Locked by every write to a project, so that concurrent drops get distinct positions."""
-
-    workspace = models.OneToOneField(Workspace, models.CASCADE, primary_key=True, related_name="+")

@@ -1,16 +1,8 @@
 """The order of cards within a status column, kept as fractional indexes."""
 
-from uuid import UUID
-
 from fractional_indexing import generate_key_between, generate_n_keys_between
 
-from slatebook.projects.models import MAX_POSITION_LENGTH, BoardLock, Project, ProjectQuerySet
-
-
-def lock_board(workspace_id: UUID) -> None:
-    """Take the lock that serializes writes to the projects of the workspace."""
-    BoardLock.objects.get_or_create(workspace_id=workspace_id)
-    BoardLock.objects.select_for_update().get(workspace_id=workspace_id)
+from slatebook.projects.models import MAX_POSITION_LENGTH, Project, ProjectQuerySet
 
 
 def allocate_position(project: Project, *, after: Project | None) -> str:

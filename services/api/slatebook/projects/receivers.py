@@ -4,7 +4,6 @@ from django.db.models.signals import post_save
 from django.dispatch import receiver
 
 from slatebook.contacts.models import Contact
-from slatebook.contacts.signals import contact_deleted, contact_restored
 from slatebook.projects.models import Project
 from slatebook.projects.services import publish_project_change
 from slatebook.workspaces.models import Member
@@ -24,14 +23,9 @@ def reassign_projects(member: Member, successor: Member, **kwargs: Any) -> None:
         publish_project_change(project)
 
 
-@receiver([contact_deleted, contact_restored])
-def publish_contact_projects(contact: Contact, **kwargs: Any) -> None:
-    for project in Project.objects.filter(contact=contact).only("workspace_id"):
-        publish_project_change(project)
-
-
 @receiver(post_save, sender=Contact)
-def publish_edited_contact_projects(instance: Contact, created: bool, **kwargs: Any) -> None:
-    """Cards show the contact's name, and the contact's owner decides who sees them."""
+def publish_contact_projects(instance: Contact, created: bool, **kwargs: Any) -> None:
+    """Cards show the contact's name, and its owner and `deleted_at` decide who sees them."""
     if not created:
-        publish_contact_projects(instance)
+        for project in Project.objects.filter(contact=instance).only("workspace_id"):
+            publish_project_change(project)

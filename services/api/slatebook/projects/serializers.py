@@ -166,6 +166,9 @@ class ProjectFilterSerializer(serializers.Serializer[Any]):
 
 class ProjectQuerySerializer(ProjectFilterSerializer):
     status = serializers.ChoiceField(Project.Status.choices, required=False)
+    open_only = serializers.BooleanField(
+        required=False, help_text="Leave out delivered and archived projects."
+    )
     ordering = serializers.ChoiceField(list(SORT_FIELDS_BY_ORDERING), required=False)
 
 

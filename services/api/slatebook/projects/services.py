@@ -8,14 +8,17 @@ from slatebook.contacts.activities import record_activity
 from slatebook.contacts.models import Activity
 from slatebook.core.errors import raise_field_error
 from slatebook.projects.models import MAX_TITLE_LENGTH, Deliverable, Project
-from slatebook.projects.positions import allocate_position, lock_board
+from slatebook.projects.positions import allocate_position
+from slatebook.projects.signals import project_contact_changed
 from slatebook.realtime.events import publish_event
-from slatebook.workspaces.models import Member
+from slatebook.workspaces.locking import lock_workspace, retry_on_deadlock
+from slatebook.workspaces.models import LockScope, Member
 
 COPY_TITLE_SUFFIX = " (copy)"
 COPIED_FIELDS = ["contact", "type", "status", "shoot_date", "due_date", "value_minor", "notes"]
 
 
+@retry_on_deadlock
 @transaction.atomic
 def create_project(
     *,
@@ -26,7 +29,7 @@ def create_project(
     **fields: Any,
 ) -> Project:
     """Create a project below `after`, or at the top of its column."""
-    lock_board(actor.workspace_id)
+    lock_workspace(actor.workspace_id, LockScope.BOARD)
     project = Project(workspace_id=actor.workspace_id, **fields)
     project.position = allocate_position(project, after=after)
     items = [
@@ -40,15 +43,19 @@ def create_project(
     return project
 
 
+@retry_on_deadlock
 @transaction.atomic
 def update_project(
     *, project: Project, actor: Member, assignees: list[Member] | None = None, **changes: Any
 ) -> Project:
     project = lock_project(project)
+    previous_contact_id = project.contact_id
     status = changes.pop("status", project.status)
     for field, value in changes.items():
         setattr(project, field, value)
     save_project(project)
+    if project.contact_id != previous_contact_id:
+        project_contact_changed.send(Project, project=project)
     if assignees is not None:
         project.assignees.set(assignees)
     if status != project.status:
@@ -56,6 +63,7 @@ def update_project(
     return project
 
 
+@retry_on_deadlock
 @transaction.atomic
 def move_project(
     *, project: Project, actor: Member, status: str, after: Project | None = None
@@ -91,6 +99,7 @@ def duplicate_project(*, project: Project, actor: Member) -> Project:
     )
 
 
+@retry_on_deadlock
 @transaction.atomic
 def delete_project(*, project: Project) -> None:
     project = lock_project(project)
@@ -100,7 +109,7 @@ def delete_project(*, project: Project) -> None:
 
 def lock_project(project: Project) -> Project:
     """Lock the board and return the project's current row. Raise 404 if it has been deleted."""
-    lock_board(project.workspace_id)
+    lock_workspace(project.workspace_id, LockScope.BOARD)
     return get_object_or_404(Project.objects.all(), id=project.id)
 
 

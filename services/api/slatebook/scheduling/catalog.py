@@ -7,9 +7,9 @@ from django.shortcuts import get_object_or_404
 
 from slatebook.core.errors import raise_field_error
 from slatebook.realtime.events import publish_event
-from slatebook.scheduling.locking import lock_calendar
 from slatebook.scheduling.models import Resource, Service
-from slatebook.workspaces.models import Workspace
+from slatebook.workspaces.locking import lock_workspace
+from slatebook.workspaces.models import LockScope, Workspace
 
 COLOR_COUNT = 6
 
@@ -18,7 +18,7 @@ COLOR_COUNT = 6
 def create_service(
     *, workspace: Workspace, resources: list[Resource] | None = None, **fields: Any
 ) -> Service:
-    lock_calendar(workspace.id)
+    lock_workspace(workspace.id, LockScope.CALENDAR)
     color_index = Service.objects.filter(workspace=workspace).count() % COLOR_COUNT
     service = Service(workspace=workspace, color_index=color_index)
     save_catalog_item(service, **fields)
@@ -30,7 +30,7 @@ def create_service(
 def update_service(
     *, service: Service, resources: list[Resource] | None = None, **changes: Any
 ) -> Service:
-    lock_calendar(service.workspace_id)
+    lock_workspace(service.workspace_id, LockScope.CALENDAR)
     service = get_object_or_404(Service, id=service.id)
     save_catalog_item(service, **changes)
     if resources is not None:
@@ -47,7 +47,7 @@ def create_resource(*, workspace: Workspace, **fields: Any) -> Resource:
 
 @transaction.atomic
 def update_resource(*, resource: Resource, **changes: Any) -> Resource:
-    lock_calendar(resource.workspace_id)
+    lock_workspace(resource.workspace_id, LockScope.CALENDAR)
     resource = get_object_or_404(Resource, id=resource.id)
     save_catalog_item(resource, **changes)
     if resource.is_archived:
@@ -58,7 +58,7 @@ def update_resource(*, resource: Resource, **changes: Any) -> Resource:
 @transaction.atomic
 def delete_catalog_item(*, item: Service | Resource) -> None:
     """Delete `item`, or archive it if any appointment, past or cancelled too, refers to it."""
-    lock_calendar(item.workspace_id)
+    lock_workspace(item.workspace_id, LockScope.CALENDAR)
     if isinstance(item, Resource):
         remove_from_services(item)
     publish_catalog_event(item)

@@ -5,18 +5,18 @@ from typing import Any
 
 from slatebook.contacts.models import Activity, Contact
 from slatebook.scheduling.clashes import Proposal, find_clashes
-from slatebook.scheduling.locking import lock_calendar
 from slatebook.scheduling.models import Appointment
 from slatebook.scheduling.outbox import queue_email
 from slatebook.scheduling.services import record_appointment_activity, save_appointment
-from slatebook.workspaces.models import Member
+from slatebook.workspaces.locking import lock_workspace
+from slatebook.workspaces.models import LockScope, Member
 
 # The app offers Undo for 10 seconds; the rest allows for a slow connection.
 CANCELLATION_EMAIL_DELAY = timedelta(seconds=30)
 
 
 def cancel_contact_appointments(*, contact: Contact, actor: Member | None, **kwargs: Any) -> None:
-    lock_calendar(contact.workspace_id)
+    lock_workspace(contact.workspace_id, LockScope.CALENDAR)
     for appointment in (
         Appointment.objects.filter(contact=contact).filter_future().exclude_cancelled()
     ):
@@ -30,7 +30,7 @@ def restore_contact_appointments(
     *, contact: Contact, actor: Member | None, **kwargs: Any
 ) -> list[dict[str, Any]]:
     """Reactivate what the deletion cancelled, and return the appointments that now clash."""
-    lock_calendar(contact.workspace_id)
+    lock_workspace(contact.workspace_id, LockScope.CALENDAR)
     appointments = Appointment.objects.filter(contact=contact).exclude(status_before_deletion="")
     unrestored = []
     for appointment in appointments.select_related("service").order_by("start_utc"):

@@ -11,6 +11,8 @@ from icalendar import Calendar, Event
 
 from slatebook.core.emails import PRODUCT_NAME, build_email, collapse_whitespace
 from slatebook.scheduling.models import Appointment, PendingEmail
+from slatebook.workspaces.models import Member
+from slatebook.workspaces.regions import format_timezone_label
 
 
 def should_email_contact(appointment: Appointment) -> bool:
@@ -30,7 +32,7 @@ def build_appointment_email(pending_email: PendingEmail) -> EmailMultiAlternativ
         template_name="emails/appointment",
         context={"appointment": appointment, "state": state, "when": format_interval(appointment)},
         sender_name=appointment.workspace.name,
-        reply_to=pending_email.sender.email if pending_email.sender else "",
+        reply_to=get_reply_address(pending_email),
     )
     calendar = build_calendar(appointment)
     mime_type = f"text/calendar; method={calendar['method']}"
@@ -38,14 +40,21 @@ def build_appointment_email(pending_email: PendingEmail) -> EmailMultiAlternativ
     return email
 
 
+def get_reply_address(pending_email: PendingEmail) -> str:
+    """Return the address of the sender, else of the contact's owner, if that member is active."""
+    for member in (pending_email.sender, pending_email.appointment.contact.owner):
+        if member is not None and member.status == Member.Status.ACTIVE:
+            return member.email
+    return ""
+
+
 def format_interval(appointment: Appointment) -> str:
     """Return the start and end as text, in the appointment's timezone and labelled with it."""
     zone = ZoneInfo(appointment.timezone)
     start, end = appointment.start_utc.astimezone(zone), appointment.end_utc.astimezone(zone)
-    city = appointment.timezone.rpartition("/")[2].replace("_", " ")
     date_time_format = "%A %-d %B %Y, %H:%M"
     until = f"–{end:%H:%M}" if end.date() == start.date() else f" to {end:{date_time_format}}"
-    return f"{start:{date_time_format}}{until} ({city} time)"
+    return f"{start:{date_time_format}}{until} ({format_timezone_label(appointment.timezone)})"
 
 
 def build_calendar(appointment: Appointment) -> Calendar:

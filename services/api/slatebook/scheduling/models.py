@@ -9,7 +9,7 @@ from slatebook.contacts.models import Contact, match_visible_contact
 from slatebook.core.conditions import match_per_row
 from slatebook.projects.models import Project
 from slatebook.workspaces.access import Access
-from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
+from slatebook.workspaces.models import Member, WorkspaceModel
 
 # These two limits bound the index range that an overlap query scans.
 MAX_DURATION = timedelta(days=31)
@@ -124,6 +124,7 @@ class AppointmentQuerySet(models.QuerySet["Appointment"]):
             ),
         ).annotate(
             contact_name=models.Subquery(contact.values("full_name")),
+            is_contact_visible=models.Exists(contact.filter(match_visible_contact(member))),
             project_title=models.Subquery(project.values("title")),
         )
 
@@ -180,10 +181,3 @@ class PendingEmail(models.Model):
     is_update = models.BooleanField(default=False)
     due_at = models.DateTimeField(db_index=True)
     attempt_count = models.PositiveIntegerField(default=0)
-
-
-class CalendarLock(models.Model):
-    """The row that every scheduling write of a workspace locks. See `locking.lock_calendar`."""
-
-    workspace = models.OneToOneField(Workspace, models.CASCADE, primary_key=True, related_name="+")
-    locked_at = models.DateTimeField(auto_now=True)

@@ -1,7 +1,10 @@
 """Turns an editor's fields into a proposal, and checks the rules that a proposal must meet."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
+
+from django.utils import timezone
 
 from slatebook.core.errors import raise_field_error
 from slatebook.scheduling.catalog import validate_resources_not_archived
@@ -21,7 +24,8 @@ def apply_changes(
     """Set the changes on `appointment` without saving it.
 
     A new service supplies the buffer and the default length; otherwise the length is kept.
-    A new appointment takes its default resources from the service.
+    A new appointment takes its default resources from the service. Only an appointment that has
+    started keeps its removed members.
     """
     if service is not None and service.id != appointment.service_id:
         appointment.service, appointment.buffer_min = service, service.buffer_min
@@ -35,6 +39,8 @@ def apply_changes(
     validate_interval(appointment)
     if members is None:
         members = list(appointment.members.all())
+    if appointment.start_utc > timezone.now():
+        members = list_active_members(members)
     if resources is None:
         source = appointment.service if appointment._state.adding else appointment
         resources = list(source.resources.all())
@@ -75,10 +81,14 @@ def validate_not_archived(proposal: Proposal, *, previous: Proposal | None = Non
     )
 
 
-def count_missing_members(proposal: Proposal) -> int:
+def list_active_members(members: Sequence[Member]) -> list[Member]:
     """Read the statuses again: a member may have been removed since the request was validated."""
-    member_ids = [member.id for member in proposal.members]
-    active_count = Member.objects.filter_active().filter(id__in=member_ids).count()
+    active_members = Member.objects.filter_active().in_bulk([member.id for member in members])
+    return [member for member in members if member.id in active_members]
+
+
+def count_missing_members(proposal: Proposal) -> int:
+    active_count = len(list_active_members(proposal.members))
     return max(0, proposal.appointment.service.required_members - active_count)
 
 

@@ -5,10 +5,10 @@ from typing import Any
 from rest_framework import serializers
 
 from slatebook.scheduling.clashes import Proposal, Slot, find_clashes
-from slatebook.scheduling.locking import lock_calendar
 from slatebook.scheduling.models import Appointment, AppointmentQuerySet
 from slatebook.scheduling.services import save_appointment
-from slatebook.workspaces.models import Member
+from slatebook.workspaces.locking import lock_workspace
+from slatebook.workspaces.models import LockScope, Member
 
 
 class ReassignmentClashSerializer(serializers.ModelSerializer[Appointment]):
@@ -39,7 +39,7 @@ def list_reassignment_clashes(*, member: Member, successor: Member) -> list[Appo
 
 def reassign_appointments(*, member: Member, successor: Member, **kwargs: Any) -> None:
     """Replace `member` with `successor`. Where that would clash, only remove `member`."""
-    lock_calendar(member.workspace_id)
+    lock_workspace(member.workspace_id, LockScope.CALENDAR)
     clashing_appointments = list_reassignment_clashes(member=member, successor=successor)
     for appointment in filter_future_appointments(member):
         appointment.members.remove(member)

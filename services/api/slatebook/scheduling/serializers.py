@@ -52,6 +52,9 @@ class AppointmentSerializer(BusyAppointmentSerializer):
     required_members = serializers.IntegerField(source="service.required_members")
     contact_id = serializers.UUIDField()
     contact_name = serializers.CharField()
+    is_contact_visible = serializers.BooleanField(
+        help_text="False when the member may see only the contact's name."
+    )
     project_id = serializers.UUIDField(allow_null=True)
     # Null if the member may not see the project.
     project_title = serializers.CharField(allow_null=True)
@@ -68,6 +71,7 @@ class AppointmentSerializer(BusyAppointmentSerializer):
             "required_members",
             "contact_id",
             "contact_name",
+            "is_contact_visible",
             "project_id",
             "project_title",
             "timezone",

@@ -11,7 +11,6 @@ from slatebook.contacts.models import Activity, Contact
 from slatebook.core.errors import raise_field_error
 from slatebook.realtime.events import publish_event
 from slatebook.scheduling.clashes import Proposal
-from slatebook.scheduling.locking import lock_calendar, retry_on_deadlock
 from slatebook.scheduling.models import Appointment
 from slatebook.scheduling.outbox import queue_email
 from slatebook.scheduling.proposals import (
@@ -21,7 +20,8 @@ from slatebook.scheduling.proposals import (
     validate_project,
 )
 from slatebook.scheduling.signals import appointment_booked
-from slatebook.workspaces.models import Member, Workspace
+from slatebook.workspaces.locking import lock_workspace, retry_on_deadlock
+from slatebook.workspaces.models import LockScope, Member, Workspace
 
 # What the contact's own calendar shows. A change to any of these raises the SEQUENCE.
 CALENDAR_EVENT_FIELDS = ("service_id", "start_utc", "end_utc", "address", "is_cancelled")
@@ -95,7 +95,7 @@ def lock_contact_and_calendar(contact: Contact) -> Contact:
     )
     if live_contact is None:
         raise NotFound(f"Contact {contact.id} is deleted.")
-    lock_calendar(contact.workspace_id)
+    lock_workspace(contact.workspace_id, LockScope.CALENDAR)
     return live_contact
 
 

@@ -7,9 +7,8 @@ from slatebook.accounts.models import User
 from slatebook.core.errors import ApiError
 from slatebook.core.tasks import enqueue_on_commit
 from slatebook.realtime.revocation import publish_revocation
-from slatebook.scheduling.locking import retry_on_deadlock
 from slatebook.workspaces.invitations import CLEARED_INVITATION_FIELDS, discard_invitation
-from slatebook.workspaces.locking import lock_team
+from slatebook.workspaces.locking import lock_team, retry_on_deadlock
 from slatebook.workspaces.models import Member, MemberQuerySet, Workspace
 from slatebook.workspaces.record_counts import count_workspace_records
 from slatebook.workspaces.tasks import delete_pending_workspaces

@@ -100,3 +100,20 @@ class Member(WorkspaceModel):
         if access is Access.MEMBER or self.role == Member.Role.OWNER:
             return True
         return not GRANTING_PERMISSIONS[access].isdisjoint(self.permissions)
+
+
+class LockScope(models.TextChoices):
+    BOARD = "board"
+    CALENDAR = "calendar"
+    CUSTOM_FIELDS = "custom_fields"
+    IMPORTS = "imports"
+
+
+class WorkspaceLock(models.Model):
+    """The row that every write of one scope locks. See `locking.lock_workspace`."""
+
+    # With a surrogate key, the upsert would also lock the gap before another workspace's row.
+    pk = models.CompositePrimaryKey("workspace_id", "scope")
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="+", db_index=False)
+    scope = models.CharField(max_length=20, choices=LockScope)
+    locked_at = models.DateTimeField(auto_now=True)

@@ -24,6 +24,12 @@ def get_timezone_region(timezone: str) -> str | None:
     return str(region) if region in PHONE_REGIONS else None
 
 
+def format_timezone_label(timezone: str) -> str:
+    """Return a label such as "New York time", for text that a contact reads."""
+    city = timezone.rpartition("/")[2].replace("_", " ")
+    return f"{city} time"
+
+
 def list_city_timezones() -> list[str]:
     """Return the names in tzdata's zone.tab, which omits aliases such as Africa/Asmera."""
     lines = (files("tzdata.zoneinfo") / "zone.tab").read_text(encoding="utf-8").splitlines()

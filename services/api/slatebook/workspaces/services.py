@@ -3,6 +3,7 @@ from django.db import transaction
 from slatebook.accounts.models import User
 from slatebook.core.errors import raise_field_error
 from slatebook.realtime.events import publish_event
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.membership import check_membership_limit
 from slatebook.workspaces.models import Member, Workspace
 from slatebook.workspaces.record_counts import has_stored_amounts
@@ -33,6 +34,7 @@ def create_workspace(
     return workspace
 
 
+@retry_on_deadlock
 @transaction.atomic
 def update_workspace(*, workspace: Workspace, **changes: str) -> Workspace:
     # The lock waits for uncommitted inserts, whose foreign keys share-lock this row.

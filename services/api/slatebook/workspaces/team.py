@@ -7,8 +7,7 @@ from django.db import transaction
 from slatebook.core.errors import ApiError, raise_field_error
 from slatebook.realtime.events import publish_event
 from slatebook.realtime.revocation import publish_revocation
-from slatebook.scheduling.locking import retry_on_deadlock
-from slatebook.workspaces.locking import lock_team_as_owner
+from slatebook.workspaces.locking import lock_team_as_owner, retry_on_deadlock
 from slatebook.workspaces.models import Member
 from slatebook.workspaces.signals import member_removed
 

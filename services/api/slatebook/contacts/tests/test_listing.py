@@ -6,6 +6,7 @@ from django.utils import timezone
 from slatebook.contacts import listing, models
 from slatebook.contacts.tests.factories import ContactFactory, create_owned_contact
 from slatebook.core.tests.api_client import count_queries, create_client, get_result_ids
+from slatebook.workspaces.tests.factories import MemberFactory
 
 
 def list_names(client, **query):
@@ -134,3 +135,16 @@ def test_duplicates_omit_hidden_contacts(assigned_member, owner):
 def test_incomplete_phone_matches_no_duplicate(owner_client, owner):
     create_owned_contact(owner)
     assert list_duplicates(owner_client, phone="020") == []
+
+
+def test_tag_suggestions_follow_edited_tags(owner, owner_client):
+    contact = create_owned_contact(owner, tags=["wedding", "vip", "2027"])
+    owner_client.patch(f"/contacts/{contact.id}", {"tags": ["Wedding", "2027", "barn"]})
+    assert owner_client.get("/contacts/tags").json()["tags"] == ["2027", "barn", "Wedding"]
+
+
+def test_tag_suggestions_follow_a_new_owner(owner, owner_client):
+    member = MemberFactory(workspace=owner.workspace, permissions=["contacts.assigned"])
+    contact = create_owned_contact(owner, tags=["wedding"])
+    owner_client.patch(f"/contacts/{contact.id}", {"ownerId": member.id})
+    assert create_client(member).get("/contacts/tags").json()["tags"] == ["wedding"]

@@ -11,6 +11,7 @@ from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.funnels import submissions
 from slatebook.funnels.models import Opportunity
 from slatebook.funnels.signals import form_submitted
+from slatebook.workspaces.models import Workspace
 
 VALUES = {
     "name": "Mia van der Berg",
@@ -217,3 +218,8 @@ def test_form_of_a_deleted_funnel_shows_the_404_page(submit_form, funnel):
     response = submit_form()
     assert response.status_code == 404
     assert "This form isn’t available" in response.text
+
+
+def test_form_of_a_workspace_that_is_being_deleted_shows_the_404_page(client, funnel):
+    Workspace.objects.update(is_pending_deletion=True)
+    assert client.get(f"/f/{funnel.form_slug}").status_code == 404

@@ -8,7 +8,8 @@ from django.utils import timezone
 from hypothesis import given
 from hypothesis import strategies as st
 
-from slatebook.core.tests.api_client import get_field_error_codes
+from slatebook.contacts.tests.factories import create_field, create_owned_contact
+from slatebook.core.tests.api_client import create_client, get_field_error_codes
 from slatebook.media.container import check_container
 from slatebook.media.errors import RejectedVideoError
 from slatebook.media.models import MAX_VIDEO_BYTES, MediaAsset
@@ -16,6 +17,7 @@ from slatebook.media.tests.clips import encode_clip
 from slatebook.media.tests.factories import create_ready_asset, create_uploading_asset
 from slatebook.media.uploads import UploadClosedError, complete_upload
 from slatebook.workspaces.models import Member
+from slatebook.workspaces.tests.factories import MemberFactory
 
 CLIP = encode_clip()
 
@@ -161,3 +163,11 @@ def test_browser_can_read_an_upload_error(owner_client, file_client):
     response = file_client.put(url, content=b"xx", headers={"Origin": "http://preview.test"})
     assert response.status_code == 413
     assert response.headers["access-control-allow-origin"] == "http://preview.test"
+
+
+def test_member_cannot_fail_the_upload_of_another(owner, workspace):
+    asset = create_uploading_asset(owner, uploaded_at=timezone.now())
+    field = create_field(workspace, "video")
+    create_owned_contact(owner, custom_values={str(field.id): str(asset.id)})
+    viewer = MemberFactory(workspace=workspace, permissions=["contacts.all"])
+    assert create_client(viewer).post(f"/media/{asset.id}/fail", {}).status_code == 403

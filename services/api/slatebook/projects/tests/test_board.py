@@ -125,3 +125,9 @@ def test_card_agrees_with_the_project_details(owner_client, owner):
     )
     (card,) = get_column(owner_client, "inquiry")["results"]
     assert card.items() <= owner_client.get(f"/projects/{project.id}").json().items()
+
+
+def test_open_only_drops_delivered_and_archived_projects(owner_client, owner):
+    for status in ("editing", "delivered", "archived"):
+        create_owned_project(owner, title=status, status=status)
+    assert list_titles(owner_client, "openOnly=true") == ["editing"]

@@ -5,6 +5,7 @@ import pytest
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import create_client, get_field_error_codes, get_result_ids
 from slatebook.projects.tests.factories import create_owned_project
+from slatebook.scheduling.tests.factories import create_appointment
 from slatebook.workspaces.models import Member
 from slatebook.workspaces.signals import member_removed
 from slatebook.workspaces.tests.factories import MemberFactory, OwnerFactory
@@ -116,3 +117,23 @@ def test_contact_deletion_and_undo_change_the_board(owner_client, owner, publish
         owner_client.generic(method, url)
         assert event in published_events
         assert owner_client.get("/projects/board").json()["count"] == expected_count
+
+
+def test_new_client_unlinks_the_appointments_of_the_previous_one(owner_client, owner):
+    project = create_owned_project(owner)
+    appointment = create_appointment(owner, contact=project.contact, project=project)
+    owner_client.patch(f"/projects/{project.id}", {"contactId": create_owned_contact(owner).id})
+    assert owner_client.get(f"/appointments/{appointment.id}").json()["projectId"] is None
+
+
+def test_edit_keeps_the_appointments_of_the_client(owner_client, owner):
+    project = create_owned_project(owner)
+    appointment = create_appointment(owner, contact=project.contact, project=project)
+    owner_client.patch(f"/projects/{project.id}", {"contactId": project.contact_id})
+    assert list(project.appointments.all()) == [appointment]
+
+
+def test_contact_deletion_publishes_each_project_once(owner_client, owner, published_events):
+    project = create_owned_project(owner)
+    owner_client.delete(f"/contacts/{project.contact_id}")
+    assert [name for name, _, _ in published_events].count("project:changed") == 1

@@ -131,3 +131,8 @@ def test_query_count_does_not_grow_with_the_page(ana, ben):
             member, contact=project.contact, project=project, resources=[create_resource(member)]
         )
     assert count_queries(create_client(ana), "/appointments") == 6
+
+
+def test_entry_says_whether_the_member_may_open_its_contact(ana, ben):
+    create_appointment(ana, members=[ben])
+    assert [list_entries(member)[0]["isContactVisible"] for member in (ana, ben)] == [True, False]

@@ -1,16 +1,19 @@
 """Races between requests that each run on their own database connection."""
 
 from functools import partial
-from unittest.mock import Mock
+from threading import Barrier
+from unittest.mock import DEFAULT, Mock, patch
 
 import pytest
-from django.db import OperationalError, transaction
+from django.db import transaction
 from django.utils import timezone
 
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import create_client
 from slatebook.core.tests.concurrency import run_concurrently
-from slatebook.scheduling.locking import MYSQL_DEADLOCK_ERROR, retry_on_deadlock
+from slatebook.projects import services as project_services
+from slatebook.projects.tests.factories import create_owned_project
+from slatebook.scheduling import services as scheduling_services
 from slatebook.scheduling.models import Appointment, PendingEmail
 from slatebook.scheduling.tasks import send_appointment_email
 from slatebook.scheduling.tests.api import build_booking_body, parse_time, patch_appointment
@@ -28,6 +31,16 @@ def send_concurrently(senders):
 def build_booking_sender(actor, clock_time="10:00", **options):
     body = build_booking_body(actor, clock_time, **options)
     return partial(create_client(actor).post, "/appointments", body)
+
+
+def wait_before_first_call(module, function_name, barrier):
+    def wait_for_barrier(*args, **kwargs):
+        if spy.call_count == 1:
+            barrier.wait()
+        return DEFAULT
+
+    spy = Mock(wraps=getattr(module, function_name), side_effect=wait_for_barrier)
+    return patch.object(module, function_name, spy)
 
 
 def test_one_of_50_requests_for_a_slot_is_booked(ana):
@@ -79,11 +92,6 @@ def test_contact_deleted_during_bookings_keeps_no_active_appointment(owner):
     assert not Appointment.objects.exclude_cancelled().exists()
 
 
-def test_deadlock_is_retried():
-    write = Mock(side_effect=[OperationalError(MYSQL_DEADLOCK_ERROR, "Deadlock found"), "saved"])
-    assert retry_on_deadlock(write)() == "saved"
-
-
 def test_sending_an_email_does_not_wait_for_the_lock_of_another(ana):
     pending_emails = [
         PendingEmail.objects.create(
@@ -95,3 +103,16 @@ def test_sending_an_email_does_not_wait_for_the_lock_of_another(ana):
         PendingEmail.objects.select_for_update().get(id=pending_emails[1].id)
         run_concurrently(partial(send_appointment_email, str(pending_emails[0].id)))
     assert list(PendingEmail.objects.all()) == pending_emails[1:]
+
+
+def test_project_move_and_booking_for_that_project_both_succeed(owner):
+    """The move locks the project and then its contact; the booking locks them in reverse."""
+    project = create_owned_project(owner)
+    book = build_booking_sender(owner, contact=project.contact, projectId=project.id)
+    move = partial(create_client(owner).post, f"/projects/{project.id}/move", {"status": "booked"})
+    barrier = Barrier(2, timeout=30)
+    with (
+        wait_before_first_call(project_services, "record_activity", barrier),
+        wait_before_first_call(scheduling_services, "save_proposal", barrier),
+    ):
+        assert send_concurrently([book, move]) == [200, 201]

@@ -1,11 +1,14 @@
+from datetime import timedelta
+
 import pytest
 
 from slatebook.contacts.models import Activity
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import get_field_error_codes
 from slatebook.scheduling.models import Appointment
-from slatebook.scheduling.tests.api import get_clash_names, parse_time, patch_appointment
+from slatebook.scheduling.tests.api import NOW, get_clash_names, parse_time, patch_appointment
 from slatebook.scheduling.tests.factories import create_appointment, create_service
+from slatebook.workspaces.models import Member
 
 
 @pytest.fixture
@@ -77,3 +80,17 @@ def test_move_records_the_new_start(ana, appointment):
 def test_contact_cannot_be_changed(ana, appointment):
     response = patch_appointment(ana, appointment.id, contactId=create_owned_contact(ana).id)
     assert get_field_error_codes(response) == {"contactId": "contact_immutable"}
+
+
+def test_moving_a_past_appointment_does_not_book_a_removed_member(ana, ben):
+    no_show = create_appointment(ana, start_utc=NOW - timedelta(days=1), members=[ana, ben])
+    Member.objects.filter(id=ben.id).update(status=Member.Status.REMOVED)
+    response = patch_appointment(ana, no_show.id, startUtc=parse_time("10:00"))
+    assert response.json()["memberIds"] == [str(ana.id)]
+
+
+def test_past_appointment_keeps_a_removed_member(ana, ben):
+    past = create_appointment(ana, start_utc=NOW - timedelta(days=1), members=[ana, ben])
+    Member.objects.filter(id=ben.id).update(status=Member.Status.REMOVED)
+    response = patch_appointment(ana, past.id, status="done")
+    assert response.json()["memberIds"] == [str(ana.id), str(ben.id)]

@@ -15,6 +15,7 @@ from slatebook.scheduling.tests.mail import (
     parse_event,
     simulate_smtp_outage,
 )
+from slatebook.workspaces.models import Member
 
 
 def test_confirmation_shows_local_time_and_no_internal_notes(ana):
@@ -121,3 +122,13 @@ def test_email_is_dropped_after_the_last_attempt(ana, clock):
         clock.shift(timedelta(minutes=1))
         tasks.enqueue_due_appointment_emails()
     assert not PendingEmail.objects.exists()
+
+
+def test_replies_do_not_go_to_a_sender_who_was_removed(ana, clock):
+    with simulate_smtp_outage():
+        post_booking(ana)
+    Member.objects.filter(id=ana.id).update(status=Member.Status.REMOVED)
+    clock.shift(timedelta(minutes=1))
+    tasks.enqueue_due_appointment_emails()
+    [email] = list_contact_emails()
+    assert ana.email not in email.reply_to

@@ -66,7 +66,7 @@ def create_demo_funnels(studio: DemoStudio) -> None:
         if stage_index == 0:
             changed_at = opportunity.contact.created_at
         elif status == "won" and age_days < 7:
-            # Recent wins stay in this month when the demo is loaded on its first days.
+            # Recently won rows stay in this month when the demo is loaded on its first days.
             changed_at = max(changed_at, month_start)
         backdate_opportunity(opportunity, changed_at=changed_at)
 

@@ -3742,6 +3742,11 @@ paths:
           minimum: 1
           maximum: 200
       - in: query
+        name: openOnly
+        schema:
+          type: boolean
+        description: Leave out delivered and archived projects.
+      - in: query
         name: ordering
         schema:
           enum:
@@ -5842,6 +5847,9 @@ components:
           format: uuid
         contactName:
           type: string
+        isContactVisible:
+          type: boolean
+          description: False when the member may see only the contact's name.
         projectId:
           type:
           - string
@@ -5905,6 +5913,7 @@ components:
       - createdAt
       - endUtc
       - id
+      - isContactVisible
       - memberIds
       - members
       - notes

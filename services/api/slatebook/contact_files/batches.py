@@ -37,7 +37,7 @@ def split_into_batches(rows: list[Row]) -> Iterator[list[Row]]:
 
 @transaction.atomic
 def import_next_batch(import_id: str) -> bool:
-    """Return whether the import is still running. Concurrent workers take turns on its row lock."""
+    """Return whether the import is still running. Its row lock serializes concurrent workers."""
     running_imports = ContactImport.objects.filter(status=ContactImport.Status.RUNNING)
     contact_import = running_imports.select_for_update().filter(id=import_id).first()
     if contact_import is None:

@@ -79,7 +79,6 @@ test('notifications', async ({ page, owner }) => {
   const member = await createMember(owner, 'Ana Silva', ['contacts.all', 'calendar']);
   const contact = await createContact(member, { firstName: LONG_NAME, type: 'lead' });
   await openApp(page, owner);
-  await openMore(page);
   await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
   const service = await owner.post('/services', { name: 'Wedding shoot', durationMin: 60 });
   await member.post('/appointments', {

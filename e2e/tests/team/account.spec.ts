@@ -69,14 +69,15 @@ test('a new lead shows a badge and a banner that opens the contact', async ({ pa
   const member = await createMember(owner, 'Ana Silva', ['contacts.all']);
   await createContact(member, { firstName: 'Tom', lastName: 'Hale', type: 'lead' });
   await openApp(page, owner);
-  await expect(page.getByRole('tab', { name: 'More, 1 unread' })).toBeVisible();
+  await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
 
   const contact = await createContact(member, { type: 'lead' });
-  await expect(page.getByRole('tab', { name: 'More, 2 unread' })).toBeVisible();
+  await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
   await getButton(page.getByTestId('notification-banner'), /New lead: Amara Nwosu/).click();
 
   await expect(page.getByText(contact.email).first()).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'More, 1 unread' })).toBeVisible();
+  await openSection(page, 'Dashboard');
+  await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
 });
 
 test('a sole owner confirms each workspace before the account is deleted @tablet', async ({

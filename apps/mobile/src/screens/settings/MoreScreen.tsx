@@ -3,6 +3,7 @@ import type { Tone } from '@slatebook/design-tokens';
 import { useTranslation } from 'react-i18next';
 
 import { fetchAccount, refreshAccount } from '../../api/account-api';
+import { getErrorMessage } from '../../api/error-messages';
 import {
   Avatar,
   IconTile,
@@ -18,8 +19,8 @@ import { openSection, useAppNavigation } from '../../navigation/navigation-actio
 import type { SectionName } from '../../navigation/route-types';
 import { useAccessibleSections } from '../../navigation/sections';
 import { useSessionStore } from '../../stores/session-store';
+import { showErrorToast } from '../../stores/toast-store';
 import { InvitationCard } from '../auth/components/InvitationCard';
-import { NotificationsButton } from '../notifications/NotificationsButton';
 import { WorkspaceSwitcher } from './components/WorkspaceSwitcher';
 
 const SECTION_TONES: Partial<Record<SectionName, Tone>> = {
@@ -40,8 +41,11 @@ export function MoreScreen() {
   useFocusEffect(refreshAccount);
 
   return (
-    <Screen title={t('common.sections.More')} actions={<NotificationsButton />}>
-      <ScreenScrollView isFullWidth onRefresh={() => fetchAccount().catch(() => undefined)}>
+    <Screen title={t('common.sections.More')}>
+      <ScreenScrollView
+        isFullWidth
+        onRefresh={() => fetchAccount().catch((error) => showErrorToast(getErrorMessage(error)))}
+      >
         <RowGroup>
           <ListRow
             title={member.name}

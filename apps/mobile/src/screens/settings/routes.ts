@@ -1,4 +1,3 @@
-import { useUnreadNotificationCount } from '../../api/notifications-api';
 import type { FeatureRoutes } from '../../navigation/route-types';
 import { PlanScreen } from '../billing/PlanScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
@@ -37,6 +36,5 @@ export const settingsRoutes: FeatureRoutes = {
     WorkspaceSettings: WorkspaceSettingsScreen,
   },
   editors: { WorkspaceCreator: WorkspaceCreatorScreen },
-  badges: { More: useUnreadNotificationCount },
   Host: NotificationHost,
 };

@@ -58,7 +58,7 @@ function createPushService(permission = 'granted') {
 
 async function launchWithPush(push) {
   const services = await launchSignedInApp({ services: createTestServices({ push }) });
-  await screen.findByRole('tab', { name: 'More, 1 unread' });
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
   return services;
 }
 
@@ -69,7 +69,7 @@ async function receiveNotification() {
     ...notifications,
   ];
   emitServerEvent('notification:new');
-  await screen.findByRole('tab', { name: 'More, 2 unread' });
+  await screen.findByRole('button', { name: 'Notifications, 2 unread' });
 }
 
 describe('in-app banners', () => {
@@ -111,11 +111,16 @@ describe('push', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('Dashboard');
   });
 
-  test('a denied permission is explained, and the badge still updates', async () => {
+  test('a denied permission is explained', async () => {
     await launchWithPush(createPushService('denied'));
     await showDetail('Settings', 'NotificationSettings');
     expect(await screen.findByText('Notifications are blocked on this device')).toBeOnTheScreen();
+  });
+
+  test('the badge updates while the permission is denied', async () => {
+    await launchWithPush(createPushService('denied'));
     await receiveNotification();
+    expect(screen.getByRole('button', { name: 'Notifications, 2 unread' })).toBeOnTheScreen();
   });
 
   test('granting the permission in the system settings clears the explanation', async () => {

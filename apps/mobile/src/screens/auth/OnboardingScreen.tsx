@@ -10,6 +10,7 @@ import { CreateWorkspaceStep } from './components/CreateWorkspaceStep';
 import { EntryScreen } from './components/EntryScreen';
 import { InvitationCard } from './components/InvitationCard';
 import { NameStep } from './components/NameStep';
+import { useAndroidBack } from './useAndroidBack';
 
 interface OnboardingScreenProps {
   me: Me;
@@ -22,17 +23,15 @@ export function OnboardingScreen({ me }: OnboardingScreenProps) {
   const [showsInvitations, setShowsInvitations] = useState(me.invitations.length > 0);
   const [isDeleting, setIsDeleting] = useState(false);
   const hasInvitations = me.invitations.length > 0;
+  const cancelDeletion = () => setIsDeleting(false);
   useAccountQuery();
+  useAndroidBack(isDeleting ? cancelDeletion : undefined);
 
   if (isDeleting) {
     return (
       <EntryScreen title={t('settings.deletion.title')}>
         <DeleteAccountForm email={me.email} />
-        <Button
-          label={t('settings.deletion.keep')}
-          variant="plain"
-          onPress={() => setIsDeleting(false)}
-        />
+        <Button label={t('settings.deletion.keep')} variant="plain" onPress={cancelDeletion} />
       </EntryScreen>
     );
   }

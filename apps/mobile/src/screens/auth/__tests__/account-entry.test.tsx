@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { launchApp } from '../../../__tests__/support/render-app';
 import {
@@ -8,6 +9,7 @@ import {
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { createTestServices } from '../../../__tests__/support/test-services';
+import { pressButton } from '../../../__tests__/support/user-actions';
 
 const VERIFY_PATH = '/auth/passkey/sign-in/verify';
 let server;
@@ -22,19 +24,19 @@ beforeEach(() => {
   server.onGet('/me/passkeys').reply(200, { results: [], nextCursor: null });
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function launchWithPasskeys(get = jest.fn()) {
   const passkeys = { isSupported: () => true, create: jest.fn(), get };
   return launchApp({ services: createTestServices({ passkeys }) });
 }
 
-async function signInWithCode() {
+async function requestCode() {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), 'maya@example.com');
   await pressButton('E-mail me a code');
-  fireEvent.changeText(await screen.findByLabelText('Code'), '123456');
+  return screen.findByLabelText('Code');
+}
+
+async function signInWithCode() {
+  fireEvent.changeText(await requestCode(), '123456');
 }
 
 test('cancelling the passkey prompt leaves the code form without an error', async () => {
@@ -57,6 +59,26 @@ test('both sign-in methods are disabled while offline', async () => {
   network.emit(false);
   expect(screen.getByRole('button', { name: 'Use a passkey' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'E-mail me a code' })).toBeDisabled();
+});
+
+test('a complete code is not submitted while offline', async () => {
+  const { network } = await launchApp();
+  const codeField = await requestCode();
+  network.emit(false);
+  await act(async () => fireEvent.changeText(codeField, '123456'));
+  expect(getRequestBodies(server, 'post', '/auth/verify')).toEqual([]);
+  expect(screen.queryByText(/Try again/)).toBeNull();
+});
+
+test('the Android back button returns from the code to the e-mail address', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp();
+  await requestCode();
+  platform.restore();
+  const [, backListener] = addListener.mock.lastCall;
+  await act(async () => backListener());
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
 });
 
 test('the passkey offer after a code sign-in can be dismissed', async () => {

@@ -6,7 +6,9 @@ import { StyleSheet } from 'react-native';
 import { useRequestCode, useVerifyCode } from '../../../api/account-api';
 import { getErrorMessage } from '../../../api/error-messages';
 import { Button, TextField } from '../../../components';
+import { useIsOnline } from '../../../stores/connection-store';
 import { showToast } from '../../../stores/toast-store';
+import { useAndroidBack } from '../useAndroidBack';
 import { EntryScreen } from './EntryScreen';
 
 const CODE_LENGTH = 6;
@@ -20,9 +22,11 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const { t } = useTranslation();
   const verifyCode = useVerifyCode();
   const requestCode = useRequestCode();
+  const isOnline = useIsOnline();
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const showError = (error: unknown) => setErrorMessage(getErrorMessage(error));
+  useAndroidBack(onChangeEmail);
 
   function submitCode(digits: string): void {
     if (digits.length < CODE_LENGTH) return setErrorMessage(t('auth.errors.code_incomplete'));
@@ -33,7 +37,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     setErrorMessage(undefined);
-    if (digits.length === CODE_LENGTH && digits !== code) submitCode(digits);
+    if (isOnline && digits.length === CODE_LENGTH && digits !== code) submitCode(digits);
   }
 
   function resendCode(): void {

@@ -6,7 +6,7 @@ import type { Permission } from '../../utils/access';
 export type MemberAccess = Pick<Member, 'role' | 'permissions'>;
 
 export const CONTACT_SCOPES = ['all', 'assigned', 'none'] as const;
-export type ContactScope = (typeof CONTACT_SCOPES)[number];
+type ContactScope = (typeof CONTACT_SCOPES)[number];
 
 export const FEATURE_PERMISSIONS = [
   'conversations',
@@ -15,7 +15,7 @@ export const FEATURE_PERMISSIONS = [
   'funnels',
   'settings',
 ] as const;
-export type FeaturePermission = (typeof FEATURE_PERMISSIONS)[number];
+type FeaturePermission = (typeof FEATURE_PERMISSIONS)[number];
 
 export const DEFAULT_ACCESS: MemberAccess = {
   role: 'member',
@@ -42,7 +42,7 @@ export function setContactScope(permissions: Permission[], scope: ContactScope):
   return setPermission(withAll, 'contacts.assigned', scope === 'assigned');
 }
 
-export interface AccessDescription {
+interface AccessDescription {
   label: string;
   description: string;
 }

@@ -1,7 +1,7 @@
 import type { Member } from '@slatebook/contracts';
 import type { Tone } from '@slatebook/design-tokens';
 
-export type InvitationStatus = 'pending' | 'expired' | 'failed';
+type InvitationStatus = 'pending' | 'expired' | 'failed';
 
 export const INVITATION_TONES: Record<InvitationStatus, Tone> = {
   pending: 'blue',

@@ -2,21 +2,19 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { launchSignedInApp, showDetail, showSection } from '../../../__tests__/support/render-app';
 import {
+  buildMe,
   buildMembership,
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { createTestServices } from '../../../__tests__/support/test-services';
+import { pressButton } from '../../../__tests__/support/user-actions';
 
 const REGIONAL_OPTIONS = {
   timezones: ['Europe/London', 'America/New_York'],
   currencies: [{ code: 'GBP', name: 'British Pound' }],
   phoneRegions: [{ code: 'GB', name: 'United Kingdom' }],
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function createBillingService(overrides = {}) {
   return {
@@ -132,46 +130,55 @@ describe('workspace and profile', () => {
   });
 });
 
-describe('Team', () => {
-  const invitee = buildMembership({
-    id: 'member-theo',
-    name: '',
-    email: 'theo@example.com',
-    role: 'member',
-    status: 'invited',
-    isInvitationExpired: true,
-  });
+describe('More', () => {
+  const membership = buildMembership();
+  let server;
 
-  async function openMember(memberId) {
-    const server = createTestServer();
-    server
-      .onGet('/members')
-      .reply(200, { results: [buildMembership(), invitee], nextCursor: null });
-    server.onPost().reply(200, {});
+  async function openMore(account) {
+    server = createTestServer();
+    server.onGet('/me').reply(200, { ...buildMe(), ...account });
     await launchSignedInApp();
-    await showDetail('Team', 'MemberDetails', { memberId });
-    return server;
+    await showSection('More');
   }
 
-  test('an expired invitation can be resent', async () => {
-    const server = await openMember(invitee.id);
-    await screen.findByText(/This invitation has expired/);
-    await pressButton('Resend invitation');
-    await screen.findByText('Invitation sent to theo@example.com.');
-    expect(server.history.post.map(({ url }) => url)).toEqual(['/members/member-theo/resend']);
+  test('requests use the workspace chosen in the switcher', async () => {
+    const workspace = { ...membership.workspace, id: 'workspace-2', name: 'Second Unit' };
+    const otherMembership = buildMembership({
+      id: 'member-2',
+      workspaceId: workspace.id,
+      workspace,
+    });
+    await openMore({ memberships: [membership, otherMembership] });
+
+    fireEvent.press(await screen.findByRole('radio', { name: /Second Unit/ }));
+
+    await screen.findByText('Switched to Second Unit.');
+    await waitFor(() =>
+      expect(server.history.get.at(-1).headers['X-Workspace-Id']).toBe(workspace.id),
+    );
   });
 
-  test('an invitation is revoked after a confirmation', async () => {
-    const server = await openMember(invitee.id);
-    await pressButton('Revoke invitation');
-    await pressButton('Revoke');
-    await screen.findByText('Invitation revoked.');
-    expect(server.history.post.map(({ url }) => url)).toEqual(['/members/member-theo/revoke']);
-  });
+  test('a declined invitation is removed', async () => {
+    const invitation = {
+      id: 'invitation-1',
+      workspaceName: 'Second Unit',
+      inviterName: 'Ben Ito',
+      role: 'member',
+      permissions: [],
+    };
+    await openMore({ invitations: [invitation] });
+    await pressButton('Decline Second Unit');
+    server.onPost('/invitations/invitation-1/decline').reply(() => {
+      server.onGet('/me').reply(200, buildMe());
+      return [204];
+    });
 
-  test('the only owner is not offered to leave', async () => {
-    await openMember('member-maya');
-    await screen.findByText(/You’re the only owner/);
-    expect(screen.queryByRole('button', { name: 'Leave workspace' })).toBeNull();
+    fireEvent.press(
+      within(await screen.findByLabelText('Decline this invitation?')).getByRole('button', {
+        name: 'Decline',
+      }),
+    );
+
+    await waitFor(() => expect(screen.queryByText('Second Unit')).toBeNull());
   });
 });

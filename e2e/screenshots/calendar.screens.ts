@@ -36,6 +36,18 @@ test('calendar', async ({ page, demoOwner }) => {
   await captureScreen(page, 'calendar-cancel');
 });
 
+test.describe('with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('calendar', async ({ page, demoOwner }) => {
+    await openCalendar(page, demoOwner);
+    await captureViews(page, 'calendar-12-hour');
+    await getButton(page, 'Book').click();
+    await pickDateOrTime(page, 'Start time', '10:30');
+    await captureScreen(page, 'calendar-12-hour-editor');
+  });
+});
+
 test('calendar booking', async ({ page, owner }) => {
   await owner.patch('/me/membership', { timezone: 'America/New_York' });
   const member = await createMember(owner, 'Dev Kapoor', ['calendar']);
@@ -73,6 +85,9 @@ test('calendar booking', async ({ page, owner }) => {
     .first()
     .click();
   await captureScreen(page, 'calendar-long-details');
+  await page.context().setOffline(true);
+  await openSection(page, 'Calendar');
+  await captureScreen(page, 'calendar-offline');
 });
 
 test('calendar across a DST transition', async ({ page, owner }) => {

@@ -15,7 +15,7 @@ import { apiClient } from './client';
 import { getRecordKey, useListQuery, useRecordQuery } from './queries';
 import { useAllPagesQuery } from './useAllPagesQuery';
 
-export type AppointmentFilters = NonNullable<operations['appointmentsList']['parameters']['query']>;
+type AppointmentFilters = NonNullable<operations['appointmentsList']['parameters']['query']>;
 
 const LIST_PATH = '/appointments';
 const AVAILABILITY_PATH = '/appointments/availability';

@@ -8,7 +8,7 @@ import { useNow } from './useNow';
 import { convertToWallClock } from './wall-clock';
 
 export const CALENDAR_VIEWS = ['day', 'week', 'list', 'resources'] as const;
-export type CalendarView = (typeof CALENDAR_VIEWS)[number];
+type CalendarView = (typeof CALENDAR_VIEWS)[number];
 
 interface Selection {
   /** Undefined follows today. */

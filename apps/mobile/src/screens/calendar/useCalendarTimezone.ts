@@ -1,7 +1,7 @@
 import { useMembership } from '../../hooks/useMembership';
 import { usePreference } from '../../stores/preference-store';
 
-export type TimezoneSource = 'member' | 'location';
+type TimezoneSource = 'member' | 'location';
 
 /** The timezone in which appointments are shown and entered, and the remembered switch. */
 export function useCalendarTimezone() {

@@ -6,6 +6,7 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { buildAppointment, buildService } from './calendar-fixtures';
 
 const appointment = buildAppointment();
@@ -33,11 +34,6 @@ beforeEach(async () => {
   server.onPost('/appointments').reply(201, appointment);
   await launchSignedInApp();
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function pickValue(label, value) {
   await pressButton(new RegExp(`^${label}:`));

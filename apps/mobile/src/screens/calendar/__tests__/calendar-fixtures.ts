@@ -63,6 +63,7 @@ export function buildAppointment(overrides = {}) {
     bufferMin: 0,
     contactId: 'contact-noor',
     contactName: 'Noor Haddad',
+    isContactVisible: true,
     projectId: null,
     projectTitle: null,
     memberIds: ['member-maya'],

@@ -19,7 +19,7 @@ interface AppointmentSummaryProps {
   appointment: Appointment;
 }
 
-/** What and when, in the selected timezone and, if it differs, in the other one. */
+/** The service and the time, in the selected timezone and, if it differs, in the other one. */
 export function AppointmentSummary({ appointment }: AppointmentSummaryProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -9,8 +9,13 @@ import { convertToInterval, convertToSlot, getLength } from '../day-geometry';
 import { getActiveMemberIds } from '../member-count';
 import type { AppointmentEditorParams } from '../routes';
 import { HOUR_MS, MINUTE_MS } from '../wall-clock';
-import { createSchedule, createTimeInput, getDefaultStart, getScheduleInterval } from './schedule';
-import type { Schedule } from './schedule';
+import {
+  createSchedule,
+  createTimeInput,
+  getDefaultStart,
+  getScheduleInterval,
+  type Schedule,
+} from './schedule';
 
 export interface AppointmentFormValues {
   serviceId: string;

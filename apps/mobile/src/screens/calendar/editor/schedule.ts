@@ -18,7 +18,7 @@ export interface Schedule {
   durationMs: number;
 }
 
-export type ScheduleErrorCode =
+type ScheduleErrorCode =
   'nonexistent_time' | 'out_of_range' | 'end_before_start' | 'duration_too_long';
 
 export function createTimeInput(instant: number, timezone: string): TimeInput {

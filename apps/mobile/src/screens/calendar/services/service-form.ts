@@ -38,7 +38,7 @@ export const serviceSchema = z
     }),
   );
 
-export type ServiceFormValues = z.infer<typeof serviceSchema>;
+type ServiceFormValues = z.infer<typeof serviceSchema>;
 
 export function getServiceFormValues(service: Partial<Service> = {}): ServiceFormValues {
   const { name = '', durationMin = 60, bufferMin = 0, requiredMembers = 1 } = service;

@@ -29,7 +29,7 @@ import { useCalendarRefresh } from '../useCalendarRefresh';
 import type { CalendarState } from '../useCalendarState';
 import { AgendaCard } from './AgendaCard';
 
-const KEEP_SCROLL_OFFSET = { disabled: true };
+const SCROLL_ANCHORING = { disabled: true };
 
 interface DateHeaderProps {
   date: DateKey;
@@ -132,7 +132,7 @@ export function AgendaView({ calendar, onBook }: AgendaViewProps) {
           <AgendaCard row={row} isHighlighted={row.entry.id === highlightedId} />
         )
       }
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       onLoad={() => setHasLayout(true)}
       onEndReached={() => fetchNextPageIfIdle(query)}
       onEndReachedThreshold={1}

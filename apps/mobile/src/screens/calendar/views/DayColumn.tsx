@@ -10,7 +10,7 @@ import { EmptySlot } from './EmptySlot';
 import { EntryBlock } from './EntryBlock';
 import { NowLine } from './NowLine';
 
-export const HOUR_HEIGHT = 64;
+const HOUR_HEIGHT = 64;
 const BLOCK_GAP = 2;
 
 export function convertToHeight(lengthMs: number): number {

@@ -1,6 +1,6 @@
+import { colors } from '@slatebook/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
-import { colors } from '@slatebook/design-tokens';
 
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { useIsOnline } from '../../../stores/connection-store';

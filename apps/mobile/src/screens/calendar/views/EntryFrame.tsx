@@ -1,5 +1,4 @@
-import type { ViewProps } from 'react-native';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Touchable } from '../../../components';
 

@@ -10,7 +10,7 @@ interface GridFallbackProps {
   query: ListQuery<unknown>;
 }
 
-/** Stands in for a grid while `query` has no data. */
+/** The loading, error and offline states of a grid whose `query` has no data. */
 export function GridFallback({ query }: GridFallbackProps) {
   const skeleton = (
     <Skeleton>

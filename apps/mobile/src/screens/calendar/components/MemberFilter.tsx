@@ -1,47 +1,29 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveMembers, useMembersById } from '../../../api/members-api';
-import { Avatar, Chip, IconTile, OptionSheet, ToggleRow } from '../../../components';
-import { getTimezoneCity } from '../../../utils/dates';
+import { Avatar, Chip, IconButton, IconTile, OptionSheet, ToggleRow } from '../../../components';
 import type { CalendarState } from '../useCalendarState';
-import { useCalendarTimezone } from '../useCalendarTimezone';
 
-const TIMEZONE_SOURCES = [
-  { source: 'member', icon: UserRound },
-  { source: 'location', icon: MapPin },
-] as const;
 const EVERYONE = '';
 
-export function TimezoneChips() {
-  const { t } = useTranslation();
-  const { source: selectedSource, timezones, setSource } = useCalendarTimezone();
-  return TIMEZONE_SOURCES.map(({ source, icon }) => (
-    <Chip
-      key={source}
-      role="radio"
-      icon={icon}
-      label={t(`calendar.timezone.${source}`, { city: getTimezoneCity(timezones[source]) })}
-      isSelected={source === selectedSource}
-      onPress={() => setSource(source)}
-    />
-  ));
-}
-
-interface MemberFilterChipProps {
+interface MemberFilterProps {
   calendar: CalendarState;
+  /** Shows an icon only. The screen's subtitle names the selected member. */
+  isCompact?: boolean;
 }
 
-export function MemberFilterChip({ calendar }: MemberFilterChipProps) {
+export function MemberFilter({ calendar, isCompact }: MemberFilterProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { memberId = EVERYONE } = calendar;
   const everyoneLabel = t('calendar.filter.everyone');
   const name = useMembersById().get(memberId)?.name ?? everyoneLabel;
+  const label = t('calendar.filter.label', { name });
+  const isFiltered = memberId !== EVERYONE;
+  const openSheet = () => setIsOpen(true);
   const memberOptions = useActiveMembers().map((member) => ({
     value: member.id,
     label: member.name,
@@ -49,16 +31,25 @@ export function MemberFilterChip({ calendar }: MemberFilterChipProps) {
   }));
   return (
     <>
-      <Chip
-        role="button"
-        aria-label={t('calendar.filter.label', { name })}
-        aria-checked={undefined}
-        label={name}
-        icon={UsersRound}
-        trailingIcon={ChevronDown}
-        isSelected={memberId !== EVERYONE}
-        onPress={() => setIsOpen(true)}
-      />
+      {isCompact ? (
+        <IconButton
+          icon={UsersRound}
+          label={label}
+          variant={isFiltered ? 'primary' : 'surface'}
+          onPress={openSheet}
+        />
+      ) : (
+        <Chip
+          role="button"
+          aria-label={label}
+          aria-checked={undefined}
+          label={name}
+          icon={UsersRound}
+          trailingIcon={ChevronDown}
+          isSelected={isFiltered}
+          onPress={openSheet}
+        />
+      )}
       <OptionSheet
         title={t('calendar.filter.title')}
         options={[

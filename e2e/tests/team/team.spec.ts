@@ -55,7 +55,7 @@ test('a permission change clears the old data on a second device, offline too', 
 
   await expect(memberPage.getByText('Your access has changed.')).toBeVisible();
   await expect(memberPage.getByText('Hidden Client')).toHaveCount(0);
-  expect(await readStoredCache(memberPage)).not.toContain('Hidden Client');
+  await expect.poll(() => readStoredCache(memberPage)).not.toContain('Hidden Client');
   await openSection(memberPage, 'Contacts');
   await expect.poll(() => readStoredCache(memberPage)).toContain('Own Client');
 
@@ -88,7 +88,7 @@ test('removal closes the workspace on the member’s device and hands over their
 
   await expect(memberPage.getByText('You’re no longer in Northlight Films.')).toBeVisible();
   await expect(getButton(memberPage, 'Create workspace')).toBeVisible();
-  expect(await readStoredCache(memberPage)).toBe('');
+  await expect.poll(() => readStoredCache(memberPage)).toBe('');
   await expect(getButton(page, /^Ben Clarke/)).toBeVisible();
   await expect(getButton(page, /^Ana Silva/)).toHaveCount(0);
   expect((await owner.get<Contact>(`/contacts/${contact.id}`)).ownerId).toBe(successor.memberId);

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import {
+  advanceTime,
   launchApp,
   launchSignedInApp,
   showSection,
@@ -41,7 +42,7 @@ function addSecondAppointment() {
 test('keeps the chosen timezone after a restart', async () => {
   await showCalendar();
   fireEvent.press(screen.getByRole('radio', { name: 'Mine · New York' }));
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await advanceTime(2000);
 
   await terminateApp();
   await launchApp({ services });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { launchSignedInApp, showDetail } from '../../../__tests__/support/render-app';
+import { advanceTime, launchSignedInApp, showDetail } from '../../../__tests__/support/render-app';
 import {
   createTestServer,
   getRequestBodies,
@@ -90,7 +90,7 @@ describe('in-app banners', () => {
     await launchWithPush(undefined);
     await receiveNotification();
     await screen.findByTestId('notification-banner');
-    await act(() => jest.advanceTimersByTimeAsync(BANNER_DURATION_MS));
+    await advanceTime(BANNER_DURATION_MS);
     expect(screen.queryByTestId('notification-banner')).toBeNull();
   });
 });

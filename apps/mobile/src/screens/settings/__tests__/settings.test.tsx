@@ -173,11 +173,8 @@ describe('More', () => {
       return [204];
     });
 
-    fireEvent.press(
-      within(await screen.findByLabelText('Decline this invitation?')).getByRole('button', {
-        name: 'Decline',
-      }),
-    );
+    const [dialog] = await screen.findAllByLabelText('Decline this invitation?');
+    fireEvent.press(within(dialog).getByRole('button', { name: 'Decline' }));
 
     await waitFor(() => expect(screen.queryByText('Second Unit')).toBeNull());
   });

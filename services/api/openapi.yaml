@@ -5638,6 +5638,7 @@ components:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
     AccountDeletionPreview:
       type: object
       properties:
@@ -5945,6 +5946,7 @@ components:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
         memberIds:
           type: array
           items:
@@ -6179,6 +6181,7 @@ components:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
         memberIds:
           type: array
           items:
@@ -6485,6 +6488,7 @@ components:
       properties:
         index:
           type: integer
+          maximum: 199
           minimum: 0
         target:
           enum:
@@ -6589,11 +6593,15 @@ components:
           format: uuid
         customValues:
           type: object
+          maxProperties: 50
           additionalProperties:
             type:
             - string
             - number
             - 'null'
+            maxLength: 2000
+            minimum: -1000000000000000
+            maximum: 1000000000000000
         createdAt:
           type: string
           format: date-time
@@ -6686,11 +6694,15 @@ components:
           format: uuid
         customValues:
           type: object
+          maxProperties: 50
           additionalProperties:
             type:
             - string
             - number
             - 'null'
+            maxLength: 2000
+            minimum: -1000000000000000
+            maximum: 1000000000000000
         createdAt:
           type: string
           format: date-time
@@ -6902,11 +6914,15 @@ components:
           format: uuid
         customValues:
           type: object
+          maxProperties: 50
           additionalProperties:
             type:
             - string
             - number
             - 'null'
+            maxLength: 2000
+            minimum: -1000000000000000
+            maximum: 1000000000000000
     ContactRestoration:
       type: object
       properties:
@@ -7910,6 +7926,7 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
         expiresAt:
           type: string
           format: date-time
@@ -7963,6 +7980,7 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
         expiresAt:
           type: string
           format: date-time
@@ -8006,6 +8024,7 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
         email:
           type: string
           format: email
@@ -8175,6 +8194,7 @@ components:
           x-spec-enum-id: 73d04eb92a371b56
         sizeBytes:
           type: integer
+          maximum: 524288000
           minimum: 1
       required:
       - mime
@@ -8347,6 +8367,7 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
         timezone:
           type: string
           maxLength: 64
@@ -8450,6 +8471,7 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
         timezone:
           type: string
           maxLength: 64
@@ -8543,6 +8565,7 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
         timezone:
           type: string
           minLength: 1
@@ -9553,6 +9576,7 @@ components:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
         memberIds:
           type: array
           items:
@@ -9653,11 +9677,15 @@ components:
           format: uuid
         customValues:
           type: object
+          maxProperties: 50
           additionalProperties:
             type:
             - string
             - number
             - 'null'
+            maxLength: 2000
+            minimum: -1000000000000000
+            maximum: 1000000000000000
     PatchedCustomFieldUpdateRequest:
       type: object
       properties:
@@ -9756,12 +9784,14 @@ components:
               * `calendar` - Calendar
               * `settings` - Settings
             x-spec-enum-id: cd8c4b439db9c0fe
+          maxItems: 7
     PatchedMemberTimezoneRequest:
       type: object
       properties:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
     PatchedNoteRequest:
       type: object
       properties:
@@ -9996,6 +10026,7 @@ components:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
         currency:
           type: string
           minLength: 1
@@ -10476,6 +10507,7 @@ components:
           format: uuid
         variables:
           type: object
+          maxProperties: 10
           additionalProperties:
             type: string
             maxLength: 200
@@ -10699,6 +10731,7 @@ components:
           format: uuid
         variables:
           type: object
+          maxProperties: 10
           additionalProperties:
             type: string
             maxLength: 200
@@ -11154,6 +11187,7 @@ components:
           format: uuid
         variables:
           type: object
+          maxProperties: 10
           additionalProperties:
             type: string
             maxLength: 200
@@ -11623,6 +11657,7 @@ components:
           maxLength: 100
         timezone:
           type: string
+          maxLength: 64
         currency:
           type: string
           maxLength: 3
@@ -11654,6 +11689,7 @@ components:
         timezone:
           type: string
           minLength: 1
+          maxLength: 64
         currency:
           type: string
           minLength: 1
@@ -11678,6 +11714,7 @@ components:
           maxLength: 100
         timezone:
           type: string
+          maxLength: 64
         currency:
           type: string
           maxLength: 3

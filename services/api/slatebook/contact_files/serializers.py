@@ -59,7 +59,7 @@ class ContactImportSerializer(serializers.ModelSerializer[ContactImport]):
 
 
 class ColumnMappingSerializer(serializers.Serializer[Any]):
-    index = serializers.IntegerField(min_value=0)
+    index = serializers.IntegerField(min_value=0, max_value=MAX_COLUMN_COUNT - 1)
     target = serializers.ChoiceField(ColumnTarget.choices)
     custom_field_id = AccessibleRelatedField(
         source="custom_field", queryset=CustomField.objects.all(), required=False, allow_null=True

@@ -71,7 +71,16 @@ def validate_required_values(values: dict[str, Any], *, member: Member, is_parti
 
 
 @extend_schema_field(
-    {"type": "object", "additionalProperties": {"type": ["string", "number", "null"]}}
+    {
+        "type": "object",
+        "maxProperties": MAX_CUSTOM_FIELD_COUNT,
+        "additionalProperties": {
+            "type": ["string", "number", "null"],
+            "maxLength": MAX_TEXT_LENGTH,
+            "minimum": -MAX_NUMBER_MAGNITUDE,
+            "maximum": MAX_NUMBER_MAGNITUDE,
+        },
+    }
 )
 class CustomValuesField(serializers.Field[Any, Any, Any, Any]):
     """Values keyed by custom field ID. In a request, null or blank text clears a value."""

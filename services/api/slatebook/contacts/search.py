@@ -21,7 +21,8 @@ def extract_digits(text: str) -> str:
 
 
 def build_search_tokens(*, texts: list[str], phone: str) -> set[str]:
-    tokens = {word.lower() for text in texts for word in split_words(text)}
+    # Lowercased before the words are truncated, because "İ" becomes two code points.
+    tokens = {word for text in texts for word in split_words(text.lower())}
     if phone:
         number = phonenumbers.parse(phone)
         national = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)

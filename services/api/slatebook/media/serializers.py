@@ -1,8 +1,9 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from slatebook.media.models import MediaAsset
+from slatebook.media.models import MAX_VIDEO_BYTES, MediaAsset
 from slatebook.media.playback import build_playback_url, build_poster_url
 from slatebook.media.uploads import build_upload_url
 
@@ -51,9 +52,14 @@ class MediaUploadSerializer(MediaAssetSerializer):
         return build_upload_url(asset)
 
 
+@extend_schema_field({"type": "integer", "maximum": MAX_VIDEO_BYTES})
+class VideoSizeField(serializers.IntegerField):
+    """Has no `max_value`, because a larger size is refused with status 413 rather than 400."""
+
+
 class MediaCreateSerializer(serializers.Serializer[Any]):
     mime = serializers.ChoiceField(MediaAsset.Mime.choices)
-    size_bytes = serializers.IntegerField(min_value=1)
+    size_bytes = VideoSizeField(min_value=1)
 
 
 class MediaFailSerializer(serializers.Serializer[Any]):

@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from slatebook.contacts.models import Contact
@@ -81,6 +82,13 @@ class TemplateOptionsSerializer(serializers.Serializer[Any]):
     max_body_lengths = TemplateBodyLimitsSerializer()
 
 
+@extend_schema_field(
+    {
+        "type": "object",
+        "maxProperties": len(Variable),
+        "additionalProperties": {"type": "string", "maxLength": MAX_VALUE_LENGTH},
+    }
+)
 class VariableValuesField(serializers.DictField):
     """Values that the sender typed, keyed by variable name."""
 

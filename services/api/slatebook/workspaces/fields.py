@@ -11,15 +11,18 @@ from slatebook.workspaces.models import Member
 from slatebook.workspaces.regions import TIMEZONE_NAMES
 
 MAX_RELATED_ID_COUNT = 50
+MAX_TIMEZONE_LENGTH = 64
 
 
 class RelatedIdListField(serializers.ManyRelatedField):
     """Limits the list's length and drops repeated IDs."""
 
+    max_length = MAX_RELATED_ID_COUNT
+
     def to_internal_value(self, data: Any) -> list[Any]:
-        if isinstance(data, list) and len(data) > MAX_RELATED_ID_COUNT:
+        if isinstance(data, list) and len(data) > self.max_length:
             raise serializers.ValidationError(
-                f"The list is limited to {MAX_RELATED_ID_COUNT} IDs.", code="max_length"
+                f"The list is limited to {self.max_length} IDs.", code="max_length"
             )
         return list(dict.fromkeys(super().to_internal_value(data)))
 
@@ -49,7 +52,9 @@ class PermissionListField(serializers.ListField):
     """Drops repeats and sorts, so that equal sets of permissions are equal lists."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(child=serializers.ChoiceField(Permission.choices), **kwargs)
+        super().__init__(
+            child=serializers.ChoiceField(Permission.choices), max_length=len(Permission), **kwargs
+        )
 
     def to_internal_value(self, data: Any) -> list[str]:
         if isinstance(data, list) and len(data) > len(Permission):
@@ -58,6 +63,9 @@ class PermissionListField(serializers.ListField):
 
 
 class TimezoneField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_TIMEZONE_LENGTH, **kwargs)
+
     def to_internal_value(self, data: Any) -> str:
         name = super().to_internal_value(data)
         if name not in TIMEZONE_NAMES:

@@ -74,3 +74,8 @@ def test_contact_created_by_an_assigned_member_is_theirs(assigned_member, owner)
     body = {"firstName": "Mia", "email": "mia@example.com", "ownerId": owner.id}
     response = create_client(assigned_member).post("/contacts", body)
     assert response.json()["ownerId"] == str(assigned_member.id)
+
+
+def test_name_that_grows_when_lowercased_is_saved(owner_client):
+    response = owner_client.post("/contacts", {"firstName": "İ" * 100, "email": "i@example.com"})
+    assert response.status_code == 201

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Avatar, IconTile, ListRow, RowGroup } from '../../../components';
-import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { usePlatformServices } from '../../../services/platform-services';
 import { showErrorToast } from '../../../stores/toast-store';
@@ -21,8 +20,8 @@ export function AppointmentLinks({ appointment }: AppointmentLinksProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { links } = usePlatformServices();
-  const canOpenContact = useAccess('contacts');
-  const { contactId, contactName, projectId, projectTitle, address } = appointment;
+  const { contactId, contactName, isContactVisible, projectId, projectTitle, address } =
+    appointment;
 
   function openMap(): void {
     links
@@ -36,9 +35,9 @@ export function AppointmentLinks({ appointment }: AppointmentLinksProps) {
         title={contactName}
         subtitle={t('calendar.editor.contact')}
         leading={<Avatar name={contactName} size={36} />}
-        hasChevron={canOpenContact}
+        hasChevron={isContactVisible}
         onPress={
-          canOpenContact ? () => navigation.navigate('ContactDetails', { contactId }) : undefined
+          isContactVisible ? () => navigation.navigate('ContactDetails', { contactId }) : undefined
         }
       />
       {projectId && projectTitle ? (

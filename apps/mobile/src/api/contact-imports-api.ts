@@ -1,9 +1,4 @@
-import type {
-  ContactImport,
-  ErrorEnvelope,
-  ImportStartRequest,
-  RefusedRow,
-} from '@slatebook/contracts';
+import type { ContactImport, ImportStartRequest, RefusedRow } from '@slatebook/contracts';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useScheduledRefetch } from '../hooks/useScheduledRefetch';
@@ -13,21 +8,13 @@ import { ApiError } from './api-error';
 import { apiClient, getAuthHeaders } from './client';
 import { getRecordKey, useListQuery, useRecordQuery } from './queries';
 import { getApiUrl } from './transport';
+import { parseUploadError } from './upload-error';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const POLL_INTERVAL_MS = 3000;
 const RECENT_IMPORT_PARAMS = { limit: 5 };
 
 type ImportUpload = Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>;
-
-/** A proxy's error page is not JSON, and yields an empty envelope. */
-function parseErrorEnvelope(body: string): Partial<ErrorEnvelope> {
-  try {
-    return JSON.parse(body) as ErrorEnvelope;
-  } catch {
-    return {};
-  }
-}
 
 async function uploadImportFile(files: FileService, upload: ImportUpload): Promise<ContactImport> {
   if (upload.file.sizeBytes > MAX_FILE_BYTES) throw new ApiError(413, { code: 'file_too_large' });
@@ -38,7 +25,7 @@ async function uploadImportFile(files: FileService, upload: ImportUpload): Promi
     .catch(() => {
       throw new ApiError(0, { code: 'upload_interrupted', message: 'The upload got no response.' });
     });
-  if (status !== 201) throw new ApiError(status, parseErrorEnvelope(body));
+  if (status !== 201) throw parseUploadError({ status, body });
   return JSON.parse(body) as ContactImport;
 }
 

@@ -4,7 +4,13 @@ import type {
   MediaFailRequest,
   MediaUpload,
 } from '@slatebook/contracts';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  QueryObserver,
+  queryOptions,
+  useQuery,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { hasStatus } from './api-error';
 import { apiClient } from './client';
@@ -18,8 +24,8 @@ export function fetchMediaAsset(assetId: string, signal?: AbortSignal): Promise<
 }
 
 /** Polls until the asset is ready, failed or inaccessible, in case the socket is down. */
-export function useMediaAsset(assetId: string | null): UseQueryResult<MediaAsset> {
-  return useQuery({
+function buildAssetQuery(assetId: string | null) {
+  return queryOptions({
     queryKey: getRecordKey(`/media/${assetId}`),
     queryFn: ({ signal }) => fetchMediaAsset(assetId!, signal),
     enabled: assetId !== null,
@@ -29,6 +35,28 @@ export function useMediaAsset(assetId: string | null): UseQueryResult<MediaAsset
       return !isSettled && PROCESSING_POLL_INTERVAL_MS;
     },
   });
+}
+
+export function useMediaAsset(assetId: string | null): UseQueryResult<MediaAsset> {
+  return useQuery(buildAssetQuery(assetId));
+}
+
+/** Resolves with the asset once it is ready or failed. Rejects on a 403, a 404 or an abort. */
+export function waitUntilProcessed(
+  client: QueryClient,
+  assetId: string,
+  signal: AbortSignal,
+): Promise<MediaAsset> {
+  const observer = new QueryObserver(client, buildAssetQuery(assetId));
+  return new Promise<MediaAsset>((resolve, reject) => {
+    const rejectAsAborted = () => reject(new Error(`Waiting for asset ${assetId} was aborted.`));
+    if (signal.aborted) return rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    observer.subscribe(({ data, error }) => {
+      if (data && data.status !== 'uploading') resolve(data);
+      else if (hasStatus(error, 403, 404)) reject(error);
+    });
+  }).finally(() => observer.destroy());
 }
 
 export function createMediaAsset(request: MediaCreateRequest): Promise<MediaUpload> {

@@ -1,7 +1,7 @@
 import { colors, radii, tones } from '@slatebook/design-tokens';
 import Film from 'lucide-react-native/icons/film';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -35,13 +35,9 @@ export function VideoUploadField({
   const isPicking = status === 'picking';
   const isBusy = status === 'uploading' || status === 'processing';
 
-  const notifyBusyChange = useEffectEvent((value: boolean) => onBusyChange?.(value));
   useEffect(() => {
-    if (!isBusy) return;
-    notifyBusyChange(true);
-    return () => notifyBusyChange(false);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
-  }, [isBusy]);
+    onBusyChange?.(isBusy);
+  }, [isBusy, onBusyChange]);
 
   return (
     <Field {...fieldProps}>

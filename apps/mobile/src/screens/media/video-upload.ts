@@ -1,7 +1,9 @@
-import type { ErrorEnvelope, MediaCreateRequest } from '@slatebook/contracts';
+import type { MediaAsset, MediaCreateRequest } from '@slatebook/contracts';
+import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '../../api/api-error';
-import { createMediaAsset, reportUploadFailure } from '../../api/media-api';
+import { createMediaAsset, reportUploadFailure, waitUntilProcessed } from '../../api/media-api';
+import { parseUploadError } from '../../api/upload-error';
 import type { FileService, UploadRequest } from '../../services/files';
 
 export const MAX_VIDEO_BYTES = 500 * 1024 * 1024;
@@ -21,13 +23,19 @@ function createUploadError(code: string): ApiError {
   return new ApiError(0, { code, message: `The upload failed with code ${code}.` });
 }
 
+interface VideoUploadRequest extends Pick<UploadRequest, 'file' | 'signal' | 'onProgress'> {
+  /** Called when the transfer has ended and the server starts processing. */
+  onTransferred(): void;
+}
+
 /**
- * Creates an asset and transfers `file` to it. Resolves with the ID of the asset, which the server
- * then processes. A failed or aborted transfer is reported to the server.
+ * Creates an asset, transfers `file` to it, and resolves with its ID once it is ready. A failed
+ * transfer or an abort is reported to the server.
  */
 export async function uploadVideo(
   files: FileService,
-  request: Pick<UploadRequest, 'file' | 'signal' | 'onProgress'>,
+  queryClient: QueryClient,
+  { onTransferred, ...request }: VideoUploadRequest,
 ): Promise<string> {
   const { mime, sizeBytes } = request.file;
   if (!isSupportedMime(mime)) throw createUploadError('unsupported_type');
@@ -35,13 +43,17 @@ export async function uploadVideo(
   if (sizeBytes === 0) throw createUploadError('unreadable_video');
 
   const { id, uploadUrl } = await createMediaAsset({ mime, sizeBytes });
+  let asset: MediaAsset;
   try {
     if (request.signal.aborted) throw createUploadError('cancelled');
-    const { status, body } = await files.upload({ ...request, url: uploadUrl, method: 'PUT' });
-    if (status !== 204) throw new ApiError(status, JSON.parse(body) as ErrorEnvelope);
-    return id;
+    const response = await files.upload({ ...request, url: uploadUrl, method: 'PUT' });
+    if (response.status !== 204) throw parseUploadError(response);
+    onTransferred();
+    asset = await waitUntilProcessed(queryClient, id, request.signal);
   } catch (error) {
     void reportUploadFailure(id, request.signal.aborted ? 'cancelled' : 'upload_failed');
     throw error instanceof ApiError ? error : createUploadError('upload_failed');
   }
+  if (asset.status === 'failed') throw createUploadError(asset.errorCode || 'unknown');
+  return id;
 }

@@ -101,6 +101,20 @@ describe('upload', () => {
     expect(await screen.findByText(/That video can’t be read/)).toBeOnTheScreen();
   });
 
+  test('explains a size limit that a proxy answers with an HTML page', async () => {
+    await startUpload();
+    await act(async () => transfer.resolve({ status: 413, body: '<html>Too large</html>' }));
+    expect(await screen.findByText(/Export a smaller version/)).toBeOnTheScreen();
+  });
+
+  test('stops waiting for an asset that no longer exists', async () => {
+    await startUpload();
+    await finishTransfer();
+    server.onGet('/media/asset-1').reply(404, { code: 'not_found' });
+    emitServerEvent('media:changed');
+    expect(await screen.findByText('Upload failed')).toBeOnTheScreen();
+  });
+
   test('reports a dropped connection and retries the same file as a new asset', async () => {
     await startUpload();
     await act(async () => transfer.reject(new Error('Network error.')));

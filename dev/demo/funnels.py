@@ -68,7 +68,7 @@ def create_demo_funnels(studio: DemoStudio) -> None:
         elif status == "won" and age_days < 7:
             # Recently won rows stay in this month when the demo is loaded on its first days.
             changed_at = max(changed_at, month_start)
-        backdate_opportunity(opportunity, changed_at=changed_at)
+        backdate_opportunity(opportunity, changed_at=changed_at, has_moved=stage_index > 0)
 
 
 def open_opportunity(studio: DemoStudio, funnel: Funnel, contact_name: str) -> Opportunity:
@@ -86,10 +86,14 @@ def open_opportunity(studio: DemoStudio, funnel: Funnel, contact_name: str) -> O
     return submit_lead_form(funnel=funnel, submission=submission)
 
 
-def backdate_opportunity(opportunity: Opportunity, *, changed_at: datetime) -> None:
+def backdate_opportunity(
+    opportunity: Opportunity, *, changed_at: datetime, has_moved: bool
+) -> None:
     created_at = opportunity.contact.created_at
     Opportunity.objects.filter(id=opportunity.id).update(
-        created_at=created_at, stage_entered_at=changed_at, updated_at=changed_at
+        created_at=created_at,
+        stage_entered_at=changed_at if has_moved else created_at,
+        updated_at=changed_at,
     )
     times_by_kind = {
         Activity.Kind.FORM_SUBMISSION: created_at,

@@ -62,9 +62,11 @@ export function useUpdateFunnel(funnelId: string) {
   });
 }
 
-export function useDeleteFunnel(funnelId: string) {
+/** `onDeleted` runs even if the socket event has already unmounted the caller. */
+export function useDeleteFunnel(funnelId: string, onDeleted: () => void) {
   return useMutation({
     mutationFn: () => apiClient.delete(`/funnels/${funnelId}`),
+    onSuccess: onDeleted,
     meta: { emits: ['funnel:changed'] },
   });
 }

@@ -67,9 +67,11 @@ export function useChangeOpportunityStatus(opportunityId: string) {
   });
 }
 
-export function useDeleteOpportunity(opportunityId: string) {
+/** `onDeleted` runs even if the socket event has already unmounted the caller. */
+export function useDeleteOpportunity(opportunityId: string, onDeleted: () => void) {
   return useMutation({
     mutationFn: () => apiClient.delete(`/opportunities/${opportunityId}`),
+    onSuccess: onDeleted,
     meta: { emits: ['opportunity:changed'] },
   });
 }

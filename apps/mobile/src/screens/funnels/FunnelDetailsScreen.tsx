@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFunnelBoard } from '../../api/funnels-api';
 import { IconButton, QueryFallback, Screen, ScreenScrollView } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useAccess } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation/navigation-actions';
 import type { ScreenProps } from '../../navigation/route-types';
 import { FunnelMenu } from './components/FunnelMenu';
@@ -19,6 +20,7 @@ export function FunnelDetailsScreen({ route }: ScreenProps<'FunnelDetails'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
+  const canAddOpportunity = useAccess('contacts');
   const { funnelId } = route.params;
   const [status, setStatus] = useState<OpportunityStatus>('open');
   const query = useFunnelBoard(funnelId, status);
@@ -44,13 +46,15 @@ export function FunnelDetailsScreen({ route }: ScreenProps<'FunnelDetails'>) {
       actions={
         <>
           <FunnelMenu funnel={funnel} />
-          <IconButton
-            icon={Plus}
-            label={t('funnels.opportunity.add')}
-            variant="primary"
-            requiresNetwork
-            onPress={() => navigation.navigate('OpportunityEditor', { funnelId })}
-          />
+          {canAddOpportunity && (
+            <IconButton
+              icon={Plus}
+              label={t('funnels.opportunity.add')}
+              variant="primary"
+              requiresNetwork
+              onPress={() => navigation.navigate('OpportunityEditor', { funnelId })}
+            />
+          )}
         </>
       }
     >

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpportunities, useOpportunityTotals } from '../../api/opportunities-api';
 import { Button, EmptyState, PagedList, Screen } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useAccess } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation/navigation-actions';
 import type { ScreenProps } from '../../navigation/route-types';
 import { joinDetails } from '../../utils/text';
@@ -18,6 +19,7 @@ export function OpportunitiesScreen({ route }: ScreenProps<'Opportunities'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
+  const canAddOpportunity = useAccess('contacts');
   const { title, filters } = route.params;
   const { funnelId, stageId, contactId, wonThisMonth } = filters;
   const query = useOpportunities(filters);
@@ -36,12 +38,14 @@ export function OpportunitiesScreen({ route }: ScreenProps<'Opportunities'>) {
       title={t('funnels.opportunities.emptyTitle')}
       message={t(`funnels.opportunities.${wonThisMonth ? 'emptyWonMessage' : 'emptyMessage'}`)}
     >
-      <Button
-        label={t('funnels.opportunity.add')}
-        icon={Plus}
-        requiresNetwork
-        onPress={() => navigation.navigate('OpportunityEditor', { funnelId, stageId, contactId })}
-      />
+      {canAddOpportunity && (
+        <Button
+          label={t('funnels.opportunity.add')}
+          icon={Plus}
+          requiresNetwork
+          onPress={() => navigation.navigate('OpportunityEditor', { funnelId, stageId, contactId })}
+        />
+      )}
     </EmptyState>
   );
 

@@ -32,7 +32,10 @@ function HeaderActions({ opportunity: { id, contactName } }: HeaderActionsProps)
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { goBack } = usePane();
-  const deleteOpportunity = useDeleteOpportunity(id);
+  const deleteOpportunity = useDeleteOpportunity(id, () => {
+    if (navigation.isFocused()) goBack();
+    showToast({ message: t('funnels.opportunity.deleted') });
+  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,13 +44,7 @@ function HeaderActions({ opportunity: { id, contactName } }: HeaderActionsProps)
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteOpportunity.mutate(undefined, {
-      onSuccess: () => {
-        goBack();
-        showToast({ message: t('funnels.opportunity.deleted') });
-      },
-    });
+    if (isConfirmed) deleteOpportunity.mutate();
   }
 
   return (

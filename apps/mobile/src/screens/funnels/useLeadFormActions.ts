@@ -15,7 +15,8 @@ export function useLeadFormActions(formUrl: string): SheetAction[] {
       label: t('funnels.form.share'),
       icon: Share,
       worksOffline: true,
-      onPress: () => void sharing.shareText(formUrl),
+      onPress: () =>
+        void sharing.shareText(formUrl).catch(() => showErrorToast(t('funnels.form.shareFailed'))),
     },
     {
       label: t('funnels.form.open'),

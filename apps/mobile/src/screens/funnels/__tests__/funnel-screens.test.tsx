@@ -7,6 +7,8 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { navigationRef } from '../../../navigation/navigation-actions';
 import { buildContact } from '../../contacts/__tests__/contact-fixtures';
 
 const STAGES = [
@@ -19,7 +21,7 @@ const FUNNEL = {
   stages: STAGES,
   formUrl: 'https://api.test/f/abc',
   formLeadsThisMonth: 0,
-  defaultOwnerId: null,
+  defaultOwnerId: 'member-maya',
   openCount: 0,
   openValueMinor: 0,
 };
@@ -70,6 +72,18 @@ function getStageNames() {
     .map((stage) => within(stage).getByRole('heading').props.children);
 }
 
+/** Confirms a deletion whose socket event arrives before its response. */
+async function confirmDeletionAfterEvent(recordPath, eventName) {
+  let sendResponse;
+  server.onDelete().reply(() => new Promise((resolve) => (sendResponse = resolve)));
+  await pressButton('Delete');
+  await waitFor(() => expect(sendResponse).toBeDefined());
+  server.onGet(recordPath).reply(404, { code: 'not_found' });
+  emitServerEvent(eventName);
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: /actions$/ })).toEqual([]));
+  sendResponse([204]);
+}
+
 describe('a funnel', () => {
   let services;
 
@@ -110,6 +124,13 @@ describe('a funnel', () => {
     await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalledWith(FUNNEL.formUrl));
   });
 
+  test('reports a share sheet that fails to open', async () => {
+    services.sharing.shareText.mockRejectedValue(new Error('No activity handles the intent.'));
+    await pressButton(/^Enquiry form/);
+    await pressButton('Share form link');
+    expect(await screen.findByText(/couldn’t be shared/)).toBeOnTheScreen();
+  });
+
   test('is renamed without sending its default owner', async () => {
     server.onPatch('/funnels/weddings').reply(200, FUNNEL);
     await showEditor('FunnelEditor', { funnelId: 'weddings' });
@@ -122,12 +143,25 @@ describe('a funnel', () => {
     );
   });
 
-  test('is deleted after a confirmation', async () => {
-    server.onDelete('/funnels/weddings').reply(204);
+  test('has its default owner cleared', async () => {
+    server.onPatch('/funnels/weddings').reply(200, FUNNEL);
+    await showEditor('FunnelEditor', { funnelId: 'weddings' });
+    await pressButton(/^Form leads go to/);
+    fireEvent.press(await screen.findByRole('radio', { name: 'No one' }));
+    await pressButton('Save funnel');
+    await waitFor(() =>
+      expect(getRequestBodies(server, 'patch', '/funnels/weddings')).toEqual([
+        { defaultOwnerId: null },
+      ]),
+    );
+  });
+
+  test('closes after its deletion, also when the socket event arrives first', async () => {
     await pressButton('Funnel actions');
     await pressButton('Delete funnel');
-    await pressButton('Delete');
-    expect(await screen.findByText('Weddings deleted')).toBeOnTheScreen();
+    await confirmDeletionAfterEvent('/funnels/weddings/board', 'funnel:changed');
+    await screen.findByText('Weddings deleted');
+    expect(navigationRef.getCurrentRoute().name).not.toBe('FunnelDetails');
   });
 });
 
@@ -165,6 +199,25 @@ describe('an opportunity', () => {
     await pressButton('Reopen');
 
     expect(await screen.findByRole('button', { name: 'Edit opportunity' })).toBeOnTheScreen();
+  });
+
+  test('closes after its deletion, also when the socket event arrives first', async () => {
+    await launchWithFunnel();
+    await showDetail('Funnels', 'OpportunityDetails', { opportunityId: 'rosa' });
+    await pressButton('More actions');
+    await pressButton('Delete opportunity');
+    await confirmDeletionAfterEvent('/opportunities/rosa', 'opportunity:changed');
+    await screen.findByText('Opportunity deleted');
+    expect(navigationRef.getCurrentRoute().name).not.toBe('OpportunityDetails');
+  });
+
+  test('cannot be added by a member without a contacts permission', async () => {
+    await launchWithFunnel(buildMembership({ role: 'member', permissions: ['funnels'] }));
+    await showDetail('Funnels', 'FunnelDetails', { funnelId: 'weddings' });
+    await pressButton('Actions for Quoted');
+    await screen.findByText('Rename stage');
+    const options = { name: 'Add opportunity', includeHiddenElements: true };
+    expect(screen.queryAllByRole('button', options)).toEqual([]);
   });
 
   test('offers no project to a member without the projects permission', async () => {

@@ -6,6 +6,9 @@ import { Avatar, FormTextField, SelectField } from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
 import { MAX_NAME_LENGTH, type FunnelFormValues } from '../funnel-form';
 
+/** The `defaultOwnerId` option that the API represents as null. */
+const NO_OWNER_OPTION = 'no-owner';
+
 interface FunnelFieldsProps {
   control: Control<FunnelFormValues>;
 }
@@ -37,11 +40,13 @@ export function FunnelFields({ control }: FunnelFieldsProps) {
             <SelectField
               label={t('funnels.editor.owner')}
               hint={t('funnels.editor.ownerHint')}
-              placeholder={t('funnels.editor.noOwner')}
               error={fieldState.error?.message}
-              options={ownerOptions}
-              value={field.value}
-              onChange={field.onChange}
+              options={[
+                ...ownerOptions,
+                { value: NO_OWNER_OPTION, label: t('funnels.editor.noOwner') },
+              ]}
+              value={field.value ?? NO_OWNER_OPTION}
+              onChange={(value) => field.onChange(value === NO_OWNER_OPTION ? null : value)}
             />
           )}
         />

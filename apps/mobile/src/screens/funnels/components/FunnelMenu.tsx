@@ -19,7 +19,10 @@ export function FunnelMenu({ funnel: { id, name, formUrl } }: FunnelMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { goBack } = usePane();
-  const deleteFunnel = useDeleteFunnel(id);
+  const deleteFunnel = useDeleteFunnel(id, () => {
+    if (navigation.isFocused()) goBack();
+    showToast({ message: t('funnels.funnel.deleted', { name }) });
+  });
   const formActions = useLeadFormActions(formUrl);
 
   async function confirmDeletion(): Promise<void> {
@@ -29,13 +32,7 @@ export function FunnelMenu({ funnel: { id, name, formUrl } }: FunnelMenuProps) {
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deleteFunnel.mutate(undefined, {
-      onSuccess: () => {
-        goBack();
-        showToast({ message: t('funnels.funnel.deleted', { name }) });
-      },
-    });
+    if (isConfirmed) deleteFunnel.mutate();
   }
 
   return (

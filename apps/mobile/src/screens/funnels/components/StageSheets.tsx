@@ -10,6 +10,7 @@ import { hasCode } from '../../../api/api-error';
 import { getErrorMessage } from '../../../api/error-messages';
 import { useDeleteStage, useRenameStage } from '../../../api/funnels-api';
 import { ActionSheet, Notice, OptionSheet, TextPromptSheet } from '../../../components';
+import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { requestConfirmation } from '../../../stores/overlay-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
@@ -37,6 +38,7 @@ export function StageSheets({
 }: StageSheetsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const canAddOpportunity = useAccess('contacts');
   const renameStage = useRenameStage(stageId);
   const deleteStage = useDeleteStage(stageId);
   const index = stages.findIndex(({ id }) => id === stageId);
@@ -72,7 +74,7 @@ export function StageSheets({
         isVisible={openSheet === 'menu'}
         onClose={closeSheet}
         actions={[
-          {
+          canAddOpportunity && {
             label: t('funnels.opportunity.add'),
             icon: Plus,
             onPress: () => navigation.navigate('OpportunityEditor', { funnelId, stageId }),

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { chooseImportFile } from '../support/contact-files';
@@ -9,6 +11,14 @@ const CSV_LINES = [
   'Marco Testa,marco@example.com,07700 900102,A friend,14/06/2025,',
   'Elif Polat,elif@example,,Wedding fair,,',
   'Jon Hale,,,,,',
+];
+
+const VCARD_LINES = [
+  'BEGIN:VCARD',
+  'VERSION:3.0',
+  'N:Featherstonehaugh-Cholmondeley;Maximiliana-Alexandrina;;;',
+  'EMAIL:maximiliana-alexandrina.featherstonehaugh@example.com',
+  'END:VCARD',
 ];
 
 test('contact import', async ({ page, owner }) => {
@@ -30,4 +40,14 @@ test('contact import', async ({ page, owner }) => {
   await captureScreen(page, 'import-result');
   await getButton(page, 'Import another file').click();
   await captureScreen(page, 'import-recent');
+
+  const pendingUpload = new Promise<Route>((resolve) =>
+    page.route('**/contact-imports?fileName=*', resolve),
+  );
+  const fileName = 'Maximiliana-Alexandrina Featherstonehaugh-Cholmondeley and others.vcf';
+  await chooseImportFile(page, fileName, Buffer.from(VCARD_LINES.join('\r\n')));
+  await captureScreen(page, 'import-uploading');
+  await (await pendingUpload).continue();
+  await expect(getButton(page, 'Import 1 row')).toBeVisible();
+  await captureScreen(page, 'import-preview-vcard');
 });

@@ -1,3 +1,4 @@
+import { createMember } from '../support/accounts';
 import { getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -6,6 +7,10 @@ test('dashboard', async ({ page, context, demoOwner }) => {
   await openApp(page, demoOwner);
   await expect(getButton(page, /^Open value:/)).toBeVisible();
   await captureScreen(page, 'dashboard');
+  await page.getByRole('heading', { name: 'Leads per week' }).evaluate((heading) => {
+    heading.scrollIntoView();
+  });
+  await captureScreen(page, 'dashboard-chart');
   await page.getByRole('heading', { name: 'Awaiting a reply' }).evaluate((heading) => {
     heading.scrollIntoView();
   });
@@ -36,4 +41,10 @@ test('dashboard while loading, failed and empty', async ({ page, owner }) => {
   await page.unroute(dashboardUrl);
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'dashboard-empty');
+});
+
+test('dashboard of a member without access to any figure', async ({ page, owner }) => {
+  await openApp(page, await createMember(owner, 'Ana Silva', ['settings']));
+  await expect(page.getByText('Nothing to show yet')).toBeVisible();
+  await captureScreen(page, 'dashboard-no-access');
 });

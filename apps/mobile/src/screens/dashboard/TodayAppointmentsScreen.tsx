@@ -14,10 +14,8 @@ import {
   ScreenScrollView,
 } from '../../components';
 import { openSection, useAppNavigation } from '../../navigation/navigation-actions';
-import { formatTimezone } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { AppointmentRow } from '../calendar/components/AppointmentRow';
-import { useCalendarTimezone } from '../calendar/useCalendarTimezone';
+import { useCanBook } from '../calendar/useCanBook';
 
 function renderRow(appointment: Appointment) {
   return <AppointmentRow appointment={appointment} />;
@@ -30,7 +28,7 @@ interface TodayAppointmentsProps {
 function TodayAppointments({ dashboard }: TodayAppointmentsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { timezone } = useCalendarTimezone();
+  const canBook = useCanBook();
   const query = useCountedAppointments(dashboard.todayStartUtc, dashboard.todayEndUtc);
   const countText = t('dashboard.appointments.count', { count: dashboard.appointmentsToday ?? 0 });
   const emptyState = (
@@ -40,19 +38,21 @@ function TodayAppointments({ dashboard }: TodayAppointmentsProps) {
       title={t('dashboard.appointments.none')}
       message={t('dashboard.appointments.emptyMessage')}
     >
-      <Button
-        label={t('dashboard.appointments.book')}
-        icon={Plus}
-        requiresNetwork
-        onPress={() => navigation.navigate('AppointmentEditor')}
-      />
+      {canBook && (
+        <Button
+          label={t('dashboard.appointments.book')}
+          icon={Plus}
+          requiresNetwork
+          onPress={() => navigation.navigate('AppointmentEditor')}
+        />
+      )}
     </EmptyState>
   );
 
   return (
     <Screen
       title={t('dashboard.appointments.label')}
-      subtitle={joinDetails(countText, formatTimezone(timezone))}
+      subtitle={countText}
       actions={
         <IconButton
           icon={CalendarDays}

@@ -25,12 +25,12 @@ import { useAccess } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/route-types';
 import { showToast } from '../../stores/toast-store';
 import { applyServerErrors } from '../../utils/forms';
+import { CHANNELS } from '../conversations/channels';
 import { VideoUploadField } from '../media/VideoUploadField';
 import { TemplateBodyField } from './components/TemplateBodyField';
 import { TemplatePreview } from './components/TemplatePreview';
 import {
   buildTemplateRequest,
-  CHANNELS,
   createTemplateSchema,
   getTemplateFormValues,
   hasContentChanged,

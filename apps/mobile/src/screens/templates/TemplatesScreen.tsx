@@ -22,8 +22,8 @@ import {
 } from '../../components';
 import { useAccess } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation/navigation-actions';
+import { CHANNELS } from '../conversations/channels';
 import { TemplateRow } from './components/TemplateRow';
-import { CHANNELS } from './template-form';
 
 const APPROVAL_FILTERS = [undefined, 'approved', 'pending', 'rejected'] as const;
 
@@ -69,7 +69,7 @@ export function TemplatesScreen() {
   const query = useTemplates({ search, approval, channel });
   const variables = useTemplateOptions().data?.variables;
   const isFiltered = Boolean(search || approval || channel);
-  const hasTemplates = isFiltered || query.isPlaceholderData || Boolean(query.data?.length);
+  const isEmpty = !isFiltered && !query.isPlaceholderData && query.data?.length === 0;
   const openEditor = () => navigation.navigate('TemplateEditor');
   const renderRow = useCallback(
     (template: Template) => (
@@ -95,29 +95,35 @@ export function TemplatesScreen() {
 
   return (
     <Screen title={t('templates.list.title')} subtitle={t('templates.list.subtitle')}>
-      <SearchField
-        placeholder={t('templates.list.search')}
-        onSearch={setSearch}
-        style={styles.search}
-      />
-      <ChipRow>
-        {APPROVAL_FILTERS.map((value) => (
-          <Chip
-            key={value ?? 'all'}
-            label={t(value ? `templates.approval.${value}` : 'templates.list.all')}
-            isSelected={approval === value}
-            onPress={() => setApproval(value)}
+      {!isEmpty && (
+        <>
+          <SearchField
+            placeholder={t('templates.list.search')}
+            onSearch={setSearch}
+            style={styles.search}
           />
-        ))}
-        <ChannelFilter channel={channel} onChange={setChannel} />
-      </ChipRow>
+          <ChipRow>
+            {APPROVAL_FILTERS.map((value) => (
+              <Chip
+                key={value ?? 'all'}
+                label={t(value ? `templates.approval.${value}` : 'templates.list.all')}
+                isSelected={approval === value}
+                onPress={() => setApproval(value)}
+              />
+            ))}
+            <ChannelFilter channel={channel} onChange={setChannel} />
+          </ChipRow>
+        </>
+      )}
       <PagedList
         query={query}
         renderRow={renderRow}
         empty={isFiltered ? <NoResultsState /> : emptyState}
         hasFab={canEdit}
       />
-      {canEdit && hasTemplates && <Fab label={t('templates.list.add')} onPress={openEditor} />}
+      {canEdit && query.data && !isEmpty && (
+        <Fab label={t('templates.list.add')} onPress={openEditor} />
+      )}
     </Screen>
   );
 }

@@ -4,9 +4,8 @@ import { z } from 'zod/mini';
 import { i18n } from '../../i18n';
 import { pickChangedFields } from '../../utils/forms';
 import { requiredTextSchema } from '../../utils/schemas';
+import { CHANNELS } from '../conversations/channels';
 import { countCharacters, parseBody } from './template-body';
-
-export const CHANNELS = ['chat', 'sms', 'email'] as const satisfies Template['channel'][];
 
 const templateFieldsSchema = z.object({
   channel: z.enum(CHANNELS),

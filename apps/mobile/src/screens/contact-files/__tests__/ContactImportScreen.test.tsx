@@ -59,6 +59,14 @@ test('uploads with the workspace header and an encoded file name', async () => {
   });
 });
 
+test('uploads a picked vCard file', async () => {
+  const file = { ...FILE, name: 'Contacts.vcf', mime: 'text/vcard' };
+  files.pickDocument.mockResolvedValue({ status: 'picked', file });
+  await pressControl('Choose a file');
+  await screen.findByText('Check the columns');
+  expect(files.upload.mock.calls[0][0]).toMatchObject({ file, method: 'POST' });
+});
+
 test('refuses a file over 20 MB without uploading it', async () => {
   const file = { ...FILE, sizeBytes: 20 * 1024 * 1024 + 1 };
   files.pickDocument.mockResolvedValue({ status: 'picked', file });

@@ -15,7 +15,9 @@ interface ColumnMappingListProps {
 
 export function ColumnMappingList({ columns, customFields, onChange }: ColumnMappingListProps) {
   const { t } = useTranslation();
+  // The column outlives `isSheetOpen`, so the sheet keeps its title while it animates out.
   const [editedColumn, setEditedColumn] = useState<ImportColumn>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   // An Outlook export has about 90 columns, most of them empty.
   const filledColumns = columns.filter(({ samples }) => samples.length > 0);
   const emptyCount = columns.length - filledColumns.length;
@@ -62,7 +64,10 @@ export function ColumnMappingList({ columns, customFields, onChange }: ColumnMap
                 />
               </View>
             }
-            onPress={() => setEditedColumn(column)}
+            onPress={() => {
+              setEditedColumn(column);
+              setIsSheetOpen(true);
+            }}
           />
         ))}
       </RowGroup>
@@ -77,9 +82,9 @@ export function ColumnMappingList({ columns, customFields, onChange }: ColumnMap
         })}
         options={options}
         value={editedColumn && getTargetValue(editedColumn)}
-        isVisible={editedColumn !== undefined}
+        isVisible={isSheetOpen}
         onSelect={changeTarget}
-        onClose={() => setEditedColumn(undefined)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </Section>
   );

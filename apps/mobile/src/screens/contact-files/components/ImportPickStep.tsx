@@ -13,20 +13,21 @@ import {
   IconTile,
   ListRow,
   ProgressBar,
+  type ButtonProps,
 } from '../../../components';
 import { usePlatformServices } from '../../../services/platform-services';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { useImportUpload } from '../useImportUpload';
 import { RecentImports } from './RecentImports';
 
-interface UploadCardProps {
+interface ImportFileCardProps {
   fileName: string;
   sentFraction: number;
   hasFailed: boolean;
-  action?: { label: string; onPress(): void };
+  action?: Pick<ButtonProps, 'label' | 'requiresNetwork' | 'onPress'>;
 }
 
-function UploadCard({ fileName, sentFraction, hasFailed, action }: UploadCardProps) {
+function ImportFileCard({ fileName, sentFraction, hasFailed, action }: ImportFileCardProps) {
   const { t } = useTranslation();
   const progressText =
     sentFraction < 1
@@ -71,10 +72,14 @@ export function ImportPickStep({ onOpenImport }: ImportPickStepProps) {
     }
   }
 
-  function getUploadAction(): UploadCardProps['action'] {
+  function getUploadAction(): ImportFileCardProps['action'] {
     if (isUploading) return { label: t('common.actions.cancel'), onPress: cancelUpload };
     if (!file || !canRetry) return undefined;
-    return { label: t('common.actions.retry'), onPress: () => uploadFile(file) };
+    return {
+      label: t('common.actions.retry'),
+      requiresNetwork: true,
+      onPress: () => uploadFile(file),
+    };
   }
 
   return (
@@ -89,7 +94,7 @@ export function ImportPickStep({ onOpenImport }: ImportPickStepProps) {
       }}
     >
       {file && (
-        <UploadCard
+        <ImportFileCard
           fileName={file.name}
           sentFraction={sentFraction}
           hasFailed={errorMessage !== undefined}

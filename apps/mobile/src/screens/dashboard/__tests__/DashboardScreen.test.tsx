@@ -74,6 +74,14 @@ test('lists the appointments of the workspace day, without cancelled and busy on
   });
 });
 
+test('offers no booking to a member without a contacts permission', async () => {
+  await showDashboard({}, buildMembership({ role: 'member', permissions: ['calendar'] }));
+  server.onGet('/appointments').reply(200, buildPage([]));
+  await pressButton(/^Appointments today/);
+  await screen.findByText(/booked for today appear here/);
+  expect(screen.queryByText('Book an appointment')).toBeNull();
+});
+
 test('leaves archived projects out of the total', async () => {
   await showDashboard();
   expect(await screen.findByText('5 on the board')).toBeOnTheScreen();

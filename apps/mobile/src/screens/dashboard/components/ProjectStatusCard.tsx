@@ -39,7 +39,7 @@ export function ProjectStatusCard({ counts }: ProjectStatusCardProps) {
           ))}
       </View>
       <View style={styles.legend}>
-        <Grid columnCount={2} columnGap={spacing.gutter}>
+        <Grid columnCount={2} columnGap={spacing.xxl}>
           {entries.map(({ status, count, tone, label }) => (
             <Touchable
               key={status}

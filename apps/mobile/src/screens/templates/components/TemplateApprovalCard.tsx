@@ -22,7 +22,7 @@ export function TemplateApprovalCard({ template, onReject }: TemplateApprovalCar
   const { name, approval, rejectionReason } = template;
   const pendingKey = isOwner ? 'pendingForOwner' : 'pendingForMember';
 
-  function approve(): void {
+  function submitApproval(): void {
     approveTemplate.mutate(template, {
       onSuccess: () => showToast({ message: t('templates.details.approvedToast', { name }) }),
     });
@@ -31,8 +31,8 @@ export function TemplateApprovalCard({ template, onReject }: TemplateApprovalCar
   return (
     <Card testID="template-approval" style={styles.card}>
       <View style={styles.summary}>
-        <View style={styles.row}>
-          <AppText variant="heading" style={styles.fill}>
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="heading" style={styles.name}>
             {name}
           </AppText>
           <TemplateApprovalPill approval={approval} />
@@ -61,7 +61,7 @@ export function TemplateApprovalCard({ template, onReject }: TemplateApprovalCar
             variant={approval === 'pending' ? 'primary' : 'secondary'}
             isLoading={approveTemplate.isPending}
             requiresNetwork
-            onPress={approve}
+            onPress={submitApproval}
             style={styles.button}
           />
         </View>
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  fill: { flex: 1 },
+  // The pill wraps below a name that needs the whole width.
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   button: { flexGrow: 1 },
 });

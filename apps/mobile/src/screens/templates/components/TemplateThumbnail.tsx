@@ -1,19 +1,13 @@
 import type { Template } from '@slatebook/contracts';
 import { radii, tones } from '@slatebook/design-tokens';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components';
+import { CHANNEL_ICONS } from '../../conversations/channels';
 import { THUMBNAIL_ASPECT_RATIO, VideoThumbnail } from '../../media/VideoThumbnail';
 
 const THUMBNAIL_WIDTH = 60;
-const CHANNEL_APPEARANCES = {
-  chat: { icon: MessageCircle, tone: tones.blue },
-  sms: { icon: Smartphone, tone: tones.teal },
-  email: { icon: Mail, tone: tones.violet },
-};
+const CHANNEL_TONES = { chat: tones.blue, sms: tones.teal, email: tones.violet };
 
 interface TemplateThumbnailProps {
   template: Pick<Template, 'channel' | 'media'>;
@@ -22,10 +16,10 @@ interface TemplateThumbnailProps {
 /** The poster of the template's video, or its channel's icon at the same size. */
 export function TemplateThumbnail({ template: { channel, media } }: TemplateThumbnailProps) {
   if (media) return <VideoThumbnail asset={media} width={THUMBNAIL_WIDTH} />;
-  const { icon, tone } = CHANNEL_APPEARANCES[channel];
+  const tone = CHANNEL_TONES[channel];
   return (
     <View style={[styles.tile, { backgroundColor: tone.tint }]}>
-      <Icon icon={icon} color={tone.text} />
+      <Icon icon={CHANNEL_ICONS[channel]} color={tone.text} />
     </View>
   );
 }

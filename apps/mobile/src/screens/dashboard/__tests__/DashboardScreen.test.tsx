@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { launchSignedInApp } from '../../../__tests__/support/render-app';
 import {
@@ -7,6 +7,7 @@ import {
   createTestServer,
 } from '../../../__tests__/support/test-server';
 import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { navigationRef } from '../../../navigation/navigation-actions';
 
 const DASHBOARD = {
@@ -41,11 +42,6 @@ async function showDashboard(overrides = {}, membership = buildMembership()) {
   server = createTestServer(membership);
   serveDashboard(overrides);
   await launchSignedInApp({ membership });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test.each([

@@ -8,6 +8,7 @@ import {
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { navigationRef } from '../../../navigation/navigation-actions';
 import { buildContact } from '../../contacts/__tests__/contact-fixtures';
 
@@ -60,10 +61,6 @@ function launchWithFunnel(membership = buildMembership()) {
   server.onGet('/funnels/weddings/board').reply(200, BOARD);
   server.onGet('/opportunities/rosa').reply(200, OPPORTUNITY);
   return launchSignedInApp({ membership });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getStageNames() {

@@ -8,6 +8,7 @@ import {
 } from '../../../__tests__/support/render-app';
 import { createTestServer, getRequestBodies } from '../../../__tests__/support/test-server';
 import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { buildTemplate, TEMPLATE_OPTIONS } from '../../templates/__tests__/template-fixtures';
 import { MAX_VIDEO_BYTES } from '../video-upload';
 import { buildMediaAsset } from './media-fixtures';
@@ -27,11 +28,6 @@ beforeEach(async () => {
   server.onGet('/templates/variables').reply(200, TEMPLATE_OPTIONS);
   services = await launchSignedInApp();
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 describe('upload', () => {
   let transfer;

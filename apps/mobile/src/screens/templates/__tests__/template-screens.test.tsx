@@ -7,6 +7,7 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { buildTemplate, TEMPLATE_OPTIONS } from './template-fixtures';
 
 const TEMPLATE_PATH = '/templates/template-1';
@@ -19,10 +20,6 @@ async function launchWithTemplate(overrides, membership) {
   server.onGet(TEMPLATE_PATH).reply(200, buildTemplate(overrides));
   await launchSignedInApp({ membership });
   return server;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('inserts a variable at the cursor and previews its example value', async () => {

@@ -11,6 +11,7 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { pressButton } from '../../../__tests__/support/user-actions';
 
 const WORKFLOW_PATH = '/workflows/workflow-1';
 const tagStep = { type: 'add_tag', tag: 'wedding' };
@@ -32,10 +33,6 @@ async function openWorkflow(steps, membership) {
   await launchSignedInApp({ membership });
   await showEditor('WorkflowEditor', { workflowId: workflow.id });
   return server;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function expectSaveRequest(server, expected) {

@@ -100,10 +100,10 @@ export function DashboardScreen() {
   const [width, setWidth] = useState<number>();
   const hasTwoPanels = width === undefined ? isWide : width >= 2 * MIN_PANEL_WIDTH + spacing.md;
   const panelCount = hasTwoPanels ? 2 : 1;
-  const titleKey =
-    query.data?.hasContacts === false
-      ? 'dashboard.welcome'
-      : (`dashboard.greeting.${getDayPeriod(Date.now(), timezone)}` as const);
+  const hasNoContacts = query.data?.hasContacts === false;
+  const titleKey = hasNoContacts
+    ? 'dashboard.welcome'
+    : (`dashboard.greeting.${getDayPeriod(Date.now(), timezone)}` as const);
   const today = getDateKey(Date.now(), workspace.timezone);
 
   return (
@@ -112,7 +112,7 @@ export function DashboardScreen() {
       subtitle={joinDetails(workspace.name, formatDate(today, 'medium'))}
       actions={<NotificationsButton />}
     >
-      <ScreenScrollView isFullWidth onRefresh={query.refetch}>
+      <ScreenScrollView isFullWidth={!hasNoContacts} onRefresh={query.refetch}>
         <PasskeyOffer />
         <View
           style={styles.content}

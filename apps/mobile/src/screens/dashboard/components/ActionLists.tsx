@@ -123,8 +123,8 @@ export function ActionLists({ dashboard, columnCount }: ActionListsProps) {
 }
 
 const styles = StyleSheet.create({
-  // Aligns the label with the card's edge, and keeps headers with and without it equally tall.
-  seeAll: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  // Aligns the label with the rows' content, and keeps headers with and without it equally tall.
+  seeAll: { marginVertical: -spacing.sm, marginRight: spacing.xs },
   column: { gap: spacing.md },
   emptyRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   emptyText: { flex: 1 },

@@ -24,8 +24,9 @@ export function OpportunitySummary({ opportunity }: OpportunitySummaryProps) {
   const isOnline = useIsOnline();
   const { id, status, stageId, stageName, eventDate } = opportunity;
   const isOpen = status === 'open';
-  const stages = useFunnel(opportunity.funnelId).data?.stages ?? [{ id: stageId, name: stageName }];
-  const stageIndex = stages.findIndex((stage) => stage.id === stageId);
+  const { data: funnel } = useFunnel(opportunity.funnelId);
+  const stages = funnel?.stages ?? [{ id: stageId, name: stageName }];
+  const stageIndex = funnel?.stages.findIndex((stage) => stage.id === stageId) ?? -1;
   const saveOpportunity = useSaveOpportunity(id);
   const facts = [
     { label: t('funnels.opportunity.value'), value: formatMoney(opportunity.valueMinor) },

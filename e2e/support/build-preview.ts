@@ -1,12 +1,17 @@
+import type { FullConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
 import { e2eStack, ROOT_DIRECTORY } from '../../dev/scripts/environment';
 
-/** A development build, so that React's warnings reach the console, where tests fail on them. */
-export default function buildPreview(): void {
-  execFileSync('vite', ['build', 'dev/preview', '--mode', 'development', '--logLevel', 'error'], {
+/**
+ * Builds in `metadata.buildMode`. The default is a development build, so that React's warnings
+ * reach the console, where tests fail on them.
+ */
+export default function buildPreview({ metadata }: FullConfig): void {
+  const mode: string = metadata.buildMode ?? 'development';
+  execFileSync('vite', ['build', 'dev/preview', '--mode', mode, '--logLevel', 'error'], {
     cwd: ROOT_DIRECTORY,
-    env: { ...e2eStack.environment, NODE_ENV: 'development' },
+    env: { ...e2eStack.environment, NODE_ENV: mode },
     stdio: 'inherit',
   });
 }

@@ -2,7 +2,7 @@ import type { Contact } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,7 @@ import {
   SearchField,
   Sheet,
 } from '../../../components';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useAccess } from '../../../hooks/useMembership';
 import { useContactForm } from '../useContactForm';
 import { ContactBasicFields } from './ContactBasicFields';
@@ -71,16 +72,26 @@ function SearchStep({ onSelect, onSwitchStep }: PickerStepProps) {
   );
 }
 
+interface CreateStepProps extends PickerStepProps {
+  newContactType?: Contact['type'];
+  onUnsavedInputChange(hasUnsavedInput: boolean): void;
+}
+
 function CreateStep({
   newContactType,
+  onUnsavedInputChange,
   onSelect,
   onSwitchStep,
-}: PickerStepProps & { newContactType?: Contact['type'] }) {
+}: CreateStepProps) {
   const { t } = useTranslation();
-  const { form, fieldsQuery, setFieldUploading, errorMessage, buildSubmitProps } = useContactForm(
-    { type: newContactType },
-    onSelect,
-  );
+  const { form, fieldsQuery, setFieldUploading, hasUnsavedInput, errorMessage, buildSubmitProps } =
+    useContactForm({ type: newContactType }, onSelect);
+
+  useEffect(() => {
+    onUnsavedInputChange(hasUnsavedInput);
+    return () => onUnsavedInputChange(false);
+  }, [hasUnsavedInput, onUnsavedInputChange]);
+
   return (
     <FormScrollView>
       <ContactBasicFields form={form} />
@@ -110,20 +121,36 @@ export interface ContactPickerSheetProps {
 export function ContactPickerSheet({
   newContactType,
   onSelect,
+  onClose,
   ...sheetProps
 }: ContactPickerSheetProps) {
   const [isCreating, setIsCreating] = useState(false);
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+
+  async function runAfterDiscard(action: () => void): Promise<void> {
+    if (!hasUnsavedInput || (await confirmDiscard())) action();
+  }
+
   const stepProps: PickerStepProps = {
     onSelect: (contact) => {
-      sheetProps.onClose();
+      onClose();
       onSelect(contact);
     },
-    onSwitchStep: () => setIsCreating(!isCreating),
+    onSwitchStep: () => void runAfterDiscard(() => setIsCreating(!isCreating)),
   };
   return (
-    <Sheet hasOwnScroll onHidden={() => setIsCreating(false)} {...sheetProps}>
+    <Sheet
+      hasOwnScroll
+      onClose={() => void runAfterDiscard(onClose)}
+      onHidden={() => setIsCreating(false)}
+      {...sheetProps}
+    >
       {isCreating ? (
-        <CreateStep newContactType={newContactType} {...stepProps} />
+        <CreateStep
+          newContactType={newContactType}
+          onUnsavedInputChange={setHasUnsavedInput}
+          {...stepProps}
+        />
       ) : (
         <SearchStep {...stepProps} />
       )}

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedInApp, showSection } from '../../../__tests__/support/render-app';
+import { launchSignedInApp, showDetail, showSection } from '../../../__tests__/support/render-app';
 import { buildPage, createTestServer } from '../../../__tests__/support/test-server';
 import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { buildContact } from '../../contacts/__tests__/contact-fixtures';
 import { buildConversation, buildMessage } from './conversation-fixtures';
 
 let server;
@@ -42,4 +43,27 @@ test('the awaitingReply param replaces the current search', async () => {
     expect(getLatestFilters()).toMatchObject({ search: '', awaitingReply: true }),
   );
   expect(screen.getByLabelText('Search conversations')).toHaveDisplayValue('');
+});
+
+test('Message on a contact opens their thread', async () => {
+  const contact = buildContact();
+  const conversation = buildConversation();
+  server.onGet(`/contacts/${contact.id}`).reply(200, { ...contact, videos: [] });
+  server.onPost('/conversations', { contactId: contact.id }).reply(200, conversation);
+  server.onGet(`/conversations/${conversation.id}`).reply(200, conversation);
+  server
+    .onGet(`/conversations/${conversation.id}/messages`)
+    .reply(200, buildPage([buildMessage({ body: 'See you at the barn' })]));
+  await showDetail('Contacts', 'ContactDetails', { contactId: contact.id });
+  fireEvent.press(await screen.findByRole('button', { name: 'Message' }));
+  expect(await screen.findByText('See you at the barn')).toBeOnTheScreen();
+});
+
+test('closing the picker asks before it discards a typed contact', async () => {
+  await showSection('Conversations');
+  fireEvent.press(screen.getByRole('button', { name: 'New conversation' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'New contact' }));
+  fireEvent.changeText(screen.getByLabelText('First name'), 'Noor');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });

@@ -8,6 +8,8 @@ import {
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { pressButton } from '../../../__tests__/support/user-actions';
+import { buildService } from '../../calendar/__tests__/calendar-fixtures';
 import {
   buildConversation,
   buildMessage,
@@ -168,6 +170,46 @@ test('shows an unapproved template without letting it be sent', async () => {
   expect(getButton('Send to Amara')).toBeDisabled();
 });
 
+test('fills a template from the chosen appointment', async () => {
+  await openThread();
+  const appointmentChoices = ['Consultation', 'Shoot'].map((serviceName) => ({
+    id: `appointment-${serviceName}`,
+    serviceName,
+    startUtc: '2037-06-12T09:00:00Z',
+    timezone: 'Europe/London',
+  }));
+  const listed = buildPreview({ appointmentChoices, missingVariables: ['appointment_time'] });
+  const chosen = { ...listed, appointmentId: 'appointment-Shoot', missingVariables: [] };
+  server.onGet('/templates/previews').reply(200, buildPage([listed]));
+  server.onPost('/templates/template-1/preview').reply(200, chosen);
+  server.onPost(MESSAGES_PATH).reply(201, buildMessage());
+  await pressButton('Choose a template');
+  await pressButton(/^Appointment/);
+  fireEvent.press(await screen.findByRole('radio', { name: /^Shoot/ }));
+  await waitFor(() => expect(getButton('Send to Amara')).toBeEnabled());
+  await pressButton('Send to Amara');
+  expect(getSentRequests()).toMatchObject([{ appointmentId: 'appointment-Shoot' }]);
+});
+
+test('Copy link copies the chat link', async () => {
+  const services = await openThread();
+  const url = 'https://api.test/chat/key';
+  server.onGet(`${PATH}/chat-link`).reply(200, { url, isMuted: false, noticeChannel: 'email' });
+  await pressButton(/conversation options$/);
+  await pressButton(/^Chat link/);
+  await pressButton('Copy link');
+  expect(services.sharing.copyText).toHaveBeenCalledWith(url);
+});
+
+test('Book opens the appointment editor with the contact', async () => {
+  await openThread();
+  server.onGet('/services').reply(200, buildPage([buildService()]));
+  server.onGet('/resources').reply(200, buildPage([]));
+  server.onGet('/contacts/contact-amara').reply(200, buildConversation().contact);
+  await pressButton('Book');
+  expect(await screen.findByRole('button', { name: 'Contact: Amara Nwosu' })).toBeOnTheScreen();
+});
+
 test('marks the conversation read through the newest message', async () => {
   const messages = [buildMessage({ id: 'newest', direction: 'in' }), buildMessage()];
   await openThread({ conversation: { unreadCount: 1 }, messages });
@@ -186,7 +228,7 @@ test('clears the awaiting-reply state without a message', async () => {
 
 test('Call opens the dialer', async () => {
   const services = await openThread();
-  await act(async () => fireEvent.press(getButton('Call')));
+  await pressButton('Call');
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:+447700900123');
 });
 

@@ -10,7 +10,7 @@ import { useChatLink, useResetChatLink } from '../../../api/conversations-api';
 import { AppText, Button, CardSkeleton, Notice, QueryView, Sheet } from '../../../components';
 import { usePlatformServices } from '../../../services/platform-services';
 import { requestConfirmation } from '../../../stores/overlay-store';
-import { showToast } from '../../../stores/toast-store';
+import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { getShortName } from '../channels';
 
 interface NoticeStatusProps {
@@ -48,8 +48,9 @@ export function ChatLinkSheet({ conversation, isVisible, onClose }: ChatLinkShee
   const isLinkStale = query.isFetching || resetLink.isPending;
 
   function shareChosenUrl(): void {
-    if (urlToShareRef.current) void sharing.shareText(urlToShareRef.current);
+    const url = urlToShareRef.current;
     urlToShareRef.current = null;
+    if (url) sharing.shareText(url).catch(() => showErrorToast(t('contacts.details.shareFailed')));
   }
 
   async function confirmReset(): Promise<void> {

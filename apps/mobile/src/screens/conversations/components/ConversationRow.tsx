@@ -46,13 +46,14 @@ function usePreview({ id, lastMessage, unreadCount }: Conversation): Preview {
     return { text: joinDetails(title, detail), icon };
   }
   if (!lastMessage?.channel) return { text: t('conversations.list.noMessages') };
-  const { channel, status, hasMedia, subject, body } = lastMessage;
+  const { channel, direction, status, hasMedia, subject, body } = lastMessage;
   const isFailed = status === 'failed';
   return {
     text: joinDetails(
       isFailed && t('conversations.status.failed'),
       hasMedia && t('conversations.list.video'),
-      subject,
+      // An outbound subject is often the generated one, which would hide the body.
+      direction === 'in' && subject,
       body,
     ),
     icon: CHANNEL_ICONS[channel],

@@ -1,5 +1,6 @@
 import type { Activity, Message } from '@slatebook/contracts';
 import { colors, spacing } from '@slatebook/design-tokens';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -80,6 +81,11 @@ function DeliveryFailure({ message }: StoredEntryProps) {
   );
 }
 
+/** The query shares structure by index, so a new message changes the identity of all older ones. */
+function hasEqualMessage(previous: StoredEntryProps, next: StoredEntryProps): boolean {
+  return replaceEqualDeep(previous.message, next.message) === previous.message;
+}
+
 const StoredEntry = memo(function StoredEntry({ message }: StoredEntryProps) {
   const member = useMembership();
   const { activity, direction, status, senderId, senderName } = message;
@@ -93,7 +99,7 @@ const StoredEntry = memo(function StoredEntry({ message }: StoredEntryProps) {
       {status === 'failed' && <DeliveryFailure message={message} />}
     </MessageBubble>
   );
-});
+}, hasEqualMessage);
 
 interface OutboxEntryProps {
   conversationId: string;

@@ -63,3 +63,7 @@ export function saveCall(queue: CallQueue, call: QueuedCall): Promise<void> {
 export function removeCall(queue: CallQueue, call: QueuedCall): Promise<void> {
   return updateCalls(queue, (calls) => omitCall(calls, call));
 }
+
+export function removeAllCalls(queue: CallQueue): Promise<void> {
+  return updateCalls(queue, () => []);
+}

@@ -3,9 +3,10 @@ import type { Contact } from '@slatebook/contracts';
 import { useWorkflows } from '../../api/workflows-api';
 import { useMembership } from '../../hooks/useMembership';
 import { i18n } from '../../i18n';
+import { navigationRef } from '../../navigation/navigation-actions';
 import { usePlatformServices } from '../../services/platform-services';
 import { usePreference } from '../../stores/preference-store';
-import { showErrorToast } from '../../stores/toast-store';
+import { showToast } from '../../stores/toast-store';
 import { createIdempotencyKey } from '../../utils/idempotency';
 
 export type CallContact = Pick<Contact, 'id' | 'fullName' | 'phone'>;
@@ -32,6 +33,16 @@ export function createActiveCall({ id, fullName, phone }: CallContact): ActiveCa
   };
 }
 
+function offerToAddPhone({ id, fullName }: CallContact): void {
+  showToast({
+    message: i18n.t('calls.noPhone', { name: fullName }),
+    action: {
+      label: i18n.t('calls.addPhone'),
+      onPress: () => navigationRef.navigate('ContactEditor', { contactId: id }),
+    },
+  });
+}
+
 /**
  * Opens the dialer, then the call sheet behind it. The sheet does not wait for a foreground event:
  * the iOS call prompt and a device without a dialer never send the app to the background.
@@ -42,7 +53,7 @@ export function useStartCall(): (contact: CallContact) => void {
   // Caches the workflows, so that the sheet can offer them if the connection drops.
   useWorkflows();
   return (contact) => {
-    if (!contact.phone) return showErrorToast(i18n.t('calls.noPhone', { name: contact.fullName }));
+    if (!contact.phone) return offerToAddPhone(contact);
     const call = createActiveCall(contact);
     links.openUrl(`tel:${contact.phone}`).then(
       () => setActiveCall(call),

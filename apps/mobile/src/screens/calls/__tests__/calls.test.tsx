@@ -13,6 +13,7 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { useCallQueueStore } from '../../../stores/call-queue-store';
 import { buildActivity, buildContact } from '../../contacts/__tests__/contact-fixtures';
 import { REPLAY_INTERVAL_MS } from '../CallHost';
@@ -42,11 +43,6 @@ async function terminateWithQueue() {
   await terminateApp();
   useCallQueueStore.setState({}, true);
   useSeenRefusalStore.setState({ seenKeys: [] });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function submitSheet() {
@@ -178,4 +174,17 @@ test('keeps the sheet open when the call cannot be stored', async () => {
   await submitSheet();
   expect(screen.getByText(/couldn’t be saved on this device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Try after six');
+});
+
+test('deleting the account removes its unsent calls from the device', async () => {
+  server.onPost(callsPath).timeout();
+  server.onGet('/me/deletion-preview').reply(200, { deletedWorkspaces: [], leftWorkspaces: [] });
+  server.onPost('/me/delete').reply(204);
+  const getStoredText = () => [...services.storage.values.values()].join();
+  await logCall();
+  expect(getStoredText()).toContain('Try after six');
+  await showDetail('Settings', 'DeleteAccount');
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+  await waitFor(() => expect(getStoredText()).not.toContain('Try after six'));
 });

@@ -6,6 +6,8 @@ import {
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
+import { emitServerEvent } from '../../../__tests__/support/test-socket';
+import { pressButton } from '../../../__tests__/support/user-actions';
 import { UNDO_DURATION_MS } from '../useContactDeletion';
 import { buildActivity, buildContact, buildDeletionSummary } from './contact-fixtures';
 
@@ -27,11 +29,6 @@ beforeEach(async () => {
   await showSection('Contacts');
   await screen.findByText('Amara Nwosu');
 });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function waitForListParams(expectedParams) {
   const listRequests = () => server.history.get.filter(({ url }) => url === '/contacts');
@@ -76,6 +73,29 @@ test('a listed contact can be called offline before its details were fetched', a
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:+447700900123');
 });
 
+test('Call offers to add a missing phone number', async () => {
+  server.onGet(contactPath).reply(200, { ...contact, phone: '', videos: [] });
+  await pressButton(/Amara Nwosu/);
+  await waitFor(() => expect(screen.queryByText('+44 7700 900123')).toBeNull());
+  await pressButton('Call');
+  await pressButton('Add one');
+  expect(await screen.findByRole('button', { name: 'Save contact' })).toBeOnTheScreen();
+});
+
+test('the end of the list loads the next page', async () => {
+  const nextContact = buildContact({ id: 'contact-noor', fullName: 'Noor Haddad' });
+  server
+    .onGet('/contacts')
+    .reply(({ params }) => [
+      200,
+      { ...(params.cursor ? buildPage([nextContact]) : buildPage([contact], 'page-2')), total: 2 },
+    ]);
+  emitServerEvent('contact:changed');
+  await screen.findByText('2 people');
+  fireEvent(screen.getByText('Amara Nwosu'), 'endReached');
+  expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
+});
+
 test('offers Undo for 10 seconds', async () => {
   await deleteContact();
   await act(() => jest.advanceTimersByTimeAsync(UNDO_DURATION_MS - 1000));
@@ -103,6 +123,14 @@ async function openTimeline(activities) {
   await pressButton(/Amara Nwosu/);
   fireEvent.press(await screen.findByRole('tab', { name: 'Activity' }));
 }
+
+test('Show older loads the next page of the timeline', async () => {
+  const olderNote = buildActivity({ id: 'activity-2', body: 'Met at the fair' });
+  server.onGet(`${contactPath}/activities`).replyOnce(200, buildPage([buildActivity()], 'page-2'));
+  await openTimeline([olderNote]);
+  await pressButton('Show older');
+  expect(await screen.findByText('Met at the fair')).toBeOnTheScreen();
+});
 
 test('adds a note', async () => {
   server.onPost(`${contactPath}/notes`).reply(201, buildActivity());

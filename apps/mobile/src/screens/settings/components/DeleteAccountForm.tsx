@@ -21,6 +21,7 @@ import { i18n } from '../../../i18n';
 import { requestConfirmation } from '../../../stores/overlay-store';
 import { showToast } from '../../../stores/toast-store';
 import { joinDetails } from '../../../utils/text';
+import { useClearCallQueues } from '../../calls/useCallQueue';
 
 function describeWorkspace({
   contactCount,
@@ -42,6 +43,7 @@ interface DeletionConfirmationProps {
 function DeletionConfirmation({ preview, onFailure }: DeletionConfirmationProps) {
   const { t } = useTranslation();
   const deleteAccount = useDeleteAccount();
+  const clearCallQueues = useClearCallQueues();
   const [confirmations, setConfirmations] = useState<Record<string, boolean>>({});
   const { deletedWorkspaces, leftWorkspaces } = preview;
   const workspaceIds = deletedWorkspaces.map(({ id }) => id);
@@ -56,9 +58,10 @@ function DeletionConfirmation({ preview, onFailure }: DeletionConfirmationProps)
     });
     if (!isConfirmed) return;
     // The callbacks of `mutate` would not run: signing out unmounts this component.
-    await deleteAccount
-      .mutateAsync(workspaceIds)
-      .then(() => showToast({ message: t('settings.deletion.done') }), onFailure);
+    await deleteAccount.mutateAsync(workspaceIds).then(() => {
+      clearCallQueues();
+      showToast({ message: t('settings.deletion.done') });
+    }, onFailure);
   }
 
   return (

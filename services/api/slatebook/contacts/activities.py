@@ -5,9 +5,11 @@ from django.db import transaction
 from slatebook.contacts.models import Activity, Contact
 from slatebook.contacts.signals import activity_recorded
 from slatebook.realtime.events import publish_event
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member
 
 
+@retry_on_deadlock
 @transaction.atomic(savepoint=False)
 def record_activity(
     *, contact: Contact, kind: Activity.Kind, actor: Member | None, **fields: Any

@@ -1,7 +1,9 @@
 """The locks that serialize one kind of write within a workspace, and the retry of deadlocks."""
 
+import time
 from collections.abc import Callable
 from functools import wraps
+from random import SystemRandom
 from typing import ParamSpec, TypeVar
 from uuid import UUID
 
@@ -14,7 +16,8 @@ Params = ParamSpec("Params")
 Result = TypeVar("Result")
 
 MYSQL_DEADLOCK_ERROR = 1213
-MAX_DEADLOCK_RETRY_COUNT = 3
+MAX_DEADLOCK_RETRY_COUNT = 5
+MAX_DEADLOCK_RETRY_DELAY_SECONDS = 0.1
 
 
 def lock_workspace(workspace_id: UUID, scope: LockScope) -> None:
@@ -65,6 +68,8 @@ def retry_on_deadlock(function: Callable[Params, Result]) -> Callable[Params, Re
             except OperationalError as error:
                 if error.args[0] != MYSQL_DEADLOCK_ERROR or connection.in_atomic_block:
                     raise
+            # The jitter keeps several rolled-back transactions from colliding again.
+            time.sleep(SystemRandom().uniform(0, MAX_DEADLOCK_RETRY_DELAY_SECONDS))
         return function(*args, **kwargs)
 
     return call_with_retries

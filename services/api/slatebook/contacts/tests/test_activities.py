@@ -1,11 +1,13 @@
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
 
 import pytest
-from django.db import connection
+from django.db import OperationalError, connection
 from django.utils import timezone
 
 from slatebook.contacts.calls import log_call
 from slatebook.contacts.models import Activity
+from slatebook.contacts.signals import activity_recorded
 from slatebook.contacts.tests.factories import create_note, create_owned_contact
 from slatebook.core.tests.api_client import (
     count_queries,
@@ -14,6 +16,7 @@ from slatebook.core.tests.api_client import (
     get_result_ids,
 )
 from slatebook.workflows.models import Workflow, WorkflowRun
+from slatebook.workspaces.locking import MYSQL_DEADLOCK_ERROR
 
 
 @pytest.fixture
@@ -119,3 +122,12 @@ def test_timeline_has_a_constant_query_count(owner_client, owner, contact):
     for _ in range(3):
         create_note(owner, contact)
     assert count_queries(owner_client, f"/contacts/{contact.id}/activities") == 4
+
+
+@pytest.mark.django_db(transaction=True)
+def test_note_is_saved_once_after_a_deadlock(owner, owner_client):
+    contact = create_owned_contact(owner)
+    deadlock = OperationalError(MYSQL_DEADLOCK_ERROR, "Deadlock found")
+    with patch.object(activity_recorded, "send", side_effect=[deadlock, []]):
+        owner_client.post(f"/contacts/{contact.id}/notes", {"body": "Barn venue"})
+    assert contact.activities.get().body == "Barn venue"

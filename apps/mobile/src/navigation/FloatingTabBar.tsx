@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { colors, radii, shadows, spacing } from '@slatebook/design-tokens';
+import { colors, radii, shadows, sizes, spacing } from '@slatebook/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, CountBadge, Icon, Touchable } from '../components';
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   item: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,

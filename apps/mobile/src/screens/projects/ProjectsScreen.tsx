@@ -59,7 +59,7 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
   const board = query.data;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const showsFilters = isWide || isSearchOpen || hasFilters;
-  const emptyState = hasFilters ? <NoResultsState /> : <NoProjectsState />;
+  const emptyState = hasFilters || board?.count ? <NoResultsState /> : <NoProjectsState />;
   const createProps = {
     icon: Plus,
     label: t('projects.new'),

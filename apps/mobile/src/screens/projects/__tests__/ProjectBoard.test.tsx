@@ -209,7 +209,7 @@ test('a link to overdue projects replaces the filters and lists them by due date
   await showSection('Projects', { overdue: true });
   await screen.findByText('3 days overdue');
   const { params } = server.history.get.findLast(({ url }) => url === '/projects');
-  expect(params).toEqual({ overdue: true, ordering: 'dueDate' });
+  expect(params).toEqual({ overdue: true, openOnly: true, ordering: 'dueDate' });
 });
 
 test('resizing across a breakpoint keeps the open project and its unsaved input', async () => {

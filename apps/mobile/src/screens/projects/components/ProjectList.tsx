@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { BoardFilters } from '../../../api/board-api';
 import { useProjects } from '../../../api/projects-api';
-import { Chip, ChipRow, NoResultsState, PagedList } from '../../../components';
+import { Chip, ChipRow, PagedList } from '../../../components';
 import type { ProjectStatus } from '../project-status';
 import { ProjectRow } from './ProjectRow';
 import { SelectChip } from './SelectChip';
 import { getStatusOptions } from './StatusSheet';
 
 const ORDERINGS = ['shootDate', 'dueDate'] as const;
+
+/** Every status but Delivered and Archived, whose old dates would fill the top of the list. */
+const OPEN = 'open';
+
+type StatusFilter = ProjectStatus | typeof OPEN;
 
 export type ListOrdering = (typeof ORDERINGS)[number];
 
@@ -30,14 +35,20 @@ export function ProjectList({
   onChangeOrdering,
 }: ProjectListProps) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<ProjectStatus>();
-  const query = useProjects({ ...filters, status, ordering });
+  const [status, setStatus] = useState<StatusFilter | undefined>(OPEN);
+  const statusParams = status === OPEN ? { openOnly: true } : { status };
+  const query = useProjects({ ...filters, ...statusParams, ordering });
   const renderRow = useCallback(
     (project: ProjectCard) => (
       <ProjectRow project={project} dateField={ordering} isSelected={project.id === selectedId} />
     ),
     [ordering, selectedId],
   );
+  const openOption = {
+    value: OPEN,
+    label: t('projects.filters.open'),
+    description: t('projects.filters.openDescription'),
+  } as const;
   return (
     <>
       <ChipRow>
@@ -50,20 +61,15 @@ export function ProjectList({
             onPress={() => onChangeOrdering(value)}
           />
         ))}
-        <SelectChip<ProjectStatus>
+        <SelectChip<StatusFilter>
           title={t('projects.editor.status')}
           anyLabel={t('projects.filters.anyStatus')}
-          options={getStatusOptions()}
+          options={[openOption, ...getStatusOptions()]}
           value={status}
           onChange={setStatus}
         />
       </ChipRow>
-      <PagedList
-        testID="project-list"
-        query={query}
-        renderRow={renderRow}
-        empty={status ? <NoResultsState /> : empty}
-      />
+      <PagedList testID="project-list" query={query} renderRow={renderRow} empty={empty} />
     </>
   );
 }

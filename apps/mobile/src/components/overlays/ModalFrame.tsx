@@ -1,13 +1,5 @@
 import { colors, durations, radii, spacing } from '@slatebook/design-tokens';
-import {
-  useEffect,
-  useEffectEvent,
-  useId,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -77,13 +69,15 @@ export function ModalFrame({
     setPhase('presented');
   }, [isVisible, isBlocked, phase]);
 
-  const finishDismissal = useEffectEvent(() => {
-    setPhase('unmounted');
-    if (!isVisible) onHidden?.();
-  });
+  // A modal that was reopened during its dismissal does not report that it is hidden.
+  const onHiddenRef = useRef(onHidden);
+  onHiddenRef.current = isVisible ? undefined : onHidden;
   useEffect(() => {
     if (phase !== 'dismissing') return undefined;
-    const timer = setTimeout(() => finishDismissal(), DISMISSAL_DELAY_MS);
+    const timer = setTimeout(() => {
+      setPhase('unmounted');
+      onHiddenRef.current?.();
+    }, DISMISSAL_DELAY_MS);
     return () => clearTimeout(timer);
   }, [phase]);
 

@@ -1,6 +1,6 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { colors } from '@slatebook/design-tokens';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
@@ -22,20 +22,24 @@ function formatValue(mode: Mode, date: Date): string {
   return mode === 'date' ? datePart : timePart.slice(0, 5);
 }
 
-function AndroidDialog({ mode, value, isVisible, onConfirm, onDismiss }: DateTimePickerProps) {
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      mode,
-      value: parseValue(mode, value),
-      timeZoneName: PICKER_TIMEZONE,
-      is24Hour: uses24HourClock(),
-      onValueChange: (_event, date) => onConfirm(formatValue(mode, date)),
-      onDismiss,
-    }),
-  );
+function openAndroidDialog({ mode, value, onConfirm, onDismiss }: DateTimePickerProps): void {
+  DateTimePickerAndroid.open({
+    mode,
+    value: parseValue(mode, value),
+    timeZoneName: PICKER_TIMEZONE,
+    is24Hour: uses24HourClock(),
+    onValueChange: (_event, date) => onConfirm(formatValue(mode, date)),
+    onDismiss,
+  });
+}
+
+function AndroidDialog(props: DateTimePickerProps) {
+  // Only `isVisible` opens the dialog: other props change while it is open.
+  const propsRef = useRef(props);
+  propsRef.current = props;
   useEffect(() => {
-    if (isVisible) openDialog();
-  }, [isVisible]);
+    if (props.isVisible) openAndroidDialog(propsRef.current);
+  }, [props.isVisible]);
   return null;
 }
 

@@ -10,6 +10,7 @@ export * from './ListRow';
 export * from './Notice';
 export * from './Pill';
 export * from './ProgressBar';
+export * from './ProgressCard';
 export * from './SegmentedControl';
 export * from './ToggleRow';
 export * from './Touchable';

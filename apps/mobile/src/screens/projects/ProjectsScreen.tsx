@@ -32,7 +32,7 @@ import { useProjectsView } from './useProjectsView';
 
 /** Below this, a fourth header button leaves the title no room. */
 const MIN_FULL_HEADER_WIDTH = 360;
-const SKELETON_CARD_COUNT = { phone: 3, wide: 6 };
+const SKELETON_CARD_COUNT = { phone: 3, wide: 12 };
 
 function BoardSkeleton() {
   const length = SKELETON_CARD_COUNT[useIsWide() ? 'wide' : 'phone'];

@@ -1,31 +1,14 @@
 import type { Project } from '@slatebook/contracts';
-import { colors, radii, sizes, spacing, tones } from '@slatebook/design-tokens';
+import { sizes, spacing, tones } from '@slatebook/design-tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Card, ChipGroup, Pill, Touchable } from '../../../components';
+import { AppText, ChipGroup, Pill, ProgressCard, Touchable } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PROJECT_STATUS_TONES, PROJECT_STATUSES } from '../project-status';
 
 const PROGRESS_STATUSES = PROJECT_STATUSES.filter((status) => status !== 'archived');
-
-interface FactProps {
-  label: string;
-  value: string;
-  color?: string;
-}
-
-function Fact({ label, value, color }: FactProps) {
-  return (
-    <View accessible style={styles.fact}>
-      <AppText variant="caption">{label}</AppText>
-      <AppText variant="bodyStrong" color={color}>
-        {value}
-      </AppText>
-    </View>
-  );
-}
 
 interface ProjectSummaryProps {
   project: Project;
@@ -59,22 +42,19 @@ export function ProjectSummary({ project, onChangeStatus }: ProjectSummaryProps)
           <Pill tone="red" label={t('projects.daysOverdue', { count: daysOverdue })} />
         )}
       </ChipGroup>
-      <Card style={styles.card}>
-        <View aria-hidden style={styles.steps}>
-          {PROGRESS_STATUSES.map((step, index) => (
-            <View key={step} style={[styles.step, index <= reachedIndex && styles.reachedStep]} />
-          ))}
-        </View>
-        <View style={styles.facts}>
-          <Fact label={t('projects.details.shoot')} value={describeDate(project.shootDate)} />
-          <Fact
-            label={t('projects.details.due')}
-            value={describeDate(project.dueDate)}
-            color={daysOverdue > 0 ? tones.red.text : undefined}
-          />
-          <Fact label={t('projects.details.value')} value={formatMoney(project.valueMinor)} />
-        </View>
-      </Card>
+      <ProgressCard
+        stepCount={PROGRESS_STATUSES.length}
+        reachedStepCount={reachedIndex + 1}
+        facts={[
+          { label: t('projects.details.shoot'), value: describeDate(project.shootDate) },
+          {
+            label: t('projects.details.due'),
+            value: describeDate(project.dueDate),
+            color: daysOverdue > 0 ? tones.red.text : undefined,
+          },
+          { label: t('projects.details.value'), value: formatMoney(project.valueMinor) },
+        ]}
+      />
     </>
   );
 }
@@ -85,10 +65,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginVertical: -spacing.sm,
   },
-  card: { gap: spacing.md },
-  steps: { flexDirection: 'row', gap: spacing.xs },
-  step: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.track },
-  reachedStep: { backgroundColor: colors.primary },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  fact: { flexGrow: 1 },
 });

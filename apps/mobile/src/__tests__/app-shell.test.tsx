@@ -129,6 +129,14 @@ test('typing in a search field renders no list row', async () => {
   expect(getNameProps()).toBe(initialProps);
 });
 
+test('a tablet shows one offline banner for a list and its detail', async () => {
+  resizeWindow(TABLET_SIZE);
+  await showDetail('Contacts', 'ContactDetails', { contactId: contact.id });
+  await advanceTime();
+  services.network.emit(false);
+  expect(screen.getAllByText('Offline')).toHaveLength(1);
+});
+
 describe('overlays', () => {
   async function showConfirmation(confirmation = CONFIRMATION) {
     const handleAnswer = jest.fn();

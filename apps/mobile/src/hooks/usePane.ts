@@ -8,6 +8,8 @@ export const TAB_BAR_HEIGHT = 66;
 export interface Pane {
   backControl: 'back' | 'close' | 'none';
   hasTabBar: boolean;
+  /** A tablet's detail, shown together with its tab's first screen. */
+  isBesideList?: boolean;
   goBack(): void;
 }
 

@@ -64,7 +64,12 @@ function ListDetailNavigator({ section, children }: ListDetailNavigatorProps) {
       return { backControl, hasTabBar, goBack: () => openSection('More') };
     }
     const backControl = index === 1 ? FIRST_DETAIL_BACK_CONTROLS[presentation] : 'back';
-    return { backControl, hasTabBar, goBack: () => navigation.dispatch(StackActions.pop()) };
+    return {
+      backControl,
+      hasTabBar,
+      isBesideList: isWide,
+      goBack: () => navigation.dispatch(StackActions.pop()),
+    };
   }
 
   const screens = state.routes.map((route, index) => (

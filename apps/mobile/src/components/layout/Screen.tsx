@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '../../hooks/useLayout';
-import { useBottomInset } from '../../hooks/usePane';
+import { useBottomInset, usePane } from '../../hooks/usePane';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useIsOnline } from '../../stores/connection-store';
 import { OfflineBanner } from './OfflineBanner';
@@ -21,12 +21,13 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ children, ...headerProps }: ScreenProps) {
   const { top } = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const { isBesideList } = usePane();
   const topSpacing = useIsWide() ? spacing.xl : spacing.md;
   return (
     <View style={[styles.screen, { paddingTop: top + topSpacing }]}>
       <PageBackground />
       <ScreenHeader {...headerProps} />
-      {!isOnline && <OfflineBanner />}
+      {!isOnline && !isBesideList && <OfflineBanner />}
       {children}
     </View>
   );

@@ -5,11 +5,14 @@ from a2wsgi import WSGIMiddleware
 from django.core.wsgi import get_wsgi_application
 from starlette.applications import Starlette
 from starlette.routing import Mount
+from starlette.types import ASGIApp
+
+from slatebook.core.header_filter import drop_underscore_headers
 
 DJANGO_THREAD_COUNT = 16
 
 
-def create_application() -> socketio.ASGIApp:
+def create_application() -> ASGIApp:
     django_application = get_wsgi_application()
 
     # These modules import models, which requires the app registry loaded above.
@@ -17,7 +20,8 @@ def create_application() -> socketio.ASGIApp:
     from slatebook.realtime.server import socket_server
 
     django_mount = Mount("", WSGIMiddleware(django_application, DJANGO_THREAD_COUNT))  # type: ignore[arg-type]
-    return socketio.ASGIApp(socket_server, Starlette(routes=[*create_media_routes(), django_mount]))
+    http_application = Starlette(routes=[*create_media_routes(), django_mount])
+    return drop_underscore_headers(socketio.ASGIApp(socket_server, http_application))
 
 
 application = create_application()

@@ -97,7 +97,12 @@ CACHES = {
     }
 }
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_NAMESPACE}:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **REDIS_CONNECTION_OPTIONS,
+    "global_keyprefix": f"{REDIS_NAMESPACE}:",
+    # Applies to the connection that publishes a task, not to a worker's.
+    "max_retries": 0,
+}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 # A request does not wait for Redis: periodic tasks enqueue pending rows again.

@@ -10,7 +10,7 @@ class SignInCodeSerializer(serializers.Serializer[Any]):
 
 
 class VerifyCodeSerializer(SignInCodeSerializer):
-    code = serializers.RegexField(r"^[0-9]{6}$")
+    code = serializers.RegexField(r"^[0-9]{6}$", max_length=6)
 
 
 class RefreshTokenSerializer(serializers.Serializer[Any]):

@@ -11,6 +11,7 @@ from django.utils import timezone
 from slatebook.chat.links import lock_link
 from slatebook.chat.models import ChatLink
 from slatebook.chat.notice_transports import get_notice_channel, transmit_notice
+from slatebook.core.emails import is_recipient_refused
 from slatebook.messaging.errors import DeliveryError
 from slatebook.messaging.models import Message
 
@@ -62,7 +63,9 @@ def attempt_notice(link_id: UUID) -> None:
                 link.id,
                 type(error).__name__,
             )
-            return
+            if not is_recipient_refused(error):
+                return
+            should_send = False
     complete_notice(link, messages, was_sent=should_send)
 
 

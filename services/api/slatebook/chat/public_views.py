@@ -19,7 +19,7 @@ from slatebook.chat.notice_transports import get_notice_channel
 from slatebook.core.pagination import KeysetPagination
 from slatebook.core.serializers import validate_input
 from slatebook.core.throttling import IpRateThrottle
-from slatebook.core.views import PublicView, render_notice
+from slatebook.core.views import PublicView, render_notice, render_throttle_notice
 
 
 class ChatThrottle(IpRateThrottle):
@@ -76,12 +76,11 @@ class PageView(ChatView):
 
     def handle_exception(self, exc: Exception) -> Any:
         if isinstance(exc, Throttled):
-            heading, text = "One moment, please", "That was a lot at once. Try again in a minute."
-        elif isinstance(exc, APIException):
-            heading = "This link no longer works"
-            text = "Use the link in your latest e-mail or text, or ask the sender for a new one."
-        else:
+            return render_throttle_notice(self.request)
+        if not isinstance(exc, APIException):
             raise exc
+        heading = "This link no longer works"
+        text = "Use the link in your latest e-mail or text, or ask the sender for a new one."
         return render_notice(self.request, status=exc.status_code, heading=heading, text=text)
 
 

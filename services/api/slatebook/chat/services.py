@@ -10,7 +10,8 @@ from slatebook.chat.tasks import send_chat_notice
 from slatebook.chat.tokens import generate_key
 from slatebook.core.tasks import enqueue_on_commit
 from slatebook.messaging.models import Message
-from slatebook.messaging.services import advance_message_status, receive_message
+from slatebook.messaging.services import receive_message
+from slatebook.messaging.status import advance_message_status
 
 # Keeps the page's keys apart from those of inbound e-mail and SMS in the same conversation.
 REPLY_KEY_PREFIX = "chat:"

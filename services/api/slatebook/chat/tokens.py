@@ -3,8 +3,6 @@
 The server can rebuild a token to share it again, yet the database alone yields no working link.
 """
 
-import logging
-import re
 import secrets
 
 from django.utils.crypto import constant_time_compare
@@ -13,7 +11,6 @@ from slatebook.core.tokens import hash_token
 
 KEY_LENGTH = 16
 MAC_LENGTH = 24
-TOKEN_PATH_PATTERN = re.compile(r"(?<=/chat/)[0-9a-f]+\b")
 
 
 def generate_key() -> str:
@@ -27,13 +24,3 @@ def build_token(key: str) -> str:
 def extract_verified_key(token: str) -> str | None:
     key = token[:KEY_LENGTH]
     return key if token.isascii() and constant_time_compare(token, build_token(key)) else None
-
-
-def redact_chat_tokens(record: logging.LogRecord) -> bool:
-    """A filter for loggers that take the request path as an argument."""
-    if isinstance(record.args, tuple):
-        record.args = tuple(
-            TOKEN_PATH_PATTERN.sub("[token]", value) if isinstance(value, str) else value
-            for value in record.args
-        )
-    return True

@@ -1,4 +1,5 @@
 from email.utils import formataddr, parseaddr
+from smtplib import SMTPRecipientsRefused
 from typing import Any
 
 from django.conf import settings
@@ -6,6 +7,14 @@ from django.core.mail import EmailMultiAlternatives
 from django.template.loader import render_to_string
 
 PRODUCT_NAME = "Slatebook"
+MIN_PERMANENT_SMTP_CODE = 500
+
+
+def is_recipient_refused(error: Exception) -> bool:
+    """Return whether SMTP refused the address permanently, so that no retry can succeed."""
+    return isinstance(error, SMTPRecipientsRefused) and all(
+        code >= MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values()
+    )
 
 
 def collapse_whitespace(text: str) -> str:

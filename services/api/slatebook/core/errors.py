@@ -3,10 +3,21 @@
 from collections.abc import Iterator
 from typing import Any, NoReturn
 
+from django.db import OperationalError
 from django.http import Http404
+from MySQLdb.constants import CR, ER
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
+
+CONNECTION_ERROR_NUMBERS = (
+    CR.CONNECTION_ERROR,
+    CR.CONN_HOST_ERROR,
+    CR.SERVER_GONE_ERROR,
+    CR.SERVER_LOST,
+    ER.CON_COUNT_ERROR,
+    ER.SERVER_SHUTDOWN,
+)
 
 
 class ApiError(exceptions.APIException):
@@ -28,6 +39,10 @@ def raise_field_error(field: str, *, code: str, message: str) -> NoReturn:
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, Http404):
         exception = exceptions.NotFound()
+    elif isinstance(exception, OperationalError) and exception.args[0] in CONNECTION_ERROR_NUMBERS:
+        exception = ApiError(
+            status=503, code="database_unavailable", message="The database is unreachable."
+        )
     response = exception_handler(exception, context)
     if response is not None and isinstance(exception, exceptions.APIException):
         response.data = build_error_envelope(exception)
@@ -46,10 +61,16 @@ def build_error_envelope(exception: exceptions.APIException) -> dict[str, Any]:
     return {"code": exception.default_code, "message": str(message)}
 
 
+def escape_surrogates(text: str) -> str:
+    """An error can quote input, and JSON input can hold a lone surrogate, which UTF-8 cannot."""
+    return text.encode(errors="backslashreplace").decode()
+
+
 def flatten_field_errors(detail: Any, path: str = "") -> Iterator[tuple[str, dict[str, str]]]:
     """Yield the first error of each field, keyed by its dotted path, such as `steps.0.tag`."""
     if isinstance(detail, exceptions.ErrorDetail):
-        yield path or "non_field_errors", {"code": str(detail.code), "message": str(detail)}
+        error = {"code": str(detail.code), "message": escape_surrogates(detail)}
+        yield escape_surrogates(path) or "non_field_errors", error
     elif isinstance(detail, list) and detail and isinstance(detail[0], exceptions.ErrorDetail):
         yield from flatten_field_errors(detail[0], path)
     else:

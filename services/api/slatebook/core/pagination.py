@@ -1,5 +1,5 @@
 import json
-from typing import Any, cast
+from typing import Any, NoReturn, cast
 
 from django.core.exceptions import ValidationError
 from django.db.models import Q, QuerySet
@@ -14,11 +14,12 @@ from slatebook.core.errors import raise_field_error
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
+MAX_CURSOR_LENGTH = 2000
 
 
 class PageQuerySerializer(serializers.Serializer[Any]):
     limit = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, required=False)
-    cursor = serializers.CharField(max_length=2000, required=False, allow_blank=True)
+    cursor = serializers.CharField(max_length=MAX_CURSOR_LENGTH, required=False, allow_blank=True)
 
 
 def get_ordering(queryset: QuerySet[Any]) -> list[str]:
@@ -28,6 +29,10 @@ def get_ordering(queryset: QuerySet[Any]) -> list[str]:
 def encode_cursor(row: object, ordering: list[str]) -> str:
     values = [str(getattr(row, field.lstrip("-"))) for field in ordering]
     return urlsafe_base64_encode(json.dumps(values).encode())
+
+
+def refuse_cursor() -> NoReturn:
+    raise_field_error("cursor", code="invalid", message="cursor is not from this list.")
 
 
 def filter_after_cursor(queryset: QuerySet[Any], cursor: str) -> QuerySet[Any]:
@@ -40,7 +45,7 @@ def filter_after_cursor(queryset: QuerySet[Any], cursor: str) -> QuerySet[Any]:
             equal_prefix &= Q(**{name: value})
         return queryset.filter(after_cursor)
     except (TypeError, ValueError, ValidationError):
-        raise_field_error("cursor", code="invalid", message="cursor is not from this list.")
+        refuse_cursor()
 
 
 def get_page(
@@ -52,7 +57,13 @@ def get_page(
     """
     if cursor:
         queryset = filter_after_cursor(queryset, cursor)
-    rows = list(queryset[: limit + 1])
+    try:
+        rows = list(queryset[: limit + 1])
+    except (OverflowError, UnicodeEncodeError):
+        # A cursor's values are converted to UTC and UTF-8 only when the query runs.
+        if not cursor:
+            raise
+        refuse_cursor()
     if len(rows) <= limit:
         return rows, None
     return rows[:limit], encode_cursor(rows[limit - 1], get_ordering(queryset))
@@ -80,7 +91,8 @@ class KeysetPagination(BasePagination):
 
     def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
         limit_schema = {"type": "integer", "minimum": 1, "maximum": MAX_PAGE_SIZE}
+        cursor_schema = {"type": "string", "maxLength": MAX_CURSOR_LENGTH}
         return [
             {"name": "limit", "in": "query", "schema": limit_schema},
-            {"name": "cursor", "in": "query", "schema": {"type": "string"}},
+            {"name": "cursor", "in": "query", "schema": cursor_schema},
         ]

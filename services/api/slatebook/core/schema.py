@@ -33,6 +33,14 @@ class ApiSchema(AutoSchema):
             return []
         return [OpenApiParameter(WORKSPACE_HEADER, UUID, OpenApiParameter.HEADER, True)]
 
+    def _map_serializer_field(self, field: Any, direction: Any, *args: Any, **kwargs: Any) -> Any:
+        """Declare the length limits that drf-spectacular does not read from validators."""
+        schema = super()._map_serializer_field(field, direction, *args, **kwargs)  # type: ignore[no-untyped-call]
+        max_length = getattr(field, "max_length", None)
+        if schema and schema.get("type") == "array" and max_length and direction == "request":
+            return {**schema, "maxItems": max_length}
+        return schema
+
     def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
         operation = super().get_operation(*args, **kwargs)
         if operation is not None:

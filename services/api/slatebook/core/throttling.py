@@ -1,5 +1,7 @@
 import logging
+from typing import Any, cast
 
+from django.http import HttpRequest
 from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle
@@ -13,6 +15,10 @@ class IpRateThrottle(SimpleRateThrottle):
 
     def get_cache_key(self, request: Request, view: APIView) -> str:
         return f"throttle:{self.scope}:{self.get_ident(request)}"
+
+    def allow_django_request(self, request: HttpRequest) -> bool:
+        """For callers outside DRF. The cache key needs only `META`, which both requests have."""
+        return self.allow_request(cast(Any, request), cast(Any, None))
 
     def allow_request(self, request: Request, view: APIView) -> bool:
         try:

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db import DatabaseError, connection
+from django.db import connection
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
 from drf_spectacular.utils import extend_schema
@@ -9,8 +9,6 @@ from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
-
-from slatebook.core.errors import ApiError
 
 
 class PublicView(APIView):
@@ -27,18 +25,18 @@ class HealthSerializer(serializers.Serializer[Any]):
 class HealthView(PublicView):
     @extend_schema(responses=HealthSerializer)
     def get(self, request: Request) -> Response:
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-        except DatabaseError as error:
-            raise ApiError(
-                status=503, code="database_unavailable", message="The database is unreachable."
-            ) from error
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})
 
 
 def render_notice(request: HttpRequest, *, status: int, heading: str, text: str) -> HttpResponse:
     return render(request, "public/notice.html", {"heading": heading, "text": text}, status=status)
+
+
+def render_throttle_notice(request: HttpRequest) -> HttpResponse:
+    text = "That was a lot at once. Try again in a minute."
+    return render_notice(request, status=429, heading="One moment, please", text=text)
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:

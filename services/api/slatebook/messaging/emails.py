@@ -1,17 +1,14 @@
-import smtplib
 from email.utils import parseaddr
 
 from django.conf import settings
 from django.core.mail import EmailMultiAlternatives
 
-from slatebook.core.emails import build_email
+from slatebook.core.emails import build_email, is_recipient_refused
 from slatebook.messaging.addresses import get_workspace_address
 from slatebook.messaging.errors import DeliveryError
 from slatebook.messaging.models import MAX_SUBJECT_LENGTH, Conversation, Message
 from slatebook.messaging.video_links import get_or_create_video_url
 from slatebook.workspaces.models import Member
-
-MIN_PERMANENT_SMTP_CODE = 500
 
 
 def build_default_subject(conversation: Conversation) -> str:
@@ -28,11 +25,9 @@ def build_default_subject(conversation: Conversation) -> str:
 def send_message_email(message: Message) -> None:
     try:
         build_message_email(message).send()
-    except smtplib.SMTPRecipientsRefused as error:
-        if all(code >= MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values()):
-            raise DeliveryError(Message.Error.RECIPIENT_REFUSED) from error
-        raise DeliveryError(Message.Error.TRANSPORT_UNAVAILABLE) from error
     except OSError as error:
+        if is_recipient_refused(error):
+            raise DeliveryError(Message.Error.RECIPIENT_REFUSED) from error
         raise DeliveryError(Message.Error.TRANSPORT_UNAVAILABLE) from error
 
 
@@ -62,7 +57,6 @@ def get_reply_address(message: Message) -> str:
     for member in (message.sender, message.conversation.contact.owner):
         if member is not None and member.status == Member.Status.ACTIVE:
             return member.email
-    owners = Member.objects.filter_active().filter(
-        workspace=message.workspace, role=Member.Role.OWNER
-    )
-    return owners.earliest("created_at").email
+    owners = Member.objects.filter_active_owners().filter(workspace=message.workspace)
+    # A workspace that is pending deletion has no owner.
+    return owners.order_by("created_at").values_list("email", flat=True).first() or ""

@@ -12,12 +12,14 @@ from slatebook.core.errors import ApiError
 from slatebook.messaging.models import Message, MessagingAddress
 from slatebook.messaging.services import receive_message
 from slatebook.messaging.status import advance_message_status
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Workspace
 
 MAX_NAME_LENGTH = 100
 REFERENCE_PATTERN = re.compile(r"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.([0-9]{1,9})")
 
 
+@retry_on_deadlock
 @transaction.atomic
 def route_inbound_message(
     *,

@@ -137,7 +137,7 @@ class ConversationDetailSerializer(ConversationSerializer):
         project = (
             Project.objects.filter_by_access(self.context["member"])
             .filter(contact_id=row.conversation.contact_id)
-            .exclude(status__in=[Project.Status.DELIVERED, Project.Status.ARCHIVED])
+            .filter_open()
             .order_by("-created_at")
             .first()
         )

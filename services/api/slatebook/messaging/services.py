@@ -8,29 +8,16 @@ from slatebook.core.errors import ApiError
 from slatebook.core.tasks import enqueue_on_commit
 from slatebook.message_templates.models import Template
 from slatebook.message_templates.rendering import render_template
-from slatebook.messaging.conversations import (
-    append_message,
-    get_or_create_conversation,
-    lock_conversation,
-)
+from slatebook.messaging.conversations import append_message, lock_conversation
 from slatebook.messaging.emails import build_default_subject
 from slatebook.messaging.models import Conversation, Message
 from slatebook.messaging.rules import validate_approval, validate_channel, validate_chat_window
 from slatebook.messaging.signals import message_received
-from slatebook.messaging.status import advance_message_status
 from slatebook.messaging.tasks import deliver_message
 from slatebook.messaging.unread import increment_unread_counts
 from slatebook.realtime.events import publish_event
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member
-
-__all__ = [
-    "advance_message_status",
-    "get_or_create_conversation",
-    "receive_message",
-    "retry_message",
-    "send_template_message",
-    "send_text_message",
-]
 
 
 @transaction.atomic
@@ -109,6 +96,7 @@ def retry_message(*, message: Message) -> Message:
     return message
 
 
+@retry_on_deadlock
 @transaction.atomic
 def receive_message(
     *, contact: Contact, channel: str, body: str, idempotency_key: str, subject: str = ""

@@ -3,6 +3,7 @@
 from django.db import transaction
 from django.db.models import Count, F, Sum
 
+from slatebook.contacts.access import has_contact_access
 from slatebook.core.conditions import match_per_row
 from slatebook.messaging.conversations import lock_conversation
 from slatebook.messaging.models import (
@@ -24,7 +25,7 @@ def increment_unread_counts(conversation: Conversation) -> None:
         member
         for member in members
         if member.has_access(Access.CONVERSATIONS)
-        and (member.has_access(Access.ALL_CONTACTS) or member.id == conversation.contact.owner_id)
+        and has_contact_access(member, conversation.contact)
     ]
     UnreadCounter.objects.bulk_create(
         [UnreadCounter(member=member, conversation=conversation) for member in readers],

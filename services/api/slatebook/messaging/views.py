@@ -35,7 +35,7 @@ from slatebook.messaging.serializers import (
 from slatebook.messaging.services import retry_message, send_template_message, send_text_message
 from slatebook.messaging.unread import get_unread_totals, mark_read
 from slatebook.workspaces.access import Access
-from slatebook.workspaces.base_views import WorkspaceViewSet
+from slatebook.workspaces.base_views import WorkspaceViewSet, get_accessible_record
 
 LIST_COLUMNS = [
     "workspace_id",
@@ -66,6 +66,11 @@ class ConversationViewSet(WorkspaceViewSet[Any]):
         ],
         Access.CONVERSATIONS,
     )
+
+    def get_object(self) -> Conversation:
+        """Raise 404 rather than 403 if the contact is deleted."""
+        records = self.queryset.filter(contact__deleted_at=None)
+        return get_accessible_record(records, member=self.member, record_id=self.kwargs["pk"])
 
     def filter_queryset(self, queryset: ConversationQuerySet) -> ConversationQuerySet:  # type: ignore[override]
         filters = self.validate_query(ConversationQuerySerializer)
@@ -152,7 +157,7 @@ class ConversationViewSet(WorkspaceViewSet[Any]):
 
 
 class MessageViewSet(RetrieveModelMixin, WorkspaceViewSet[Message]):
-    queryset = MESSAGES
+    queryset = MESSAGES.filter(conversation__contact__deleted_at=None)
     serializer_class = MessageSerializer
     required_access = dict.fromkeys(["retrieve", "retry"], Access.CONVERSATIONS)
 

@@ -9,7 +9,7 @@ from django.core.mail import EmailMultiAlternatives
 from django.db import transaction
 from django.utils import dateformat, timezone
 
-from slatebook.core.emails import build_email
+from slatebook.core.emails import build_email, is_recipient_refused
 from slatebook.notifications.models import (
     Notification,
     NotificationPreferences,
@@ -61,11 +61,12 @@ def send_batch(preferences: NotificationPreferences, notification_ids: list[UUID
         build_notification_email(preferences.member, notifications).send()
     except OSError as error:
         logger.warning(
-            "The notification e-mail of member %s failed with %s and stays pending.",
+            "The notification e-mail of member %s failed with %s.",
             preferences.member_id,
             type(error).__name__,
         )
-        batch.update(email_due_at=timezone.now() + RETRY_DELAY)
+        retry_at = None if is_recipient_refused(error) else timezone.now() + RETRY_DELAY
+        batch.update(email_due_at=retry_at)
     else:
         batch.update(email_due_at=None, emailed_at=timezone.now())
 

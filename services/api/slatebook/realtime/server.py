@@ -9,14 +9,19 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from slatebook.realtime.authorizations import SocketAuthorizations
-from slatebook.realtime.database import run_with_database
+from slatebook.realtime.connection import query_or_refuse
 from slatebook.realtime.events import get_channel_name, get_member_room, get_workspace_room
+from slatebook.realtime.manager import GapClosingRedisManager
 from slatebook.workspaces.membership import find_active_member
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
     transports=["websocket"],
-    client_manager=socketio.AsyncRedisManager(settings.REDIS_URL, channel=get_channel_name()),
+    client_manager=GapClosingRedisManager(
+        settings.REDIS_URL,
+        channel=get_channel_name(),
+        redis_options=settings.REDIS_CONNECTION_OPTIONS,
+    ),
     # Sockets authenticate with a token, never a cookie, so the Origin header grants nothing.
     cors_allowed_origins=[],
     max_http_buffer_size=16 * 1024,
@@ -30,7 +35,7 @@ async def handle_connect(sid: str, environ: dict[str, Any], auth: Any = None) ->
         workspace_id = UUID(str(auth["workspaceId"]))
     except (KeyError, TypeError, ValueError, TokenError) as error:
         raise socketio.exceptions.ConnectionRefusedError("unauthorized") from error
-    member = await run_with_database(
+    member = await query_or_refuse(
         find_active_member, user_id=token["user_id"], workspace_id=workspace_id
     )
     if member is None:

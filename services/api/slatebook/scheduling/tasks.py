@@ -5,6 +5,7 @@ from celery import shared_task
 from django.db import transaction
 from django.utils import timezone
 
+from slatebook.core.emails import is_recipient_refused
 from slatebook.core.tasks import schedule_periodic_task
 from slatebook.scheduling.emails import build_appointment_email, should_email_contact
 from slatebook.scheduling.models import PendingEmail
@@ -57,7 +58,7 @@ def attempt_delivery(pending_email: PendingEmail) -> bool:
             pending_email.attempt_count,
             MAX_ATTEMPT_COUNT,
         )
-        return False
+        return is_recipient_refused(error)
     return True
 
 

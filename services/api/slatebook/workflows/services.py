@@ -12,6 +12,7 @@ from slatebook.workflows.models import StepType, Workflow, WorkflowRun, Workflow
 from slatebook.workflows.run_state import enter_step, stop_run
 from slatebook.workflows.tasks import advance_workflow_run
 from slatebook.workspaces.access import Access
+from slatebook.workspaces.locking import retry_on_deadlock
 from slatebook.workspaces.models import Member
 
 MAX_WORKFLOW_COUNT = 50
@@ -51,6 +52,7 @@ def save_workflow(workflow: Workflow, *, actor: Member) -> None:
     publish_event("workflow:changed", workspace_id=workflow.workspace_id, record_id=workflow.id)
 
 
+@retry_on_deadlock
 @transaction.atomic
 def delete_workflow(*, workflow: Workflow) -> None:
     """Delete `workflow` and stop its runs. They stay on their contacts as history."""

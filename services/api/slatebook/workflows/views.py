@@ -7,6 +7,7 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from slatebook.contacts.access import get_visible_contact
 from slatebook.contacts.models import Contact
 from slatebook.workflows import services
 from slatebook.workflows.models import Workflow, WorkflowRun
@@ -17,7 +18,9 @@ from slatebook.workflows.serializers import (
     WorkflowSerializer,
 )
 from slatebook.workspaces.access import Access
-from slatebook.workspaces.base_views import WorkspaceViewSet, get_accessible_record
+from slatebook.workspaces.base_views import WorkspaceViewSet
+
+RUNS = WorkflowRun.objects.select_related("started_by").order_by("-created_at", "-id")
 
 
 class WorkflowViewSet(WorkspaceViewSet[Workflow]):
@@ -66,7 +69,7 @@ class WorkflowViewSet(WorkspaceViewSet[Workflow]):
 
 
 class WorkflowRunViewSet(WorkspaceViewSet[WorkflowRun]):
-    queryset = WorkflowRun.objects.select_related("started_by").order_by("-created_at", "-id")
+    queryset = RUNS.filter(contact__deleted_at=None)
     serializer_class = WorkflowRunSerializer
     required_access = dict.fromkeys(["stop", "retry"], Access.CONTACTS)
 
@@ -87,13 +90,12 @@ class WorkflowRunViewSet(WorkspaceViewSet[WorkflowRun]):
 class ContactRunViewSet(WorkspaceViewSet[WorkflowRun]):
     """The runs of the contact in the path, newest first."""
 
-    queryset = WorkflowRunViewSet.queryset
+    queryset = RUNS
     serializer_class = WorkflowRunSerializer
     required_access = dict.fromkeys(["list", "create"], Access.CONTACTS)
 
     def get_contact(self) -> Contact:
-        contacts = Contact.objects.filter(deleted_at=None)
-        return get_accessible_record(contacts, member=self.member, record_id=self.kwargs["pk"])
+        return get_visible_contact(member=self.member, contact_id=self.kwargs["pk"])
 
     @extend_schema(parameters=[WorkflowRunQuerySerializer])
     def list(self, request: Request, pk: UUID) -> Response:

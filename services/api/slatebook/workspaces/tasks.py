@@ -1,11 +1,11 @@
 import logging
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused, SMTPResponseException
+from smtplib import SMTPResponseException
 
 from celery import shared_task
 from django.db import transaction
 
-from slatebook.core.emails import build_email
+from slatebook.core.emails import MIN_PERMANENT_SMTP_CODE, build_email, is_recipient_refused
 from slatebook.core.tasks import schedule_periodic_task
 from slatebook.workspaces.models import Member, MemberQuerySet, Workspace
 from slatebook.workspaces.team import save_member
@@ -20,9 +20,9 @@ def filter_queued_invitations() -> MemberQuerySet:
 
 
 def is_permanent_smtp_error(error: OSError) -> bool:
-    if isinstance(error, SMTPRecipientsRefused):
-        return all(code >= 500 for code, _ in error.recipients.values())
-    return isinstance(error, SMTPResponseException) and error.smtp_code >= 500
+    if isinstance(error, SMTPResponseException):
+        return error.smtp_code >= MIN_PERMANENT_SMTP_CODE
+    return is_recipient_refused(error)
 
 
 @shared_task

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 from unittest.mock import Mock
 
 import pytest
@@ -10,7 +11,7 @@ from slatebook.chat.tasks import enqueue_due_notices, send_chat_notice
 from slatebook.chat.tests.factories import create_link, publish_message
 from slatebook.contacts.services import update_contact
 from slatebook.media.tests.factories import create_ready_asset
-from slatebook.messaging.services import advance_message_status
+from slatebook.messaging.status import advance_message_status
 from slatebook.messaging.tests.factories import assign_sms_number
 
 
@@ -101,6 +102,14 @@ def test_notice_is_retried_after_an_smtp_failure(advance_clock, link, mailoutbox
         publish_message(link)
     advance_clock(minutes=2)
     assert len(mailoutbox) == 1
+
+
+def test_refused_address_is_not_retried(advance_clock, link, monkeypatch):
+    error = SMTPRecipientsRefused({"a@example.com": (550, b"No such user")})
+    monkeypatch.setattr(EmailMessage, "send", send := Mock(side_effect=error))
+    publish_message(link)
+    advance_clock(minutes=2)
+    assert send.call_count == 1
 
 
 def test_retries_are_bounded(advance_clock, link, monkeypatch):

@@ -53,10 +53,11 @@ def build_process_environment(**overrides):
 
 
 @contextmanager
-def run_live_server(**environment_overrides):
+def run_live_server(*, has_access_log=False, **environment_overrides):
     port = find_free_port()
     url = f"http://127.0.0.1:{port}"
-    options = ["--port", str(port), "--no-access-log", "--no-proxy-headers"]
+    access_log_option = "--access-log" if has_access_log else "--no-access-log"
+    options = ["--port", str(port), access_log_option, "--no-proxy-headers"]
     process = subprocess.Popen(
         [sys.executable, "-m", "uvicorn", "config.asgi:application", *options],
         cwd=settings.BASE_DIR,

@@ -1,5 +1,9 @@
+import json
+from uuid import uuid4
+
 import pytest
 from django.db import connection
+from django.utils.http import urlsafe_base64_encode
 
 from slatebook.contacts.tests.factories import ContactFactory
 from slatebook.core.tests.api_client import get_field_error_codes, get_result_ids
@@ -40,3 +44,26 @@ def test_cursor_visits_rows_with_equal_sort_keys_once(owner_client, workspace):
 def test_malformed_cursor_is_refused(owner_client, cursor):
     response = owner_client.get("/contacts", {"cursor": cursor})
     assert get_field_error_codes(response) == {"cursor": "invalid"}
+
+
+@pytest.mark.parametrize(
+    ("path", "value"),
+    [("/contacts", "\ud800"), ("/funnels", "9999-12-31 23:59:59-12:00")],
+    ids=ascii,
+)
+def test_cursor_with_an_unstorable_value_is_refused(owner_client, path, value):
+    cursor = urlsafe_base64_encode(json.dumps([value, str(uuid4())]).encode())
+    assert get_field_error_codes(owner_client.get(path, {"cursor": cursor})) == {
+        "cursor": "invalid"
+    }
+
+
+def test_error_that_quotes_a_lone_surrogate_is_rendered(owner_client):
+    body = json.dumps({"type": "\ud800", "customValues": {"\ud800": "a"}})
+    response = owner_client.post("/contacts", body, content_type="application/json")
+    assert set(get_field_error_codes(response)) == {"type", "customValues.\\ud800"}
+
+
+def test_name_that_grows_when_lowercased_is_stored(owner_client):
+    body = {"firstName": "İ" * 100, "email": "ipek@example.com"}
+    assert owner_client.post("/contacts", body).status_code == 201

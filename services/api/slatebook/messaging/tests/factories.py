@@ -3,9 +3,13 @@ from uuid import uuid4
 from django.db import transaction
 
 from slatebook.contacts.tests.factories import create_owned_contact
-from slatebook.messaging.conversations import append_message, lock_conversation
+from slatebook.messaging.conversations import (
+    append_message,
+    get_or_create_conversation,
+    lock_conversation,
+)
 from slatebook.messaging.models import MessagingAddress
-from slatebook.messaging.services import get_or_create_conversation, receive_message
+from slatebook.messaging.services import receive_message
 
 SMS_NUMBER = "+447700900000"
 

@@ -124,6 +124,13 @@ def test_deleted_contact_hides_the_conversation(owner_client, contact):
     assert get_result_ids(owner_client.get("/conversations")) == []
 
 
+def test_deleted_contacts_conversation_and_message_are_not_found(owner_client, contact):
+    message = create_inbound_message(contact)
+    Contact.objects.filter(id=contact.id).update(deleted_at=timezone.now())
+    assert owner_client.get(f"/conversations/{message.conversation_id}").status_code == 404
+    assert owner_client.get(f"/messages/{message.id}").status_code == 404
+
+
 def test_detail_lists_only_channels_with_an_address(owner, owner_client):
     detail = get_detail(owner_client, create_owned_conversation(owner))
     assert detail["availableChannels"] == ["chat", "email"]

@@ -12,7 +12,7 @@ from redis import RedisError
 
 from slatebook.contacts.models import Contact
 from slatebook.messaging import delivery
-from slatebook.messaging.services import advance_message_status
+from slatebook.messaging.status import advance_message_status
 from slatebook.messaging.tasks import deliver_message, enqueue_due_messages
 from slatebook.messaging.tests.api import get_refusal_code, send_message
 from slatebook.messaging.tests.factories import create_inbound_message, create_outbound_message

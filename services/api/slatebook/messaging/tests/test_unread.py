@@ -4,7 +4,7 @@ from django.utils import timezone
 from slatebook.contacts.activities import record_activity
 from slatebook.contacts.models import Contact
 from slatebook.core.tests.api_client import count_queries, create_client, get_result_ids
-from slatebook.messaging.services import advance_message_status
+from slatebook.messaging.status import advance_message_status
 from slatebook.messaging.tests.factories import (
     create_inbound_message,
     create_outbound_message,

@@ -1,5 +1,6 @@
 from datetime import UTC, datetime, timedelta
-from smtplib import SMTPServerDisconnected
+from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from unittest.mock import Mock
 
 import pytest
 from django.core.mail import EmailMultiAlternatives
@@ -121,6 +122,15 @@ def test_email_is_sent_once_after_an_outage(
     advance_clock(2)
     advance_clock(2)
     assert list_subjects() == ["New lead: Mia"]
+
+
+def test_refused_address_is_not_retried(owner_client, ana, advance_clock, monkeypatch):
+    error = SMTPRecipientsRefused({"a@example.com": (550, b"No such user")})
+    monkeypatch.setattr(EmailMultiAlternatives, "send", send := Mock(side_effect=error))
+    post_lead(owner_client, ana)
+    advance_clock(2)
+    advance_clock(2)
+    assert send.call_count == 1
 
 
 def test_booking_time_is_in_the_members_timezone(ana, contact, advance_clock, mailoutbox):

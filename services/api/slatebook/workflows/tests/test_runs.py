@@ -156,6 +156,12 @@ def test_deleting_the_contact_stops_its_runs(owner, contact):
     assert WorkflowRun.objects.get().stop_reason == "contact_deleted"
 
 
+def test_deleted_contacts_run_is_not_found(owner, owner_client, contact):
+    run = create_run(contact, DAY_DELAY_STEP)
+    delete_contact(contact=contact, actor=owner)
+    assert owner_client.post(f"/workflow-runs/{run.id}/retry").status_code == 404
+
+
 def test_run_started_after_the_deletion_executes_no_step(owner, contact):
     delete_contact(contact=contact, actor=owner)
     assert (create_run(contact, TAG_STEP).stop_reason, contact.tags) == ("contact_deleted", [])

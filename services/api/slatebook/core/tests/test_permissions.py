@@ -1,24 +1,14 @@
-import json
-from importlib import import_module
-from pathlib import Path
-from urllib.parse import urlencode
-
 import pytest
-from django.core.serializers.json import DjangoJSONEncoder
 
 from slatebook.core.tests.api_client import create_client, get_openapi_schema
 from slatebook.core.tests.permission_table import MEMBER, OWNER, PUBLIC, USER
+from slatebook.core.tests.route_cases import CASES, send_request
 from slatebook.workspaces.access import Permission
 from slatebook.workspaces.models import Member
 from slatebook.workspaces.tests.factories import MemberFactory, OwnerFactory
 
 pytestmark = pytest.mark.django_db
 
-CASES = [
-    case
-    for path in sorted(Path(__file__).parents[2].glob("*/tests/permission_cases.py"))
-    for case in import_module(f"slatebook.{path.parents[1].name}.tests.permission_cases").CASES
-]
 SIGNED_IN_CASES = [case for case in CASES if case.requires != PUBLIC]
 WORKSPACE_CASES = [case for case in SIGNED_IN_CASES if case.requires != USER]
 RESTRICTED_CASES = [case for case in WORKSPACE_CASES if case.requires != MEMBER]
@@ -33,12 +23,6 @@ def get_granting_permissions(case):
     if case.requires in (MEMBER, OWNER):
         return []
     return list(case.requires) if isinstance(case.requires, tuple) else [case.requires]
-
-
-def send_request(client, case, parts):
-    url = f"{case.path.format(**parts.path_ids)}?{urlencode(parts.query)}"
-    body = parts.raw_body or json.dumps(parts.body, cls=DjangoJSONEncoder)
-    return client.generic(case.method, url, body, content_type="application/json")
 
 
 def assert_body_id_is_refused(case, member, *, field, foreign_value):

@@ -32,6 +32,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: query
         name: excludeBusy
         schema:
@@ -500,6 +501,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -617,6 +619,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: path
         name: id
         schema:
@@ -698,6 +701,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -904,6 +908,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: path
         name: id
         schema:
@@ -1094,6 +1099,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: path
         name: id
         schema:
@@ -1314,6 +1320,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: query
         name: hideActivityOnly
         schema:
@@ -1596,6 +1603,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: path
         name: id
         schema:
@@ -1768,6 +1776,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -2038,6 +2047,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -2556,6 +2566,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -2725,6 +2736,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -3371,6 +3383,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: query
         name: funnelId
         schema:
@@ -3735,6 +3748,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -4298,6 +4312,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: query
         name: includeArchived
         schema:
@@ -4470,6 +4485,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - in: query
         name: includeArchived
         schema:
@@ -4804,6 +4820,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -5170,6 +5187,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -5344,6 +5362,7 @@ paths:
         in: query
         schema:
           type: string
+          maxLength: 2000
       - name: limit
         in: query
         schema:
@@ -5952,11 +5971,13 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         resourceIds:
           type: array
           items:
             type: string
             format: uuid
+          maxItems: 50
         contactId:
           type: string
           format: uuid
@@ -6187,11 +6208,13 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         resourceIds:
           type: array
           items:
             type: string
             format: uuid
+          maxItems: 50
         appointmentId:
           type: string
           format: uuid
@@ -7312,6 +7335,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
       required:
       - fieldIds
     CustomFieldRequest:
@@ -7852,6 +7876,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ColumnMappingRequest'
+          maxItems: 200
         defaultType:
           enum:
           - lead
@@ -9582,11 +9607,13 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         resourceIds:
           type: array
           items:
             type: string
             format: uuid
+          maxItems: 50
         contactId:
           type: string
           format: uuid
@@ -9897,6 +9924,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         notes:
           type: string
           maxLength: 10000
@@ -9946,6 +9974,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         colorIndex:
           type: integer
           maximum: 5
@@ -10370,6 +10399,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         notes:
           type: string
           maxLength: 10000
@@ -10884,6 +10914,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 50
         colorIndex:
           type: integer
           maximum: 5
@@ -11384,6 +11415,7 @@ components:
         code:
           type: string
           minLength: 1
+          maxLength: 6
           pattern: ^[0-9]{6}$
       required:
       - code

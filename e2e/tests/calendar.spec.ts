@@ -121,7 +121,7 @@ test('an empty slot starts the first booking, with a service created on the way'
   await getButton(page, 'Book Mavic 3, 09:00').click();
   await getButton(page, 'Add service').click();
   await getTextField(page, 'Name').fill('Drone survey');
-  await getTextField(page, 'Minutes').fill('30');
+  await getTextField(page, 'Length (minutes)').fill('30');
   await getButton(page, 'Save service').click();
   await expect(getButton(page, 'Service: Drone survey')).toBeVisible();
   await selectContact(page, 'Amara Nwosu');

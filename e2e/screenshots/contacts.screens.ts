@@ -87,6 +87,7 @@ test('empty, long, offline and refused', async ({ page, context, owner }) => {
   await page
     .getByText('Pending')
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page.getByText(/^Call saved/).waitFor({ state: 'hidden' });
   await captureScreen(page, 'contacts-call-pending');
   await owner.send('DELETE', `/contacts/${contact.id}`);
   await context.setOffline(false);

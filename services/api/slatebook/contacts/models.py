@@ -1,19 +1,17 @@
 from datetime import timedelta
 from typing import Self
-from uuid import UUID
 
 from django.db import models
 from django.utils import timezone
 
 from slatebook.contacts.search import MAX_TOKEN_LENGTH, split_search_terms
-from slatebook.core.conditions import match_per_row
+from slatebook.core.conditions import match_per_row, match_search_term
 from slatebook.core.models import BINARY_COLLATION
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member, Workspace, WorkspaceModel
 
 MAX_TAG_COUNT = 30
 MAX_TAG_LENGTH = 50
-COMMON_TERM_TOKEN_COUNT = 3000
 MAX_SORTED_CONTACT_COUNT = 1000
 
 
@@ -40,13 +38,6 @@ def match_visible_contact_for_page(member: Member) -> models.Q:
     return is_visible
 
 
-def match_live_contact(workspace_id: UUID) -> models.Q:
-    """Exclude the few deleted contacts by ID, which spares a total one join for each row."""
-    deleted = Contact.objects.filter(workspace_id=workspace_id, deleted_at__isnull=False)
-    # As an antijoin, MySQL finds the deleted contacts by scanning the whole table.
-    return match_per_row(~models.Q(contact__in=deleted))
-
-
 class ContactQuerySet(models.QuerySet["Contact"]):
     def filter_by_access(self, member: Member) -> Self:
         return self.filter(match_visible_contact(member), workspace_id=member.workspace_id)
@@ -57,23 +48,15 @@ class ContactQuerySet(models.QuerySet["Contact"]):
         return self.filter(counts_as_new_lead=True, created_at__gte=start)
 
     def filter_by_search(self, text: str, *, workspace: Workspace) -> Self:
-        """Keep contacts that have a search token starting with each term of `text`.
-
-        The contacts of a rare term are read through the token index and sorted. A common term is
-        tested on each contact in list order, which fills a page early; the scalar subquery keeps
-        the optimizer from turning that test into a join.
-        """
-        contacts = self
-        for index, term in enumerate(split_search_terms(text)):
-            tokens = ContactSearchToken.objects.filter(token__istartswith=term)
-            contact_ids = tokens.filter(workspace=workspace).values("contact_id")
-            if contact_ids[:COMMON_TERM_TOKEN_COUNT].count() < COMMON_TERM_TOKEN_COUNT:
-                contacts = contacts.filter(id__in=contact_ids)
-            else:
-                match = tokens.filter(contact_id=models.OuterRef("id")).values("id")[:1]
-                contacts = contacts.alias(**{f"term_{index}": models.Subquery(match)})
-                contacts = contacts.filter(**{f"term_{index}__isnull": False})
-        return contacts
+        """Keep contacts that have a search token starting with each term of `text`."""
+        tokens = ContactSearchToken.objects.all()
+        conditions = [
+            match_search_term(
+                term, tokens=tokens, foreign_key="contact_id", workspace_id=workspace.id
+            )
+            for term in split_search_terms(text)
+        ]
+        return self.filter(*conditions)
 
 
 class Contact(WorkspaceModel):

@@ -5,6 +5,7 @@ from django.db import transaction
 from slatebook.contacts.events import publish_contact_change
 from slatebook.contacts.indexing import create_index_rows, update_index_rows
 from slatebook.contacts.models import MAX_TAG_COUNT, Contact
+from slatebook.contacts.records import update_contact_records
 from slatebook.contacts.signals import contact_address_replaced, contact_created
 from slatebook.core.errors import raise_field_error
 from slatebook.workspaces.access import Access
@@ -76,6 +77,7 @@ def save_contact(contact: Contact) -> None:
         create_index_rows([contact])
     else:
         update_index_rows(contact)
+        update_contact_records(contact)
     publish_contact_change(contact)
 
 

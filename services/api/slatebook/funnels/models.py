@@ -6,12 +6,8 @@ from django.db import models
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
-from slatebook.contacts.models import (
-    Contact,
-    match_live_contact,
-    match_visible_contact,
-    match_visible_contact_for_page,
-)
+from slatebook.contacts.models import Contact, match_visible_contact_for_page
+from slatebook.contacts.records import ContactRecord, match_visible_record
 from slatebook.core.models import BINARY_COLLATION
 from slatebook.funnels.periods import get_month_bounds
 from slatebook.workspaces.access import Access
@@ -22,6 +18,7 @@ ModelT = TypeVar("ModelT", bound=models.Model)
 MAX_NOTES_LENGTH = 5000
 # Aggregates over opportunities, for `aggregate` and `annotate`.
 TOTALS = {"count": models.Count("*"), "total_minor": Coalesce(models.Sum("value_minor"), 0)}
+TOTAL_INDEX_FIELDS = ["status", "funnel", "stage", "is_contact_live", "value_minor"]
 
 
 def generate_form_slug() -> str:
@@ -70,10 +67,7 @@ class OpportunityQuerySet(models.QuerySet["Opportunity"]):
     def filter_by_access(self, member: Member) -> Self:
         if not member.has_access(Access.FUNNELS):
             return self.none()
-        opportunities = self.filter(workspace_id=member.workspace_id)
-        if not member.has_access(Access.ALL_CONTACTS):
-            return opportunities.filter(match_visible_contact(member, prefix="contact__"))
-        return opportunities.filter(match_live_contact(member.workspace_id))
+        return self.filter(match_visible_record(member), workspace_id=member.workspace_id)
 
     def filter_page_by_access(self, member: Member) -> Self:
         """Keep the rows of `filter_by_access`, with a query plan for a sorted page."""
@@ -102,7 +96,7 @@ class OpportunityQuerySet(models.QuerySet["Opportunity"]):
         )
 
 
-class Opportunity(WorkspaceModel):
+class Opportunity(ContactRecord):
     class Status(models.TextChoices):
         OPEN = "open"
         WON = "won"
@@ -138,9 +132,8 @@ class Opportunity(WorkspaceModel):
             models.Index(fields=["funnel", "status", "created_at", "id"]),
             models.Index(fields=["stage", "status", "created_at", "id"]),
             # Totals.
-            models.Index(
-                fields=["workspace", "status", "funnel", "stage", "contact", "value_minor"]
-            ),
+            models.Index(fields=["workspace", *TOTAL_INDEX_FIELDS]),
+            models.Index(fields=["contact_owner", "workspace", *TOTAL_INDEX_FIELDS]),
             models.Index(fields=["workspace", "status", "updated_at"]),
             models.Index(fields=["workspace", "source", "created_at"]),
         ]

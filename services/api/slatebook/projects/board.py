@@ -26,6 +26,7 @@ def filter_projects(
     assignee_id: UUID | None = None,
     overdue: bool = False,
     open_only: bool = False,
+    is_total: bool = False,
     **exact_values: Any,
 ) -> ProjectQuerySet:
     projects = projects.filter(**exact_values)
@@ -35,7 +36,7 @@ def filter_projects(
         projects = projects.filter_open()
     if overdue:
         projects = projects.filter_overdue(member.workspace.get_today())
-    return projects.filter_by_search(search, member=member)
+    return projects.filter_by_search(search, member=member, is_total=is_total)
 
 
 def list_cards(member: Member, *, ordering: str = "position", **filters: Any) -> QuerySet[Any, Any]:
@@ -50,7 +51,9 @@ def list_cards(member: Member, *, ordering: str = "position", **filters: Any) ->
 
 def total_by_status(member: Member, **filters: Any) -> dict[str, dict[str, int]]:
     """Return `count`, `value_sum` and `overdue_count` for every status."""
-    projects = filter_projects(Project.objects.filter_by_access(member), member, **filters)
+    projects = filter_projects(
+        Project.objects.filter_by_access(member), member, is_total=True, **filters
+    )
     aggregates = {
         "count": Count("*"),
         "value_sum": Sum("value_minor"),

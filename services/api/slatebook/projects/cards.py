@@ -10,7 +10,7 @@ from uuid import UUID
 
 from django.db.models import F, QuerySet
 
-from slatebook.projects.models import Project, compute_days_overdue
+from slatebook.projects.models import Project, ProjectAssignment, compute_days_overdue
 
 CARD_COLUMNS = [
     "id",
@@ -47,7 +47,7 @@ def build_cards(rows: list[Any], *, today: date) -> list[dict[str, Any]]:
 
 
 def fetch_assignees(project_ids: list[UUID]) -> defaultdict[UUID, list[dict[str, Any]]]:
-    assignments = Project.assignees.through.objects.filter(project_id__in=project_ids)
+    assignments = ProjectAssignment.objects.filter(project_id__in=project_ids)
     rows = assignments.order_by("id").values_list("project_id", "member_id", "member__name")
     assignees_by_project = defaultdict(list)
     for project_id, member_id, name in rows:

@@ -9,6 +9,7 @@ from slatebook.contacts.models import Activity
 from slatebook.core.errors import raise_field_error
 from slatebook.projects.models import MAX_TITLE_LENGTH, Deliverable, Project
 from slatebook.projects.positions import allocate_position
+from slatebook.projects.search import update_search_tokens
 from slatebook.projects.signals import project_contact_changed
 from slatebook.realtime.events import publish_event
 from slatebook.workspaces.locking import lock_workspace, retry_on_deadlock
@@ -38,6 +39,7 @@ def create_project(
     project.deliverable_count = len(items)
     project.done_deliverable_count = sum(item.done for item in items)
     save_project(project)
+    update_search_tokens([project.id])
     Deliverable.objects.bulk_create(items)
     project.assignees.set(assignees)
     return project
@@ -54,6 +56,7 @@ def update_project(
     for field, value in changes.items():
         setattr(project, field, value)
     save_project(project)
+    update_search_tokens([project.id])
     if project.contact_id != previous_contact_id:
         project_contact_changed.send(Project, project=project)
     if assignees is not None:

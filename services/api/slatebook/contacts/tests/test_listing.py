@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
-from slatebook.contacts import listing, models
+from slatebook.contacts import listing
 from slatebook.contacts.tests.factories import ContactFactory, create_owned_contact
+from slatebook.core import conditions
 from slatebook.core.tests.api_client import count_queries, create_client, get_result_ids
 from slatebook.workspaces.tests.factories import MemberFactory
 
@@ -35,7 +36,7 @@ def list_duplicates(client, **query):
     ],
 )
 def test_search_finds_a_contact(owner_client, owner, monkeypatch, search, common_term_token_count):
-    monkeypatch.setattr(models, "COMMON_TERM_TOKEN_COUNT", common_term_token_count)
+    monkeypatch.setattr(conditions, "COMMON_TERM_TOKEN_COUNT", common_term_token_count)
     create_owned_contact(owner)
     create_owned_contact(
         owner, first_name="Zoë", last_name="Muller", phone="+442079460958", email="zm@example.com"

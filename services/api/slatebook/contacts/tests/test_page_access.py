@@ -6,7 +6,7 @@ import pytest
 from django.utils import timezone
 
 from slatebook.contacts import models
-from slatebook.contacts.models import Contact
+from slatebook.contacts.services import update_contact
 from slatebook.funnels.models import Opportunity
 from slatebook.funnels.tests.factories import create_owned_opportunity
 from slatebook.messaging.models import Conversation
@@ -22,7 +22,7 @@ def create_records(actor, *, contact_owner, assignees, deleted_at=None):
     contact = create_owned_conversation(actor).contact
     create_owned_project(actor, contact=contact, assignees=assignees)
     create_owned_opportunity(actor, contact=contact)
-    Contact.objects.filter(id=contact.id).update(owner=contact_owner, deleted_at=deleted_at)
+    update_contact(contact=contact, owner=contact_owner, deleted_at=deleted_at)
 
 
 @pytest.mark.parametrize("max_sorted_count", [0, models.MAX_SORTED_CONTACT_COUNT])

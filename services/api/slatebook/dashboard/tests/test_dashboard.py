@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 from django.utils import timezone
 
-from slatebook.contacts.models import Contact
+from slatebook.contacts.deletion import delete_contact
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import count_queries, create_client
 from slatebook.funnels.models import Opportunity
@@ -74,7 +74,7 @@ def test_each_figure_equals_its_list(request, owner, ana, viewer_name, owner_cou
     create_card_records(owner)
     create_card_records(ana)
     deleted = create_card_records(ana)
-    Contact.objects.filter(id=deleted.id).update(deleted_at=timezone.now())
+    delete_contact(contact=deleted, actor=owner)
     client = create_client(request.getfixturevalue(viewer_name))
     dashboard = client.get("/dashboard").json()
     today_range = f"rangeStart={dashboard['todayStartUtc']}&rangeEnd={dashboard['todayEndUtc']}"

@@ -1,6 +1,6 @@
 import pytest
-from django.utils import timezone
 
+from slatebook.contacts.deletion import delete_contact
 from slatebook.contacts.models import Activity, Contact
 from slatebook.contacts.tests.factories import create_owned_contact
 from slatebook.core.tests.api_client import get_field_error_codes, get_result_ids
@@ -110,8 +110,8 @@ def test_delete(owner_client, url):
     assert not Opportunity.objects.exists()
 
 
-def test_opportunity_of_a_deleted_contact_is_hidden(owner_client, url):
-    Contact.objects.update(deleted_at=timezone.now())
+def test_opportunity_of_a_deleted_contact_is_hidden(owner_client, owner, url):
+    delete_contact(contact=Contact.objects.get(), actor=owner)
     assert owner_client.get(url).status_code == 404
     assert get_result_ids(owner_client.get("/opportunities")) == []
     assert owner_client.get("/opportunities/totals").json() == {"count": 0, "totalMinor": 0}

@@ -56,8 +56,8 @@ def lock_team_as_owner(actor: Member, *members: Member) -> None:
 def retry_on_deadlock(function: Callable[Params, Result]) -> Callable[Params, Result]:
     """Run an atomic `function` again if MySQL rolls it back to resolve a deadlock.
 
-    Features lock rows in different orders: a booking locks its contact and then its project, and
-    moving that project does the reverse. MySQL may roll back either, so both need the retry.
+    Features lock rows in different orders: a booking locks its contact and then the calendar, and
+    removing a member does the reverse. MySQL may roll back either, so both need the retry.
     """
 
     @wraps(function)

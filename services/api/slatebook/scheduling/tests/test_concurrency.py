@@ -106,13 +106,13 @@ def test_sending_an_email_does_not_wait_for_the_lock_of_another(ana):
 
 
 def test_project_move_and_booking_for_that_project_both_succeed(owner):
-    """The move locks the project and then its contact; the booking locks them in reverse."""
+    """The move holds the board's lock and waits for the contact, which the booking holds."""
     project = create_owned_project(owner)
     book = build_booking_sender(owner, contact=project.contact, projectId=project.id)
     move = partial(create_client(owner).post, f"/projects/{project.id}/move", {"status": "booked"})
     barrier = Barrier(2, timeout=30)
     with (
-        wait_before_first_call(project_services, "record_activity", barrier),
+        wait_before_first_call(project_services, "save_project", barrier),
         wait_before_first_call(scheduling_services, "save_proposal", barrier),
     ):
         assert send_concurrently([book, move]) == [200, 201]

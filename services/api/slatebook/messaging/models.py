@@ -57,7 +57,10 @@ class Conversation(WorkspaceModel):
         indexes = [
             models.Index(fields=["workspace", "last_message_at", "id"]),
             models.Index(fields=["workspace", "has_messages", "last_message_at", "id"]),
-            models.Index(fields=["workspace", "is_awaiting_reply", "last_message_at", "id"]),
+            # `contact` covers the count on the dashboard.
+            models.Index(
+                fields=["workspace", "is_awaiting_reply", "last_message_at", "id", "contact"]
+            ),
         ]
 
     @property

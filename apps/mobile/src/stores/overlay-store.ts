@@ -13,7 +13,8 @@ interface OverlayState {
   sheetIds: string[];
   /** The modals in their exit animation. iOS drops a modal that is presented meanwhile. */
   closingIds: string[];
-  confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  /** `answer` is set while the dialog is closing. */
+  confirmation: (Confirmation & { answer?: boolean; resolve(isConfirmed: boolean): void }) | null;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
@@ -35,6 +36,13 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   return new Promise((resolve) =>
     useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
+}
+
+/** Records the first answer, which closes the dialog. */
+export function answerConfirmation(answer: boolean): void {
+  useOverlayStore.setState(({ confirmation }) => ({
+    confirmation: confirmation && { ...confirmation, answer: confirmation.answer ?? answer },
+  }));
 }
 
 /** Removes the pending confirmation, and resolves it with `isConfirmed`. */

@@ -1,9 +1,13 @@
 import { colors, spacing } from '@slatebook/design-tokens';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { resolveConfirmation, useOverlayStore } from '../../stores/overlay-store';
+import {
+  answerConfirmation,
+  resolveConfirmation,
+  useOverlayStore,
+} from '../../stores/overlay-store';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ModalFrame } from './ModalFrame';
@@ -14,18 +18,21 @@ const DIALOG_WIDTH = 380;
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const confirmation = useOverlayStore((state) => state.confirmation);
-  // Stored with its request, so that it never answers a later one.
-  const [response, setResponse] = useState<{ request: unknown; answer: boolean }>();
-  if (!confirmation) return null;
-  const answer = response?.request === confirmation ? response.answer : null;
-  const setAnswer = (value: boolean) => setResponse({ request: confirmation, answer: value });
 
+  // A sheet that opens during the exit animation remounts this dialog, so `onHidden` never runs.
+  useEffect(() => {
+    const answer = useOverlayStore.getState().confirmation?.answer;
+    if (answer !== undefined) resolveConfirmation(answer);
+  }, []);
+
+  if (!confirmation) return null;
+  const { answer } = confirmation;
   return (
     <ModalFrame
       label={confirmation.title}
-      isVisible={answer === null}
+      isVisible={answer === undefined}
       dialogWidth={DIALOG_WIDTH}
-      onClose={() => setAnswer(false)}
+      onClose={() => answerConfirmation(false)}
       onHidden={() => resolveConfirmation(answer === true)}
     >
       <ScrollView contentContainerStyle={styles.content}>
@@ -37,12 +44,12 @@ export function ConfirmationDialog() {
           <Button
             label={confirmation.confirmLabel}
             variant={confirmation.isDestructive ? 'danger' : 'primary'}
-            onPress={() => setAnswer(true)}
+            onPress={() => answerConfirmation(true)}
           />
           <Button
             label={confirmation.cancelLabel ?? t('common.actions.cancel')}
             variant="secondary"
-            onPress={() => setAnswer(false)}
+            onPress={() => answerConfirmation(false)}
           />
         </View>
       </ScrollView>

@@ -16,6 +16,7 @@ module.exports = {
   setupFilesAfterEnv: ['./src/__tests__/support/setup.js'],
   // Animations and delays advance only inside `findBy` and `waitFor`.
   fakeTimers: { enableGlobally: true },
+  maxWorkers: '100%',
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },

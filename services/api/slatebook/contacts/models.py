@@ -114,7 +114,10 @@ class Contact(WorkspaceModel):
 class ContactSearchToken(models.Model):
     """One searchable word of a contact. The column's collation ignores case and accents."""
 
-    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="+", db_index=False)
+    # The contact's constraint implies this one, whose check for each token slows an import.
+    workspace = models.ForeignKey(
+        Workspace, models.CASCADE, related_name="+", db_index=False, db_constraint=False
+    )
     contact = models.ForeignKey(
         Contact, models.CASCADE, related_name="search_tokens", db_index=False
     )

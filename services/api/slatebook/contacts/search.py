@@ -1,6 +1,7 @@
 """Splits contacts into search tokens, and search text into terms that are prefixes of them."""
 
 import re
+from itertools import pairwise
 
 import phonenumbers
 
@@ -29,7 +30,13 @@ def build_search_tokens(*, texts: list[str], phone: str) -> set[str]:
         significant = phonenumbers.national_significant_number(number)
         tokens |= {extract_digits(phone), extract_digits(national), significant}
         tokens |= {significant[-length:] for length in PHONE_SUFFIX_LENGTHS}
-    return tokens
+    return drop_prefix_tokens(tokens)
+
+
+def drop_prefix_tokens(tokens: set[str]) -> set[str]:
+    """A term that starts a token also starts every token that extends it, so one row serves."""
+    pairs = pairwise([*sorted(tokens), ""])
+    return {token for token, next_token in pairs if not next_token.startswith(token)}
 
 
 def split_search_terms(text: str) -> list[str]:

@@ -8,12 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const MIN_TEXTS_WIDTH = 150;
+
 interface NoticeProps {
   message: string;
   title?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** A small button. */
+  /** A small button. It moves below the message when it would leave that too narrow. */
   action?: ReactNode;
 }
 
@@ -28,17 +30,19 @@ export function Notice({ message, title, tone = 'blue', icon, action }: NoticePr
       style={[styles.notice, { backgroundColor: tint }]}
     >
       <Icon icon={icon ?? (isError ? TriangleAlert : Info)} size={18} color={text} />
-      <View style={styles.texts}>
-        {title ? (
-          <AppText variant="secondaryStrong" color={text}>
-            {title}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          {title ? (
+            <AppText variant="secondaryStrong" color={text}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant="secondary" color={text}>
+            {message}
           </AppText>
-        ) : null}
-        <AppText variant="secondary" color={text}>
-          {message}
-        </AppText>
+        </View>
+        {action}
       </View>
-      {action}
     </View>
   );
 }
@@ -52,5 +56,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - 2,
     borderRadius: radii.control,
   },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH },
 });

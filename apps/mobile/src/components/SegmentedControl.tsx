@@ -1,4 +1,4 @@
-import { colors, radii, shadows, spacing } from '@slatebook/design-tokens';
+import { colors, radii, shadows, sizes, spacing } from '@slatebook/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 38,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

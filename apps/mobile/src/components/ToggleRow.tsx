@@ -1,57 +1,38 @@
-import { colors, radii, shadows, sizes, spacing } from '@slatebook/design-tokens';
+import { colors, radii, shadows } from '@slatebook/design-tokens';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Touchable, type TouchableProps } from './Touchable';
+import { ListRow, type ListRowProps } from './ListRow';
 
-interface ToggleRowProps extends Omit<TouchableProps, 'children'> {
+interface ToggleRowProps extends Omit<ListRowProps, 'title'> {
   label: string;
   description?: string;
   value: boolean;
   onChange(value: boolean): void;
-  /** A quiet label with no padding, for use outside a `RowGroup`. */
-  isCompact?: boolean;
 }
 
-export function ToggleRow({
-  label,
-  description,
-  value,
-  onChange,
-  isCompact,
-  style,
-  ...props
-}: ToggleRowProps) {
+export function ToggleRow({ label, description, value, onChange, ...props }: ToggleRowProps) {
   return (
-    <Touchable
+    <ListRow
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
+      title={label}
+      titleLineCount={0}
+      subtitle={description}
+      subtitleLineCount={0}
+      trailing={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      }
       onPress={() => onChange(!value)}
-      style={[styles.row, !isCompact && styles.padded, style]}
       {...props}
-    >
-      <View style={styles.texts}>
-        <AppText variant={isCompact ? 'secondary' : 'bodyStrong'}>{label}</AppText>
-        {description ? <AppText variant="secondary">{description}</AppText> : null}
-      </View>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
-    </Touchable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  padded: { minHeight: sizes.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  texts: { flex: 1 },
   track: {
     width: 46,
     padding: 3,

@@ -51,7 +51,7 @@ export function ScreenHeader({
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -16,6 +16,6 @@ export default defineConfig({
   timeout: 300_000,
   projects: [
     ...VIEWPORTS.map((viewport) => ({ name: String(viewport.width), use: { viewport } })),
-    { name: 'large-text', use: { viewport: VIEWPORTS[1] } },
+    { name: 'large-text', metadata: { fontScale: 1.3 }, use: { viewport: VIEWPORTS[1] } },
   ],
 });

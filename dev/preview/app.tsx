@@ -1,3 +1,4 @@
+import './font-scale';
 import './touch-drag';
 
 import { createRoot } from 'react-dom/client';

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Account } from './accounts';
+import { getFontScale } from './font-scale';
 
 const MORE_SECTIONS = ['Projects', 'Funnels', 'Team', 'Settings'];
 
@@ -17,7 +18,8 @@ export async function openApp(page: Page, account?: Account, link?: string): Pro
       localStorage.setItem('keychain:tokens', JSON.stringify(tokens));
     }, account.tokens);
   }
-  await page.goto(link ? `/app.html?link=${encodeURIComponent(link)}` : '/app.html');
+  const query = new URLSearchParams({ fontScale: String(getFontScale()), ...(link && { link }) });
+  await page.goto(`/app.html?${query}`);
 }
 
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {

@@ -3,26 +3,11 @@ import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+import { getFontScale, scaleTexts } from './font-scale';
 
 const ANIMATION_SETTLE_MS = 500;
-const LARGE_TEXT_SCALE = 1.3;
 // These are about a hardware keyboard's tab order in a browser, which a phone does not have.
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
-
-/** Emulates the system font scale, which react-native-web does not have. */
-function scaleText(scale: number): void {
-  const selector =
-    ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-scaled], [aria-hidden="true"] *, [data-testid="main-navigation"] *)';
-  const measured = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize, lineHeight };
-  });
-  for (const { element, fontSize, lineHeight } of measured) {
-    element.dataset.scaled = '';
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-  }
-}
 
 /** Writes screenshots/<project>/<name>.png. At 390 and 1180 wide it also runs axe. */
 export async function captureScreen(
@@ -33,7 +18,10 @@ export async function captureScreen(
   const projectName = test.info().project.name;
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  if (projectName === 'large-text') await page.evaluate(scaleText, LARGE_TEXT_SCALE);
+  if (getFontScale() !== 1) {
+    await page.evaluate(scaleTexts, getFontScale());
+    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  }
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', projectName, `${name}.png`),
   });

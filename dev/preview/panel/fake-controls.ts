@@ -1,5 +1,5 @@
 /** The localStorage entries through which the panel configures the stand-ins in the iframe. */
-export const FAKE_FLAGS = {
+const FAKE_FLAGS = {
   libraryDenied: { key: 'preview:library', value: 'denied' },
   pushDenied: { key: 'preview:push', value: 'denied' },
   purchaseRefused: { key: 'preview:purchase', value: 'refused' },

@@ -4,7 +4,7 @@ export interface Entitlement {
   renewsAt: string | null;
 }
 
-export type PurchaseResult = 'purchased' | 'cancelled' | 'refused';
+type PurchaseResult = 'purchased' | 'cancelled' | 'refused';
 
 export interface BillingService {
   getEntitlements(): Promise<Entitlement[]>;

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-export function createMemoryStorage(initialValues = {}) {
+function createMemoryStorage(initialValues = {}) {
   const values = new Map(Object.entries(initialValues));
   return {
     values,

@@ -48,3 +48,10 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* As in Yoga, a text shrinks only with `flexShrink`, and breaks a word wider than its parent. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -52,7 +52,7 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps) {
-  const contentStyle = [styles.content, !isCompact && styles.padded];
+  const contentStyle = [styles.content, !isCompact && styles.padded, Boolean(actions) && styles.besideActions];
   const content = (
     <>
       {leading}
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   padded: { minHeight: sizes.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  besideActions: { paddingRight: spacing.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
   wrappingTexts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH },

@@ -22,7 +22,7 @@ export function Touchable({ style, disabled, requiresNetwork, ...props }: Toucha
     <Pressable
       role="button"
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -38,11 +38,13 @@ export function PickerField({
   const { t } = useTranslation();
   const { label, error } = fieldProps;
   const text = valueText || (placeholder ?? t('common.choose'));
-  const isClearable = Boolean(onClear && valueText);
+  const isClearable = Boolean(onClear && valueText && !disabled);
+  const textColor = disabled ? colors.textSecondary : colors.text;
+  const color = valueText ? textColor : colors.textCaption;
   return (
     <Field {...fieldProps}>
       <View
-        style={[fieldStyles.box, styles.box, Boolean(error || isInvalid) && fieldStyles.invalid]}
+        style={[fieldStyles.box, styles.box, Boolean(error || isInvalid) && fieldStyles.invalid, disabled && styles.disabledBox]}
       >
         <Touchable
           aria-label={`${label}: ${text}`}
@@ -51,19 +53,19 @@ export function PickerField({
             Keyboard.dismiss();
             onPress();
           }}
-          style={[styles.button, isClearable && styles.clearable]}
+          style={[styles.button, isClearable && styles.clearable, disabled && styles.disabledButton]}
         >
           {icon && (
-            <Icon icon={icon} size={18} color={valueText ? colors.text : colors.textCaption} />
+            <Icon icon={icon} size={18} color={color} />
           )}
           <AppText
-            color={valueText ? colors.text : colors.textCaption}
+            color={color}
             numberOfLines={2}
             style={styles.value}
           >
             {text}
           </AppText>
-          {!icon && !isClearable && (
+          {!icon && !isClearable && !disabled && (
             <Icon icon={ChevronDown} size={18} color={colors.textCaption} />
           )}
         </Touchable>
@@ -92,5 +94,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   clearable: { paddingRight: 0 },
+  disabledBox: { backgroundColor: colors.divider },
+  // The value is still information, so it keeps its contrast.
+  disabledButton: { opacity: 1 },
   value: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { tones } from '@slatebook/design-tokens';
+import { tones, type Tone } from '@slatebook/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState } from 'react';
@@ -14,6 +14,7 @@ export interface SheetAction {
   label: string;
   description?: string;
   icon: LucideIcon;
+  tone?: Tone;
   isDestructive?: boolean;
   /** Actions are disabled while offline unless this is set. */
   worksOffline?: boolean;
@@ -50,7 +51,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
               subtitleLineCount={3}
               titleColor={action.isDestructive ? tones.red.text : undefined}
               leading={
-                <IconTile icon={action.icon} tone={action.isDestructive ? 'red' : 'slate'} />
+                <IconTile icon={action.icon} tone={action.isDestructive ? 'red' : (action.tone ?? 'slate')} />
               }
               requiresNetwork={!action.worksOffline}
               onPress={() => {

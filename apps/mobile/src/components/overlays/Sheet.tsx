@@ -13,7 +13,7 @@ import { FormScrollView } from '../layout/FormScrollView';
 import { ModalFrame } from './ModalFrame';
 import { OverlayHost } from './OverlayHost';
 
-const DIALOG_WIDTH = 480;
+const DEFAULT_DIALOG_WIDTH = 480;
 
 export interface SheetProps {
   title: string;
@@ -27,6 +27,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Set when `children` is a list that scrolls by itself. */
   hasOwnScroll?: boolean;
+  /** The maximum width on a tablet. */
+  dialogWidth?: number;
   children: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function Sheet({
   header,
   footer,
   hasOwnScroll,
+  dialogWidth = DEFAULT_DIALOG_WIDTH,
   children,
   ...frameProps
 }: SheetProps) {
@@ -49,7 +52,7 @@ export function Sheet({
   return (
     <ModalFrame
       label={title}
-      dialogWidth={isWide ? DIALOG_WIDTH : undefined}
+      dialogWidth={isWide ? dialogWidth : undefined}
       overlay={<OverlayHost sheetId={id} />}
       {...frameProps}
     >

@@ -9,26 +9,11 @@ export interface Confirmation {
 }
 
 interface OverlayState {
-  /** The open sheets, topmost last. iOS presents a modal only from the topmost one. */
-  sheetIds: string[];
-  /** The modals in their exit animation. iOS drops a modal that is presented meanwhile. */
-  closingIds: string[];
   /** `answer` is set while the dialog is closing. */
   confirmation: (Confirmation & { answer?: boolean; resolve(isConfirmed: boolean): void }) | null;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({
-  sheetIds: [],
-  closingIds: [],
-  confirmation: null,
-}));
-
-/** Adds `id` to a list, and returns the function that removes it. */
-export function registerOverlay(list: 'sheetIds' | 'closingIds', id: string): () => void {
-  useOverlayStore.setState((state) => ({ [list]: [...state[list], id] }));
-  return () =>
-    useOverlayStore.setState((state) => ({ [list]: state[list].filter((other) => other !== id) }));
-}
+export const useOverlayStore = create<OverlayState>(() => ({ confirmation: null }));
 
 /** Shows the confirmation dialog, and resolves with the answer once it has closed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {

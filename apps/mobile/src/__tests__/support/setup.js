@@ -13,6 +13,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 70 }),
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./TestModal'));
 // Tests open no network connection. `emitServerEvent` drives the socket.
 jest.mock('socket.io-client', () => ({ io: () => require('./test-socket').createTestSocket() }));
 

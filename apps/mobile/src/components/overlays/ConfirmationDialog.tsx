@@ -19,7 +19,7 @@ export function ConfirmationDialog() {
   const { t } = useTranslation();
   const confirmation = useOverlayStore((state) => state.confirmation);
 
-  // A sheet that opens during the exit animation remounts this dialog, so `onHidden` never runs.
+  // If its host changes during the exit animation, this dialog remounts and `onHidden` never runs.
   useEffect(() => {
     const answer = useOverlayStore.getState().confirmation?.answer;
     if (answer !== undefined) resolveConfirmation(answer);

@@ -1,7 +1,6 @@
 import { colors, durations, radii, spacing } from '@slatebook/design-tokens';
-import { useEffect, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import {
-  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -14,13 +13,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { registerOverlay, useOverlayStore } from '../../stores/overlay-store';
-
-/**
- * UIKit completes a dismissal after the commit that requests it, and refuses to present a modal
- * or a system picker until then. `onDismiss` does not fire for a modal that was never presented.
- */
-const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 50 : 0;
+import { EnclosingModalContext, useModalPresentation } from './useModalPresentation';
 
 interface ModalFrameProps {
   label: string;
@@ -29,68 +22,41 @@ interface ModalFrameProps {
   dialogWidth?: number;
   onClose(): void;
   onHidden?(): void;
-  /** Rendered over the whole modal, outside the panel. */
-  overlay?: ReactNode;
+  /** An `OverlayHost`, rendered over the whole modal. */
+  overlayHost?: ReactNode;
   children: ReactNode;
 }
 
-/** Presents one modal at a time: it waits while another is closing. */
+/** A native modal with a backdrop and a panel that avoids the keyboard. */
 export function ModalFrame({
   label,
   isVisible,
   dialogWidth,
   onClose,
   onHidden,
-  overlay,
+  overlayHost,
   children,
 }: ModalFrameProps) {
-  const id = useId();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const prefersReducedMotion = useReducedMotion();
-  const [phase, setPhase] = useState<'unmounted' | 'presented' | 'dismissing'>('unmounted');
-  const isBlocked = useOverlayStore((state) => state.closingIds.length > 0);
-  const isClosing = phase === 'dismissing' || (phase === 'presented' && !isVisible);
+  const { phase, context, completePresentation, completeDismissal } = useModalPresentation({ isVisible, hasOverlayHost: Boolean(overlayHost), onHidden });
 
   // The content stays as it was during the exit animation, though its data may be gone.
   const contentRef = useRef(children);
   if (isVisible) contentRef.current = children;
 
-  useLayoutEffect(
-    () => (isClosing ? registerOverlay('closingIds', id) : undefined),
-    [isClosing, id],
-  );
-  useEffect(() => {
-    // Read afresh: a modal that closes in this commit has registered since the render.
-    if (!isVisible || phase !== 'unmounted' || useOverlayStore.getState().closingIds.length > 0)
-      return;
-    // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
-    Keyboard.dismiss();
-    setPhase('presented');
-  }, [isVisible, isBlocked, phase]);
-
-  // A modal that was reopened during its dismissal does not report that it is hidden.
-  const onHiddenRef = useRef(onHidden);
-  onHiddenRef.current = isVisible ? undefined : onHidden;
-  useEffect(() => {
-    if (phase !== 'dismissing') return undefined;
-    const timer = setTimeout(() => {
-      setPhase('unmounted');
-      onHiddenRef.current?.();
-    }, DISMISSAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [phase]);
-
-  if (phase === 'unmounted') return null;
+  if (!phase) return null;
   const isFaded = dialogWidth !== undefined || prefersReducedMotion;
   const panelStyle = dialogWidth
     ? [styles.dialog, { maxWidth: dialogWidth, marginBottom: bottom + spacing.xl }]
     : [styles.sheet, { paddingBottom: Math.max(bottom, spacing.lg) }];
 
   return (
+<EnclosingModalContext value={context}>
     <Modal
       aria-label={label}
-      isVisible={!isClosing}
+      isVisible={phase !== 'dismissing'}
       animationIn={isFaded ? 'fadeIn' : 'slideInUp'}
       animationOut={isFaded ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durations.normal}
@@ -105,7 +71,9 @@ export function ModalFrame({
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       useNativeDriver
       onBackButtonPress={onClose}
-      onModalHide={() => setPhase('dismissing')}
+      onShow={completePresentation}
+      // `onModalHide` precedes the native dismissal, which only iOS reports and has to wait for.
+      {...(Platform.OS === 'ios' ? { onDismiss: completeDismissal } : { onModalHide: completeDismissal })}
       style={styles.modal}
     >
       <GestureHandlerRootView style={styles.fill}>
@@ -127,9 +95,9 @@ export function ModalFrame({
             {contentRef.current}
           </View>
         </KeyboardAvoidingView>
-        {overlay}
+        {overlayHost}
       </GestureHandlerRootView>
-    </Modal>
+    </Modal></EnclosingModalContext>
   );
 }
 

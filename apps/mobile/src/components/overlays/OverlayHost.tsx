@@ -1,15 +1,14 @@
-import { useOverlayStore } from '../../stores/overlay-store';
+import { useContext } from 'react';
+
+import { selectOverlayHostId, useModalStore } from '../../stores/modal-store';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { ToastView } from './ToastView';
+import { EnclosingModalContext } from './useModalPresentation';
 
-interface OverlayHostProps {
-  /** The sheet that contains this host; undefined for the app's root. */
-  sheetId?: string;
-}
-
-/** Shows the toast and the confirmation dialog in the topmost layer only. */
-export function OverlayHost({ sheetId }: OverlayHostProps) {
-  const isTopmost = useOverlayStore((state) => state.sheetIds.at(-1) === sheetId);
+/** The app's root and each sheet have one. The topmost shows the toast and the confirmation. */
+export function OverlayHost() {
+  const { id } = useContext(EnclosingModalContext);
+  const isTopmost = useModalStore((state) => selectOverlayHostId(state) === id);
   if (!isTopmost) return null;
   return (
     <>

@@ -1,12 +1,11 @@
 import { spacing } from '@slatebook/design-tokens';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsWide } from '../../hooks/useLayout';
 import { DETACHED_PANE, PaneContext } from '../../hooks/usePane';
-import { registerOverlay } from '../../stores/overlay-store';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { FormScrollView } from '../layout/FormScrollView';
@@ -19,7 +18,7 @@ export interface SheetProps {
   title: string;
   isVisible: boolean;
   onClose(): void;
-  /** Called after the exit animation. Open a system picker or share sheet from here. */
+  /** Called once the native modal is gone. Open a system picker or share sheet from here. */
   onHidden?(): void;
   /** Pinned under the title, such as a search field. */
   header?: ReactNode;
@@ -32,7 +31,10 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet on a phone, a centred dialog on a tablet. `children` mount only while it shows. */
+/**
+ * A bottom sheet on a phone, a centred dialog on a tablet. `children` mount only while it shows.
+ * It opens over the sheet that it is rendered in, and waits for any other to close.
+ */
 export function Sheet({
   title,
   header,
@@ -43,24 +45,19 @@ export function Sheet({
   ...frameProps
 }: SheetProps) {
   const { t } = useTranslation();
-  const id = useId();
   const isWide = useIsWide();
-  const { isVisible, onClose } = frameProps;
-
-  useEffect(() => (isVisible ? registerOverlay('sheetIds', id) : undefined), [isVisible, id]);
-
   return (
     <ModalFrame
       label={title}
       dialogWidth={isWide ? dialogWidth : undefined}
-      overlay={<OverlayHost sheetId={id} />}
+      overlayHost={<OverlayHost />}
       {...frameProps}
     >
       <View style={styles.titleRow}>
         <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
-        <IconButton icon={X} label={t('common.actions.close')} variant="plain" onPress={onClose} />
+        <IconButton icon={X} label={t('common.actions.close')} variant="plain" onPress={frameProps.onClose} />
       </View>
       {header ? <View style={styles.pinned}>{header}</View> : null}
       <PaneContext value={DETACHED_PANE}>

@@ -52,7 +52,11 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps) {
-  const contentStyle = [styles.content, !isCompact && styles.padded, Boolean(actions) && styles.besideActions];
+  const contentStyle = [
+    styles.content,
+    !isCompact && styles.padded,
+    Boolean(actions) && styles.besideActions,
+  ];
   const content = (
     <>
       {leading}

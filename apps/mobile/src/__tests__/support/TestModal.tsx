@@ -42,7 +42,9 @@ export default function TestModal({ visible, onShow, onDismiss, children, ...pro
 
   return (
     <ControllerContext value={controller}>
-      <View {...props} aria-hidden={!isPresented}>{children}</View>
+      <View {...props} aria-hidden={!isPresented}>
+        {children}
+      </View>
     </ControllerContext>
   );
 }

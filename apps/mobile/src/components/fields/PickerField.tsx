@@ -44,7 +44,12 @@ export function PickerField({
   return (
     <Field {...fieldProps}>
       <View
-        style={[fieldStyles.box, styles.box, Boolean(error || isInvalid) && fieldStyles.invalid, disabled && styles.disabledBox]}
+        style={[
+          fieldStyles.box,
+          styles.box,
+          Boolean(error || isInvalid) && fieldStyles.invalid,
+          disabled && styles.disabledBox,
+        ]}
       >
         <Touchable
           aria-label={`${label}: ${text}`}
@@ -53,16 +58,14 @@ export function PickerField({
             Keyboard.dismiss();
             onPress();
           }}
-          style={[styles.button, isClearable && styles.clearable, disabled && styles.disabledButton]}
+          style={[
+            styles.button,
+            isClearable && styles.clearable,
+            disabled && styles.disabledButton,
+          ]}
         >
-          {icon && (
-            <Icon icon={icon} size={18} color={color} />
-          )}
-          <AppText
-            color={color}
-            numberOfLines={2}
-            style={styles.value}
-          >
+          {icon && <Icon icon={icon} size={18} color={color} />}
+          <AppText color={color} numberOfLines={2} style={styles.value}>
             {text}
           </AppText>
           {!icon && !isClearable && !disabled && (

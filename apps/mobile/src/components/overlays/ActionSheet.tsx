@@ -51,7 +51,10 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
               subtitleLineCount={3}
               titleColor={action.isDestructive ? tones.red.text : undefined}
               leading={
-                <IconTile icon={action.icon} tone={action.isDestructive ? 'red' : (action.tone ?? 'slate')} />
+                <IconTile
+                  icon={action.icon}
+                  tone={action.isDestructive ? 'red' : (action.tone ?? 'slate')}
+                />
               }
               requiresNetwork={!action.worksOffline}
               onPress={() => {

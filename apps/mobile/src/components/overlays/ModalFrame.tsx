@@ -40,7 +40,11 @@ export function ModalFrame({
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const prefersReducedMotion = useReducedMotion();
-  const { phase, context, completePresentation, completeDismissal } = useModalPresentation({ isVisible, hasOverlayHost: Boolean(overlayHost), onHidden });
+  const { phase, context, completePresentation, completeDismissal } = useModalPresentation({
+    isVisible,
+    hasOverlayHost: Boolean(overlayHost),
+    onHidden,
+  });
 
   // The content stays as it was during the exit animation, though its data may be gone.
   const contentRef = useRef(children);
@@ -53,51 +57,54 @@ export function ModalFrame({
     : [styles.sheet, { paddingBottom: Math.max(bottom, spacing.lg) }];
 
   return (
-<EnclosingModalContext value={context}>
-    <Modal
-      aria-label={label}
-      isVisible={phase !== 'dismissing'}
-      animationIn={isFaded ? 'fadeIn' : 'slideInUp'}
-      animationOut={isFaded ? 'fadeOut' : 'slideOutDown'}
-      animationInTiming={durations.normal}
-      animationOutTiming={durations.fast}
-      customBackdrop={<View style={styles.backdrop} />}
-      backdropOpacity={1}
-      backdropTransitionInTiming={durations.normal}
-      backdropTransitionOutTiming={durations.fast}
-      deviceWidth={width}
-      deviceHeight={height}
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      useNativeDriver
-      onBackButtonPress={onClose}
-      onShow={completePresentation}
-      // `onModalHide` precedes the native dismissal, which only iOS reports and has to wait for.
-      {...(Platform.OS === 'ios' ? { onDismiss: completeDismissal } : { onModalHide: completeDismissal })}
-      style={styles.modal}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.positioner, dialogWidth ? styles.centered : styles.bottomAligned]}
-        >
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, panelStyle, { marginTop: top + spacing.xl }]}
+    <EnclosingModalContext value={context}>
+      <Modal
+        aria-label={label}
+        isVisible={phase !== 'dismissing'}
+        animationIn={isFaded ? 'fadeIn' : 'slideInUp'}
+        animationOut={isFaded ? 'fadeOut' : 'slideOutDown'}
+        animationInTiming={durations.normal}
+        animationOutTiming={durations.fast}
+        customBackdrop={<View style={styles.backdrop} />}
+        backdropOpacity={1}
+        backdropTransitionInTiming={durations.normal}
+        backdropTransitionOutTiming={durations.fast}
+        deviceWidth={width}
+        deviceHeight={height}
+        statusBarTranslucent
+        supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+        useNativeDriver
+        onBackButtonPress={onClose}
+        onShow={completePresentation}
+        // `onModalHide` precedes the native dismissal, which only iOS reports and has to wait for.
+        {...(Platform.OS === 'ios'
+          ? { onDismiss: completeDismissal }
+          : { onModalHide: completeDismissal })}
+        style={styles.modal}
+      >
+        <GestureHandlerRootView style={styles.fill}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.positioner, dialogWidth ? styles.centered : styles.bottomAligned]}
           >
-            {contentRef.current}
-          </View>
-        </KeyboardAvoidingView>
-        {overlayHost}
-      </GestureHandlerRootView>
-    </Modal></EnclosingModalContext>
+            <View
+              onAccessibilityEscape={onClose}
+              style={[styles.panel, panelStyle, { marginTop: top + spacing.xl }]}
+            >
+              {contentRef.current}
+            </View>
+          </KeyboardAvoidingView>
+          {overlayHost}
+        </GestureHandlerRootView>
+      </Modal>
+    </EnclosingModalContext>
   );
 }
 

@@ -57,7 +57,12 @@ export function Sheet({
         <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
-        <IconButton icon={X} label={t('common.actions.close')} variant="plain" onPress={frameProps.onClose} />
+        <IconButton
+          icon={X}
+          label={t('common.actions.close')}
+          variant="plain"
+          onPress={frameProps.onClose}
+        />
       </View>
       {header ? <View style={styles.pinned}>{header}</View> : null}
       <PaneContext value={DETACHED_PANE}>

@@ -1,5 +1,4 @@
 import { spacing } from '@slatebook/design-tokens';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { AppText, Button, Card, ChipGroup, Notice, Sheet } from '../../../compon
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePlatformServices } from '../../../services/platform-services';
 import { removeCall, saveCall, type QueuedCall } from '../../../stores/call-queue-store';
-import { requestConfirmation, useOverlayStore } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/overlay-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { joinDetails } from '../../../utils/text';
 import { useCallQueue, useSeenRefusalStore } from '../useCallQueue';
@@ -97,13 +96,7 @@ export function RefusedCallsSheet({ isSuspended }: RefusedCallsSheetProps) {
   const refusedCalls = useCallQueue().calls.filter((call) => call.refusalReason);
   const refusedKeys = refusedCalls.map((call) => call.request.idempotencyKey);
   const seenKeys = useSeenRefusalStore((state) => state.seenKeys);
-  const isRequested = !isSuspended && refusedKeys.some((key) => !seenKeys.includes(key));
-  // iOS cannot present this sheet over an unrelated modal, so it waits until none is open.
-  const isOtherModalOpen = useOverlayStore(
-    (state) => state.sheetIds.length > 0 || state.confirmation !== null,
-  );
-  const [isVisible, setIsVisible] = useState(false);
-  if (isVisible !== isRequested && (isVisible || !isOtherModalOpen)) setIsVisible(isRequested);
+  const isVisible = !isSuspended && refusedKeys.some((key) => !seenKeys.includes(key));
   return (
     <Sheet
       title={t('calls.refused.title', { count: refusedCalls.length })}

@@ -1,18 +1,19 @@
 import { spacing } from '@slatebook/design-tokens';
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 interface FieldRowProps {
-  /** The fields stack when they would be narrower than this. */
+  /** The fields stack when they would be narrower than this, times the font scale. */
   minFieldWidth?: number;
   children: ReactNode;
 }
 
 export function FieldRow({ minFieldWidth = 160, children }: FieldRowProps) {
+  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((field, index) => (
-        <View key={index} style={[styles.cell, { flexBasis: minFieldWidth }]}>
+        <View key={index} style={[styles.cell, { flexBasis }]}>
           {field}
         </View>
       ))}

@@ -1,0 +1,16 @@
+import { AppText } from './AppText';
+
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+interface RecordTitleProps {
+  title: string;
+}
+
+/** The full name of a record, at the top of its details. A long `title` uses a smaller font. */
+export function RecordTitle({ title }: RecordTitleProps) {
+  return (
+    <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+      {title}
+    </AppText>
+  );
+}

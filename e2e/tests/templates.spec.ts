@@ -14,7 +14,7 @@ test('an owner writes and approves a video template @tablet', async ({ page, own
   await page.keyboard.press('ArrowLeft');
   await getButton(page, 'Insert First name').click();
   await page.keyboard.type(', welcome');
-  await expect(page.getByTestId('template-preview')).toContainText('Hi Alex, welcome!');
+  await expect(page.getByTestId('template-preview')).toContainText('Hi [First name], welcome!');
 
   await pickVideo(page, 'Video', await generateVideo());
   await getButton(page, 'Play preview video').click({ timeout: 60_000 });

@@ -83,21 +83,26 @@ def collect_record_values(
 
 
 def build_example_values(member: Member) -> dict[str, str]:
-    """Return a value for every variable, for the editor's preview, which has no recipient."""
+    """Return a value for every variable, for the editor's preview.
+
+    The preview has no recipient, so each text of the contact and the project is a bracketed label.
+    """
     workspace = member.workspace
     shoot_date = workspace.get_today() + timedelta(weeks=4)
     start = datetime.combine(shoot_date, time(15), ZoneInfo(workspace.timezone))
     return collect_record_values(
         contact=Contact(
             workspace=workspace,
-            first_name="Alex",
-            last_name="Taylor",
-            full_name="Alex Taylor",
-            company="Taylor & Co",
+            first_name="[First name]",
+            last_name="[Last name]",
+            full_name="[Full name]",
+            company="[Company]",
         ),
         sender=member,
         project=Project(
-            title="Brand film", shoot_date=shoot_date, due_date=shoot_date + timedelta(weeks=4)
+            title="[Project title]",
+            shoot_date=shoot_date,
+            due_date=shoot_date + timedelta(weeks=4),
         ),
         appointment=Appointment(start_utc=start, timezone=workspace.timezone),
     )

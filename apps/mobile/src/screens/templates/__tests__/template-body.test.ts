@@ -10,7 +10,7 @@ const getChatBodyError = (body) => getBodyError({ body, channel: 'chat' }, TEMPL
 test('substitutes example values and marks unknown variables', () => {
   expect(parseBody('Hi {{ first_name }}{{price}}', variables)).toEqual([
     { kind: 'text', text: 'Hi ' },
-    { kind: 'variable', text: 'Alex' },
+    { kind: 'variable', text: '[First name]' },
     { kind: 'unknownVariable', text: '{{price}}' },
   ]);
 });

@@ -1,6 +1,6 @@
 export const TEMPLATE_OPTIONS = {
   variables: [
-    { name: 'first_name', example: 'Alex' },
+    { name: 'first_name', example: '[First name]' },
     { name: 'shoot_date', example: '26 June' },
   ],
   maxBodyLengths: { chat: 1024, sms: 1600, email: 10_000 },

@@ -29,7 +29,7 @@ test('inserts a variable at the cursor and previews its example value', async ()
   fireEvent.changeText(input, 'Hi , welcome');
   fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
   await pressButton('Insert First name');
-  expect(await screen.findByText('Hi Alex, welcome')).toBeOnTheScreen();
+  expect(await screen.findByText('Hi [First name], welcome')).toBeOnTheScreen();
   expect(screen.getByText('26 of 1,024 characters')).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@
   flex-direction: column;
   height: var(--viewport-height, 100dvh);
 }
-.chat :where(p, h2) {
+:where(.chat) :where(p, h2) {
   margin: 0;
 }
 .chat button {
@@ -18,16 +18,6 @@
 .chat button:disabled {
   opacity: 0.6;
 }
-.icon {
-  flex: none;
-  width: 20px;
-  height: 20px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.9;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
 
 .chat-header {
   display: flex;
@@ -36,31 +26,18 @@
   padding: calc(12px + env(safe-area-inset-top)) 20px 12px;
   border-bottom: 1px solid var(--color-divider);
 }
-.avatar,
-.icon-button {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 44px;
-  height: 44px;
-  border-radius: var(--radius-control);
-}
-.avatar {
-  background: var(--color-primary);
-  color: var(--color-on-primary);
-  font-weight: 600;
-}
 .chat-title {
   flex: 1;
   min-width: 0;
 }
 .chat-title h1 {
+  display: -webkit-box;
   overflow: hidden;
   font-size: 17px;
   line-height: 22px;
   letter-spacing: -0.2px;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 .chat-title p {
   display: flex;
@@ -75,8 +52,14 @@
   height: 12px;
 }
 .icon-button {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
   padding: 0;
   border: 0;
+  border-radius: var(--radius-control);
   background: var(--color-surface);
   box-shadow: var(--shadow-card);
   color: inherit;
@@ -162,30 +145,17 @@
 }
 
 .empty {
-  display: grid;
-  justify-items: center;
-  gap: 8px;
-  max-width: 300px;
   margin: auto;
-  text-align: center;
+  padding: 0;
 }
 .empty h2 {
   font-size: 17px;
+  font-weight: 600;
   line-height: 22px;
 }
-.empty-tile {
-  display: grid;
-  place-items: center;
-  width: 64px;
-  height: 64px;
-  margin-bottom: 8px;
-  border-radius: var(--radius-bar);
+.empty .result-icon {
   background: var(--blue-tint);
   color: var(--blue-text);
-}
-.empty-tile .icon {
-  width: 28px;
-  height: 28px;
 }
 
 .composer {

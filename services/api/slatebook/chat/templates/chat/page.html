@@ -14,9 +14,9 @@
   {% include "chat/icons.html" %}
   <main class="chat" id="chat" data-token="{{ token }}">
     <header class="chat-header">
-      <span class="avatar" aria-hidden="true">{{ initials }}</span>
+      {% include "public/brand_mark.html" %}
       <div class="chat-title">
-        <h1>{{ business_name }}</h1>
+        <h1 dir="auto">{{ business_name }}</h1>
         <p><svg class="icon" aria-hidden="true"><use href="#icon-lock"/></svg>Private chat</p>
       </div>
       {% if notice_channel %}
@@ -35,10 +35,10 @@
         <div class="thread-content" id="thread-content">
           <noscript><p class="banner">Turn on JavaScript to read your messages.</p></noscript>
           <div class="skeleton" id="skeleton" role="img" aria-label="Loading messages"><span></span><span></span><span></span></div>
-          <div class="empty" id="empty" hidden>
-            <span class="empty-tile"><svg class="icon" aria-hidden="true"><use href="#icon-message"/></svg></span>
+          <div class="result empty" id="empty" hidden>
+            <span class="result-icon"><svg class="icon" aria-hidden="true"><use href="#icon-message"/></svg></span>
             <h2>Say hello</h2>
-            <p class="secondary">Write to {{ business_name }} below. Their replies and videos will appear here.</p>
+            <p class="secondary">Write a message below. Replies and videos from <bdi>{{ business_name }}</bdi> will appear here.</p>
           </div>
           <button type="button" class="pill-button earlier" id="earlier">Show earlier messages</button>
           <div class="messages" id="messages" role="log"></div>

@@ -56,10 +56,15 @@ a {
   background: var(--color-surface);
   box-shadow: var(--shadow-card);
 }
-.notice {
-  margin-top: 12vh;
-  padding: 40px 24px;
-  text-align: center;
+.icon {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.9;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 .secondary {
   color: var(--color-text-secondary);
@@ -93,4 +98,60 @@ a {
 }
 .input:focus-visible {
   outline-offset: -1px;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 24px;
+  font-size: 17px;
+  font-weight: 600;
+  line-height: 22px;
+}
+.brand-mark {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  border-radius: var(--radius-control);
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+}
+.brand-mark .icon {
+  width: 24px;
+  height: 24px;
+}
+
+.notice {
+  margin-top: 12vh;
+}
+.result {
+  display: grid;
+  justify-items: center;
+  padding: 40px 24px;
+  text-align: center;
+}
+.result h1,
+.result p {
+  text-wrap: balance;
+}
+.result p {
+  max-width: 340px;
+  margin: 8px 0 0;
+}
+.result-icon {
+  display: grid;
+  place-items: center;
+  width: 68px;
+  height: 68px;
+  margin-bottom: 20px;
+  border-radius: var(--radius-bar);
+  background: var(--slate-tint);
+  color: var(--slate-text);
+}
+.result-icon .icon {
+  width: 32px;
+  height: 32px;
 }

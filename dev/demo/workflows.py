@@ -6,14 +6,11 @@ from django.db.models import F
 from demo.studio import DemoStudio
 from slatebook.contacts.models import Contact
 from slatebook.message_templates.models import Template
-from slatebook.notifications.models import Notification
 from slatebook.workflows.models import Workflow, WorkflowRun
 from slatebook.workflows.runner import advance_run
 from slatebook.workflows.services import create_workflow, start_workflow
 
 MINUTES_PER_DAY = 24 * 60
-NOTIFICATIONS_PER_MEMBER = 6
-UNREAD_NOTIFICATIONS_PER_MEMBER = 3
 
 
 def create_demo_workflows(studio: DemoStudio) -> None:
@@ -90,15 +87,3 @@ def create_past_run(
         due_at=F("due_at") - age,
         finished_at=F("finished_at") - age,
     )
-
-
-def trim_demo_notifications(studio: DemoStudio) -> None:
-    """Call last: every demo lead, booking and message has notified the team."""
-    Notification.objects.filter(workspace=studio.workspace).update(email_due_at=None)
-    for member in studio.members.values():
-        notifications = Notification.objects.filter(member=member).order_by("-created_at")
-        ids = list(notifications.values_list("id", flat=True))
-        notifications.filter(id__in=ids[NOTIFICATIONS_PER_MEMBER:]).delete()
-        notifications.filter(id__in=ids[UNREAD_NOTIFICATIONS_PER_MEMBER:]).update(
-            read_at=F("created_at")
-        )

@@ -56,7 +56,7 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
 
   const renderRow = useCallback(
     (conversation: Conversation) => (
-      <View style={isWide ? styles.paneRow : styles.cardRow}>
+      <View style={isWide && styles.paneRow}>
         <ConversationRow
           conversation={conversation}
           isSelected={conversation.id === openConversationId}
@@ -118,6 +118,7 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
           <EmptyConversations
             filter={filter}
             isSearching={search !== ''}
+            hidesActivityOnly={hideActivityOnly}
             onClearFilter={() => setFilter('all')}
             onCreate={canPickContact ? openPicker : undefined}
           />
@@ -136,6 +137,5 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.gutter, marginTop: spacing.xs, marginBottom: spacing.sm },
   toggle: { marginHorizontal: spacing.gutter },
-  paneRow: { marginHorizontal: -10 },
-  cardRow: { paddingHorizontal: spacing.xs },
+  paneRow: { marginHorizontal: -spacing.md },
 });

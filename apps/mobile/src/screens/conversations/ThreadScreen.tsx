@@ -30,8 +30,14 @@ function Thread({ conversation, projectId }: ThreadProps) {
       style={styles.screen}
     >
       <Screen
-        leading={<ThreadTitle conversation={conversation} onOpenChatLink={openChatLink} />}
-        actions={<ThreadActions contact={conversation.contact} projectId={projectId} />}
+        leading={
+          <ThreadTitle
+            conversation={conversation}
+            projectId={projectId}
+            onOpenChatLink={openChatLink}
+          />
+        }
+        actions={<ThreadActions conversation={conversation} projectId={projectId} />}
       >
         <MessageList conversation={conversation} />
         <Composer conversation={conversation} projectId={projectId} onOpenChatLink={openChatLink} />

@@ -4,6 +4,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
+import { i18n } from '../../i18n';
+
 export type Channel = NonNullable<Message['channel']>;
 
 export const CHANNELS: Channel[] = ['chat', 'sms', 'email'];
@@ -22,7 +24,6 @@ export function isDeviceSms({ smsMode }: ConversationDetail, channel: Channel): 
   return channel === 'sms' && smsMode === 'device';
 }
 
-/** The name for a sentence about the contact, who may have a last name only. */
-export function getShortName({ contact }: ConversationDetail): string {
-  return contact.firstName || contact.fullName;
+export function listChannelOptions(): { value: Channel; label: string }[] {
+  return CHANNELS.map((value) => ({ value, label: i18n.t(`templates.channel.${value}`) }));
 }

@@ -6,17 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components';
 import { VideoPoster } from './components/VideoPoster';
 
-export const THUMBNAIL_ASPECT_RATIO = 1.4;
+export const thumbnailStyle = {
+  width: 60,
+  aspectRatio: 1.4,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radii.tile,
+} as const;
 
 interface VideoThumbnailProps {
   asset: MediaAsset;
-  width: number;
 }
 
 /** A decorative poster for a list row. The icon shows until the poster has loaded. */
-export function VideoThumbnail({ asset, width }: VideoThumbnailProps) {
+export function VideoThumbnail({ asset }: VideoThumbnailProps) {
   return (
-    <View aria-hidden style={[styles.frame, { width }]}>
+    <View aria-hidden style={styles.frame}>
       <Icon icon={Film} size={18} color={colors.textCaption} />
       <VideoPoster key={asset.id} asset={asset} />
     </View>
@@ -24,12 +29,5 @@ export function VideoThumbnail({ asset, width }: VideoThumbnailProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    aspectRatio: THUMBNAIL_ASPECT_RATIO,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.tile,
-    backgroundColor: colors.track,
-  },
+  frame: { ...thumbnailStyle, overflow: 'hidden', backgroundColor: colors.track },
 });

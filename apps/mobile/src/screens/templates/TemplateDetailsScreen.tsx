@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRejectTemplate, useTemplate } from '../../api/templates-api';
 import {
+  AppText,
   CardSkeleton,
   IconButton,
   Notice,
@@ -52,9 +53,6 @@ export function TemplateDetailsScreen({ route }: ScreenProps<'TemplateDetails'>)
   return (
     <Screen
       title={t('templates.details.title')}
-      subtitle={
-        query.data && t('templates.details.updated', { time: formatDateTime(query.data.updatedAt) })
-      }
       actions={canEdit && query.data && renderActions(query.data)}
     >
       <ScreenScrollView onRefresh={query.refetch}>
@@ -72,6 +70,9 @@ export function TemplateDetailsScreen({ route }: ScreenProps<'TemplateDetails'>)
                   })}
                 />
               )}
+              <AppText variant="caption" isCentered>
+                {t('templates.details.updated', { time: formatDateTime(template.updatedAt) })}
+              </AppText>
             </>
           )}
         </QueryView>

@@ -25,7 +25,7 @@ import { useAccess } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/route-types';
 import { showToast } from '../../stores/toast-store';
 import { applyServerErrors } from '../../utils/forms';
-import { CHANNELS } from '../conversations/channels';
+import { listChannelOptions, type Channel } from '../conversations/channels';
 import { VideoUploadField } from '../media/VideoUploadField';
 import { TemplateBodyField } from './components/TemplateBodyField';
 import { TemplatePreview } from './components/TemplatePreview';
@@ -38,14 +38,16 @@ import {
 
 interface TemplateEditorProps {
   template?: Template;
+  /** The channel that a new template starts with. */
+  channel?: Channel;
   options: TemplateOptions;
 }
 
-function TemplateEditor({ template, options }: TemplateEditorProps) {
+function TemplateEditor({ template, channel, options }: TemplateEditorProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const isOwner = useAccess('owner');
-  const [initialValues] = useState(() => getTemplateFormValues(template));
+  const [initialValues] = useState(() => getTemplateFormValues(template ?? { channel }));
   const form = useForm({
     resolver: zodResolver(createTemplateSchema(options)),
     defaultValues: initialValues,
@@ -101,10 +103,7 @@ function TemplateEditor({ template, options }: TemplateEditorProps) {
         render={({ field }) => (
           <SegmentedControl
             label={t('templates.editor.channel')}
-            options={CHANNELS.map((value) => ({
-              value,
-              label: t(`templates.channel.${value}`),
-            }))}
+            options={listChannelOptions()}
             value={field.value}
             onChange={field.onChange}
           />
@@ -120,26 +119,26 @@ function TemplateEditor({ template, options }: TemplateEditorProps) {
         onSubmitEditing={() => form.setFocus('body')}
       />
       <View style={isWide ? styles.columns : styles.stack}>
-        <View style={isWide && styles.bodyColumn}>
+        <View style={[styles.stack, isWide && styles.bodyColumn]}>
           <TemplateBodyField form={form} options={options} />
+          <Controller
+            control={control}
+            name="mediaAssetId"
+            render={({ field, fieldState }) => (
+              <VideoUploadField
+                label={t('templates.editor.video')}
+                assetId={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+                onBusyChange={setIsUploading}
+              />
+            )}
+          />
         </View>
         <Field label={t('templates.preview.title')} containerStyle={isWide && styles.previewColumn}>
           <TemplatePreview channel={values.channel} body={values.body} media={media} />
         </Field>
       </View>
-      <Controller
-        control={control}
-        name="mediaAssetId"
-        render={({ field, fieldState }) => (
-          <VideoUploadField
-            label={t('templates.editor.video')}
-            assetId={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-            onBusyChange={setIsUploading}
-          />
-        )}
-      />
       {needsApproval && isOwner && (
         <RowGroup>
           <ToggleRow
@@ -162,11 +161,13 @@ function TemplateEditor({ template, options }: TemplateEditorProps) {
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation();
-  const templateId = route.params?.templateId;
+  const { templateId, channel } = route.params ?? {};
   const templateQuery = useTemplate(templateId);
   const optionsQuery = useTemplateOptions();
   if (optionsQuery.data && (!templateId || templateQuery.data)) {
-    return <TemplateEditor template={templateQuery.data} options={optionsQuery.data} />;
+    return (
+      <TemplateEditor template={templateQuery.data} channel={channel} options={optionsQuery.data} />
+    );
   }
   return (
     <EditorScreen

@@ -22,8 +22,10 @@ import {
 } from '../../components';
 import { useAccess } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation/navigation-actions';
-import { CHANNELS } from '../conversations/channels';
+import { joinDetails } from '../../utils/text';
+import { listChannelOptions } from '../conversations/channels';
 import { TemplateRow } from './components/TemplateRow';
+import { buildExcerpt } from './template-body';
 
 const APPROVAL_FILTERS = [undefined, 'approved', 'pending', 'rejected'] as const;
 
@@ -48,7 +50,7 @@ function ChannelFilter({ channel, onChange }: ChannelFilterProps) {
         title={title}
         options={[
           { value: 'any' as const, label: t('templates.list.anyChannel') },
-          ...CHANNELS.map((value) => ({ value, label: t(`templates.channel.${value}`) })),
+          ...listChannelOptions(),
         ]}
         value={channel ?? 'any'}
         isVisible={isOpen}
@@ -75,11 +77,14 @@ export function TemplatesScreen() {
     (template: Template) => (
       <TemplateRow
         template={template}
-        variables={variables}
+        subtitle={joinDetails(
+          t(`templates.channel.${template.channel}`),
+          buildExcerpt(template.body, variables),
+        )}
         onPress={() => navigation.navigate('TemplateDetails', { templateId: template.id })}
       />
     ),
-    [navigation, variables],
+    [navigation, t, variables],
   );
   const emptyState = (
     <EmptyState

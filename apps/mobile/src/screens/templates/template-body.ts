@@ -4,6 +4,7 @@ import type { TemplateVariable } from '@slatebook/contracts';
 const PLACEHOLDER_PATTERN = /(\{\{[^{}]*\}\})/;
 /** A placeholder follows these characters without a space. */
 const WORD_BOUNDARY_PATTERN = /(^|[\s([“‘"'])$/;
+const MAX_EXCERPT_LENGTH = 200;
 
 export interface BodySegment {
   kind: 'text' | 'variable' | 'unknownVariable';
@@ -31,6 +32,15 @@ export function parseBody(body: string, variables: TemplateVariable[]): BodySegm
       : { kind: 'unknownVariable', text };
   });
   return segments.filter(({ text }) => text !== '');
+}
+
+/** The start of `body` on one line, with the example values substituted. */
+export function buildExcerpt(body: string, variables: TemplateVariable[] = []): string {
+  return parseBody(body, variables)
+    .map(({ text }) => text)
+    .join('')
+    .replace(/\s+/g, ' ')
+    .slice(0, MAX_EXCERPT_LENGTH);
 }
 
 /** Returns the range of the placeholder that has `offset` strictly inside it. */

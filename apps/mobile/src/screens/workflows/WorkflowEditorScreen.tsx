@@ -1,16 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Workflow } from '@slatebook/contracts';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteWorkflow, useSaveWorkflow, useWorkflow } from '../../api/workflows-api';
+import { useSaveWorkflow, useWorkflow } from '../../api/workflows-api';
 import {
   CardSkeleton,
   EditorScreen,
   FormTextField,
-  IconButton,
   IconTile,
   Notice,
   QueryFallback,
@@ -21,9 +19,9 @@ import {
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAccess } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/route-types';
-import { requestConfirmation } from '../../stores/overlay-store';
 import { showToast } from '../../stores/toast-store';
 import { applyServerErrors, pickChangedFields } from '../../utils/forms';
+import { DeleteWorkflowButton } from './components/DeleteWorkflowButton';
 import { StepListField } from './components/StepListField';
 import { TRIGGER_APPEARANCES } from './workflow-appearance';
 import {
@@ -34,39 +32,6 @@ import {
 } from './workflow-form';
 
 const TRIGGERS = Object.keys(TRIGGER_APPEARANCES) as Workflow['trigger'][];
-
-interface DeleteWorkflowButtonProps {
-  workflow: Workflow;
-  onDeleted(): void;
-}
-
-function DeleteWorkflowButton({ workflow, onDeleted }: DeleteWorkflowButtonProps) {
-  const { t } = useTranslation();
-  const deleteWorkflow = useDeleteWorkflow(workflow.id, () => {
-    onDeleted();
-    showToast({ message: t('workflows.editor.deleted') });
-  });
-
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('workflows.editor.deleteTitle', { name: workflow.name }),
-      message: t('workflows.editor.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteWorkflow.mutate();
-  }
-
-  return (
-    <IconButton
-      icon={Trash}
-      label={t('workflows.editor.delete')}
-      disabled={deleteWorkflow.isPending}
-      requiresNetwork
-      onPress={confirmDelete}
-    />
-  );
-}
 
 interface WorkflowEditorProps {
   workflow?: Workflow;

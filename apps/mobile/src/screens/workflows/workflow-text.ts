@@ -1,6 +1,7 @@
 import type { TemplateVariable, WorkflowRun, WorkflowStep } from '@slatebook/contracts';
 
 import { i18n } from '../../i18n';
+import { joinVariableLabels } from '../templates/variable-labels';
 import { splitDelay } from './delay';
 
 export function describeStep(step: WorkflowStep): string {
@@ -36,8 +37,6 @@ export function describeStepProblem(step: WorkflowStep): string | undefined {
 }
 
 export function describeRunError({ errorCode, missingVariables }: WorkflowRun): string {
-  const variables = (missingVariables as TemplateVariable['name'][])
-    .map((name) => i18n.t(`templates.variables.${name}`))
-    .join(', ');
+  const variables = joinVariableLabels(missingVariables as TemplateVariable['name'][]);
   return i18n.t(`workflows.runErrors.${errorCode || 'internal_error'}`, { variables });
 }

@@ -11,7 +11,7 @@ import { AppText, Button, CardSkeleton, Notice, QueryView, Sheet } from '../../.
 import { usePlatformServices } from '../../../services/platform-services';
 import { requestConfirmation } from '../../../stores/overlay-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
-import { getShortName } from '../channels';
+import { getShortName } from '../contact-name';
 
 interface NoticeStatusProps {
   link: ChatLink;

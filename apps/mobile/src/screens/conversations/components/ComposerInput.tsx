@@ -1,21 +1,22 @@
 import type { ConversationDetail } from '@slatebook/contracts';
 import { colors, sizes, spacing, tones, typography } from '@slatebook/design-tokens';
-import type { LucideIcon } from 'lucide-react-native';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { AppText, fieldStyles, Icon, IconButton, MAX_FONT_SCALE } from '../../../components';
+import { AppText, fieldStyles, IconButton, MAX_FONT_SCALE } from '../../../components';
+import { usePlatformServices } from '../../../services/platform-services';
 import { getDraft, updateDraft, useDraft } from '../../../stores/draft-store';
 import { useIsRequestPending } from '../../../stores/outbox-store';
+import { countCharacters } from '../../templates/template-body';
 import { isDeviceSms, MAX_BODY_LENGTHS, type Channel } from '../channels';
 import { useDispatchMessage } from '../message-sending';
 
 const MAX_SUBJECT_LENGTH = 200;
 const MAX_INPUT_HEIGHT = 126;
-/** The share of the limit above which the character count shows. */
+/** The fraction of the limit above which the character count shows. */
 const COUNTER_THRESHOLD = 0.9;
 
 function BoxedInput({ style, ...props }: TextInputProps) {
@@ -34,32 +35,21 @@ function BoxedInput({ style, ...props }: TextInputProps) {
   );
 }
 
-export interface ComposerHint {
-  icon: LucideIcon;
-  text: string;
-}
-
 interface ComposerInputProps {
   conversation: ConversationDetail;
   channel: Channel;
-  hint?: ComposerHint;
   onChooseTemplate(): void;
 }
 
-export function ComposerInput({
-  conversation,
-  channel,
-  hint,
-  onChooseTemplate,
-}: ComposerInputProps) {
+export function ComposerInput({ conversation, channel, onChooseTemplate }: ComposerInputProps) {
   const { t } = useTranslation();
+  const locale = usePlatformServices().device.getLocale();
   const { id } = conversation;
   const dispatchMessage = useDispatchMessage(conversation);
   const { body = '', subject = '', idempotencyKey } = useDraft(id) ?? {};
   const isPending = useIsRequestPending(idempotencyKey);
   const maxLength = MAX_BODY_LENGTHS[channel];
-  // The server counts code points, not UTF-16 units.
-  const length = [...body.trim()].length;
+  const length = countCharacters(body);
   const isTooLong = length > maxLength;
   const sendAction = isDeviceSms(conversation, channel) ? 'openComposer' : 'send';
 
@@ -129,18 +119,10 @@ export function ComposerInput({
           color={isTooLong ? tones.red.text : undefined}
         >
           {t(`conversations.composer.${isTooLong ? 'tooLong' : 'characterCount'}`, {
-            length,
-            maxLength,
+            length: length.toLocaleString(locale),
+            maxLength: maxLength.toLocaleString(locale),
           })}
         </AppText>
-      )}
-      {hint && (
-        <View style={styles.hint}>
-          <Icon icon={hint.icon} size={14} color={colors.textCaption} />
-          <AppText variant="caption" style={styles.hintText}>
-            {hint.text}
-          </AppText>
-        </View>
       )}
     </>
   );
@@ -156,6 +138,4 @@ const styles = StyleSheet.create({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  hintText: { flex: 1 },
 });

@@ -1,11 +1,14 @@
 import type { ConversationDetail } from '@slatebook/contracts';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import Clock from 'lucide-react-native/icons/clock';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../components';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
-import { CHANNEL_ICONS, getShortName } from '../channels';
+import { CHANNEL_ICONS } from '../channels';
+import { getShortName } from '../contact-name';
 
 interface MissingAddressNoticeProps {
   conversation: ConversationDetail;
@@ -34,30 +37,49 @@ export function MissingAddressNotice({ conversation, channel }: MissingAddressNo
   );
 }
 
-interface UnreachableNoticeProps {
+/** `unreachable`: the contact has never used the chat link, and no notice can deliver it. */
+function getClosedWindowReason({ contact, smsMode, chatWindowEndsAt }: ConversationDetail) {
+  if (chatWindowEndsAt) return 'expired';
+  return contact.email || smsMode === 'gateway' ? 'neverOpened' : 'unreachable';
+}
+
+interface ClosedWindowNoticeProps {
   conversation: ConversationDetail;
+  onChooseTemplate(): void;
   onOpenChatLink(): void;
 }
 
-/** Warns when no notice can carry the chat link to a contact who has never used it. */
-export function UnreachableNotice({ conversation, onOpenChatLink }: UnreachableNoticeProps) {
+export function ClosedWindowNotice({
+  conversation,
+  onChooseTemplate,
+  onOpenChatLink,
+}: ClosedWindowNoticeProps) {
   const { t } = useTranslation();
-  const { contact, smsMode, chatWindowEndsAt } = conversation;
-  if (contact.email || smsMode === 'gateway' || chatWindowEndsAt) return null;
+  const reason = getClosedWindowReason(conversation);
+  const name = getShortName(conversation);
   return (
-    <Notice
-      tone="slate"
-      icon={BellOff}
-      message={t('conversations.chatLink.notices.none', { name: getShortName(conversation) })}
-      action={
+    <>
+      <Notice
+        tone="amber"
+        icon={Clock}
+        message={t(`conversations.composer.closedWindow.${reason}`, { name })}
+      />
+      <Button
+        label={t('conversations.composer.chooseTemplate')}
+        icon={LayoutTemplate}
+        requiresNetwork
+        onPress={onChooseTemplate}
+      />
+      {reason === 'unreachable' && (
         <Button
-          label={t('conversations.header.chatLink')}
+          label={t('conversations.composer.shareChatLink')}
+          icon={Link}
           variant="secondary"
-          size="small"
+          size="header"
           requiresNetwork
           onPress={onOpenChatLink}
         />
-      }
-    />
+      )}
+    </>
   );
 }

@@ -1,12 +1,12 @@
 import type { Conversation } from '@slatebook/contracts';
-import { colors, radii, shadows, spacing, tones } from '@slatebook/design-tokens';
+import { colors, radii, shadows, tones } from '@slatebook/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Avatar, CountBadge, Icon, Touchable } from '../../../components';
+import { AppText, Avatar, CountBadge, Icon, ListRow } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMembership } from '../../../hooks/useMembership';
 import { useDraft } from '../../../stores/draft-store';
@@ -16,7 +16,7 @@ import { joinDetails } from '../../../utils/text';
 import { useDescribeActivity } from '../../contacts/activity-text';
 import { CHANNEL_ICONS } from '../channels';
 
-const WEEK_DAY_COUNT = 7;
+const DAYS_PER_WEEK = 7;
 
 interface Preview {
   text: string;
@@ -69,7 +69,7 @@ function useTimestamp(instant: string): string {
   const date = getDateKey(instant, timezone);
   const ageDays = countDaysBetween(date, getDateKey(Date.now(), timezone));
   if (ageDays <= 0) return formatTime(instant);
-  return formatRelativeDate(date, ageDays < WEEK_DAY_COUNT ? 'weekday' : 'short');
+  return formatRelativeDate(date, ageDays < DAYS_PER_WEEK ? 'weekday' : 'short');
 }
 
 interface ConversationRowProps {
@@ -88,48 +88,37 @@ export function ConversationRow({ conversation, isSelected, onPress }: Conversat
   const unreadLabel = isUnread && t('conversations.list.unread', { count: unreadCount });
 
   return (
-    <Touchable
+    <ListRow
       aria-label={joinDetails(contactName, unreadLabel, iconLabel, text, timestamp)}
+      title={contactName}
+      titleLineCount={1}
+      titleTrailing={
+        <AppText variant="caption" color={isUnread ? colors.primary : undefined}>
+          {timestamp}
+        </AppText>
+      }
+      leading={<Avatar name={contactName} size={44} />}
       onPress={onPress}
-      style={[styles.row, isSelected && styles.selected]}
+      style={isSelected && styles.selected}
     >
-      <Avatar name={contactName} size={44} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-            {contactName}
-          </AppText>
-          <AppText variant="caption" color={isUnread ? colors.primary : undefined}>
-            {timestamp}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          {icon && <Icon icon={icon} size={14} color={color ?? colors.textCaption} />}
-          <AppText
-            variant={isUnread ? 'secondaryStrong' : 'secondary'}
-            color={color}
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {text}
-          </AppText>
-          <CountBadge count={unreadCount} />
-        </View>
+      <View style={styles.previewLine}>
+        {icon && <Icon icon={icon} size={14} color={color ?? colors.textCaption} />}
+        <AppText
+          variant={isUnread ? 'secondaryStrong' : 'secondary'}
+          color={color}
+          numberOfLines={1}
+          style={styles.previewText}
+        >
+          {text}
+        </AppText>
+        <CountBadge count={unreadCount} />
       </View>
-    </Touchable>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.md,
-  },
   selected: { borderRadius: radii.card, backgroundColor: colors.surface, boxShadow: shadows.card },
-  lines: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
-  fill: { flex: 1 },
+  previewLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
+  previewText: { flex: 1 },
 });

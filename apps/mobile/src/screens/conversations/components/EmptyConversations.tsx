@@ -10,6 +10,7 @@ export type ListFilter = 'all' | 'unread' | 'awaitingReply';
 interface EmptyConversationsProps {
   filter: ListFilter;
   isSearching: boolean;
+  hidesActivityOnly: boolean;
   onClearFilter(): void;
   onCreate?(): void;
 }
@@ -17,6 +18,7 @@ interface EmptyConversationsProps {
 export function EmptyConversations({
   filter,
   isSearching,
+  hidesActivityOnly,
   onClearFilter,
   onCreate,
 }: EmptyConversationsProps) {
@@ -37,7 +39,11 @@ export function EmptyConversations({
     );
   }
   return (
-    <EmptyState icon={MessageCircle} title={title} message={message}>
+    <EmptyState
+      icon={MessageCircle}
+      title={title}
+      message={hidesActivityOnly ? t('conversations.list.empty.all.messageWhileHiding') : message}
+    >
       {onCreate && (
         <Button
           label={t('conversations.list.start')}

@@ -90,7 +90,7 @@ export function MessageBubble({ message, status, senderName, children }: Message
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs },
+  row: { alignItems: 'flex-start', gap: spacing.xs, paddingVertical: 6 },
   outboundRow: { alignItems: 'flex-end' },
   widthLimit: { maxWidth: '84%', flexDirection: 'row' },
   bubble: { flexShrink: 1, maxWidth: MAX_BUBBLE_WIDTH, borderRadius: radii.card },
@@ -103,7 +103,13 @@ const styles = StyleSheet.create({
   mediaBubble: { width: MEDIA_BUBBLE_WIDTH },
   media: { paddingHorizontal: MEDIA_INSET, paddingTop: MEDIA_INSET },
   texts: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
-  statusLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusLine: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
   statusText: { flexShrink: 1 },
   rightAligned: { textAlign: 'right' },
 });

@@ -22,7 +22,7 @@ import {
 } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import { removeFromOutbox, useOutbox } from '../../../stores/outbox-store';
-import { getShortName } from '../channels';
+import { getShortName } from '../contact-name';
 import { buildThreadItems, isStored, type ThreadItem } from '../thread-items';
 import { useReadReceipt } from '../useReadReceipt';
 import { ThreadRow } from './ThreadRow';
@@ -30,7 +30,7 @@ import { ThreadSkeleton } from './ThreadSkeleton';
 
 /** Within this offset of the newest row, the list follows new rows and counts them as read. */
 const FOLLOW_OFFSET = 120;
-const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_OFFSET };
+const POSITION_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_OFFSET };
 const NO_MESSAGES: Message[] = [];
 
 interface MessageListProps {
@@ -113,7 +113,7 @@ export function MessageList({ conversation }: MessageListProps) {
         initialNumToRender={16}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={POSITION_ANCHOR}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => setIsAtLatest(nativeEvent.contentOffset.y <= FOLLOW_OFFSET)}
         onEndReached={() => fetchNextPageIfIdle(query)}
@@ -143,7 +143,7 @@ export function MessageList({ conversation }: MessageListProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, borderTopWidth: 1, borderTopColor: colors.fieldBorder },
   placeholder: { flexGrow: 1, justifyContent: 'center' },
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   markAnswered: { alignSelf: 'center', marginVertical: spacing.xs },

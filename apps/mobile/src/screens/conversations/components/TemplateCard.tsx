@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   details: { gap: spacing.sm, padding: spacing.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   filled: { color: colors.primary },
   missing: { color: tones.amber.text, backgroundColor: tones.amber.tint },
 });

@@ -10,7 +10,9 @@ import { useTemplatePreview } from '../../../api/messages-api';
 import { AppText, Button, FormScrollView, Notice } from '../../../components';
 import { useIsRequestPending } from '../../../stores/outbox-store';
 import { createIdempotencyKey } from '../../../utils/idempotency';
-import { getShortName, isDeviceSms } from '../channels';
+import { joinVariableLabels } from '../../templates/variable-labels';
+import { isDeviceSms } from '../channels';
+import { getShortName } from '../contact-name';
 import { useDispatchMessage } from '../message-sending';
 import {
   buildTemplateMessage,
@@ -25,7 +27,7 @@ interface TemplateFormProps {
   /** The selected template as the list previewed it, before any choice of record. */
   listedPreview: TemplatePreview;
   onSent(): void;
-  /** The other templates, shown under the selected one. */
+  /** Shown under the selected template. */
   children: ReactNode;
 }
 
@@ -57,8 +59,7 @@ export function TemplateForm({ conversation, listedPreview, onSent, children }: 
       return t(`conversations.picker.approval.${template.approval}`);
     }
     if (unfilledNames.length === 0) return undefined;
-    const names = unfilledNames.map((name) => t(`templates.variables.${name}`)).join(', ');
-    return t('conversations.picker.missing', { names });
+    return t('conversations.picker.missing', { names: joinVariableLabels(unfilledNames) });
   }
 
   function changeInputs(nextInputs: TemplateInputs): void {

@@ -1,4 +1,4 @@
-import type { ConversationContact, ConversationDetail } from '@slatebook/contracts';
+import type { ConversationDetail } from '@slatebook/contracts';
 import { colors, sizes, spacing } from '@slatebook/design-tokens';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -8,7 +8,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionSheet, AppText, Avatar, Icon, IconButton, Touchable } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -18,19 +18,40 @@ import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { formatPhone } from '../../../utils/phone';
 import { joinDetails } from '../../../utils/text';
 import { useStartCall } from '../../calls/useStartCall';
-import { getShortName } from '../channels';
+import { getShortName } from '../contact-name';
 
-interface ThreadTitleProps {
+/** In a narrower window, Book moves into the menu to leave the contact's name its width. */
+const MIN_WIDTH_FOR_BOOK_BUTTON = 360;
+
+interface ThreadHeaderProps {
   conversation: ConversationDetail;
+  projectId?: string;
+}
+
+function useBookAction({ conversation: { contactId }, projectId }: ThreadHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canBook = useAccess('calendar');
+  const hasButton = useWindowDimensions().width >= MIN_WIDTH_FOR_BOOK_BUTTON;
+  const action = canBook && {
+    label: t('conversations.header.book'),
+    icon: CalendarPlus,
+    onPress: () => navigation.navigate('AppointmentEditor', { contactId, projectId }),
+  };
+  return { buttonAction: hasButton && action, menuAction: !hasButton && action };
+}
+
+interface ThreadTitleProps extends ThreadHeaderProps {
   onOpenChatLink(): void;
 }
 
 /** The contact's name, which opens the conversation's menu. */
-export function ThreadTitle({ conversation, onOpenChatLink }: ThreadTitleProps) {
+export function ThreadTitle({ conversation, projectId, onOpenChatLink }: ThreadTitleProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
   const isBesideList = usePane().backControl === 'none';
+  const { menuAction } = useBookAction({ conversation, projectId });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { contact, currentProject: project } = conversation;
   const contactSummary = joinDetails(
@@ -86,6 +107,7 @@ export function ThreadTitle({ conversation, onOpenChatLink }: ThreadTitleProps) 
             onPress: () =>
               navigation.navigate('ProjectDetails', { projectId: project.id }, { pop: true }),
           },
+          menuAction,
           {
             label: t('conversations.header.chatLink'),
             description: t('conversations.header.chatLinkDescription', {
@@ -100,16 +122,11 @@ export function ThreadTitle({ conversation, onOpenChatLink }: ThreadTitleProps) 
   );
 }
 
-interface ThreadActionsProps {
-  contact: ConversationContact;
-  projectId?: string;
-}
-
-export function ThreadActions({ contact, projectId }: ThreadActionsProps) {
+export function ThreadActions({ conversation, projectId }: ThreadHeaderProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { contact } = conversation;
   const startCall = useStartCall();
-  const canBook = useAccess('calendar');
+  const { buttonAction } = useBookAction({ conversation, projectId });
   return (
     <>
       {contact.phone !== '' && (
@@ -119,16 +136,7 @@ export function ThreadActions({ contact, projectId }: ThreadActionsProps) {
           onPress={() => startCall(contact)}
         />
       )}
-      {canBook && (
-        <IconButton
-          icon={CalendarPlus}
-          label={t('conversations.header.book')}
-          requiresNetwork
-          onPress={() =>
-            navigation.navigate('AppointmentEditor', { contactId: contact.id, projectId })
-          }
-        />
-      )}
+      {buttonAction && <IconButton requiresNetwork {...buttonAction} />}
     </>
   );
 }
@@ -140,7 +148,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    // Takes back the gap before the header's own title, which is empty here.
+    // Cancels the gap before the header's own title, which is empty here.
     marginRight: -10,
   },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

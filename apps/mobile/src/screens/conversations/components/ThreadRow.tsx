@@ -1,13 +1,10 @@
-import type { Activity, Message } from '@slatebook/contracts';
-import { colors, spacing } from '@slatebook/design-tokens';
+import type { Message } from '@slatebook/contracts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useRetryDelivery } from '../../../api/messages-api';
-import { AppText, Button, Icon } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { Button } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import { getDraft, updateDraft } from '../../../stores/draft-store';
 import {
@@ -15,55 +12,13 @@ import {
   useIsRequestPending,
   type OutboxMessage,
 } from '../../../stores/outbox-store';
-import type { DateKey } from '../../../utils/dates';
-import { getFirstName, joinDetails } from '../../../utils/text';
-import { useDescribeActivity } from '../../contacts/activity-text';
+import { getFirstName } from '../../../utils/text';
 import { useSubmitMessage } from '../message-sending';
 import type { ThreadItem } from '../thread-items';
+import { ActivityEntry } from './ActivityEntry';
+import { DateSeparator } from './DateSeparator';
 import { MessageBubble } from './MessageBubble';
 import { MessageFailure } from './MessageFailure';
-
-interface DateSeparatorProps {
-  date: DateKey;
-}
-
-function DateSeparator({ date }: DateSeparatorProps) {
-  const { formatRelativeDate } = useFormatters();
-  return (
-    <AppText
-      role="heading"
-      variant="captionStrong"
-      color={colors.textSecondary}
-      isCentered
-      style={styles.date}
-    >
-      {formatRelativeDate(date, 'long')}
-    </AppText>
-  );
-}
-
-interface ActivityEntryProps {
-  activity: Activity;
-}
-
-function ActivityEntry({ activity }: ActivityEntryProps) {
-  const { icon, title, detail } = useDescribeActivity()(activity);
-  return (
-    <View accessible style={styles.activity}>
-      <AppText variant="caption" isCentered>
-        <View style={styles.inlineIcon}>
-          <Icon icon={icon} size={14} color={colors.textCaption} />
-        </View>
-        {joinDetails(title, detail)}
-      </AppText>
-      {activity.body !== '' && (
-        <AppText variant="secondary" isCentered numberOfLines={4}>
-          {activity.body}
-        </AppText>
-      )}
-    </View>
-  );
-}
 
 interface StoredEntryProps {
   message: Message;
@@ -157,10 +112,3 @@ export function ThreadRow({ conversationId, item }: ThreadRowProps) {
       return <OutboxEntry conversationId={conversationId} message={item.message} />;
   }
 }
-
-const styles = StyleSheet.create({
-  date: { paddingTop: spacing.md, paddingBottom: 6 },
-  activity: { alignItems: 'center', gap: 2, paddingVertical: 6 },
-  // An inline view sits on the baseline; the offset centres it on the line.
-  inlineIcon: { width: 20, height: 14, transform: [{ translateY: 3 }] },
-});

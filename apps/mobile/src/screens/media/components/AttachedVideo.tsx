@@ -12,8 +12,6 @@ import { formatDuration } from '../media-format';
 import { useFormatMegabytes } from '../useFormatMegabytes';
 import { VideoThumbnail } from '../VideoThumbnail';
 
-const THUMBNAIL_WIDTH = 60;
-
 interface AttachedVideoProps {
   assetId: string;
   label: string;
@@ -46,13 +44,7 @@ export function AttachedVideo({
         title={t('media.upload.attached')}
         subtitle={details}
         subtitleLineCount={2}
-        leading={
-          asset ? (
-            <VideoThumbnail asset={asset} width={THUMBNAIL_WIDTH} />
-          ) : (
-            <IconTile icon={Film} />
-          )
-        }
+        leading={asset ? <VideoThumbnail asset={asset} /> : <IconTile icon={Film} />}
         actions={
           <View style={styles.actions}>
             <IconButton

@@ -1,4 +1,4 @@
-import { durations, shadows, sizes, spacing } from '@slatebook/design-tokens';
+import { durations, shadows, spacing } from '@slatebook/design-tokens';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, cardStyle, IconButton, IconTile, Touchable } from '../../../components';
+import { cardStyle, IconButton, IconTile, ListRow } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import type { NotificationContent } from '../notification-content';
 
@@ -39,30 +39,24 @@ export function NotificationBanner({ banner, onDismiss }: NotificationBannerProp
         entering={FadeIn.duration(durations.fast)}
         style={styles.banner}
       >
-        <Touchable
-          style={styles.content}
+        <ListRow
+          title={banner.title}
+          subtitle={banner.body}
+          subtitleLineCount={2}
+          leading={<IconTile icon={banner.icon} tone={banner.tone} />}
+          actions={
+            <IconButton
+              icon={X}
+              label={t('common.actions.dismiss')}
+              variant="plain"
+              onPress={onDismiss}
+              style={styles.dismiss}
+            />
+          }
           onPress={() => {
             onDismiss();
             banner.onPress();
           }}
-        >
-          <IconTile icon={banner.icon} tone={banner.tone} size={40} />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {banner.title}
-            </AppText>
-            {banner.body ? (
-              <AppText variant="secondary" numberOfLines={2}>
-                {banner.body}
-              </AppText>
-            ) : null}
-          </View>
-        </Touchable>
-        <IconButton
-          icon={X}
-          label={t('common.actions.dismiss')}
-          variant="plain"
-          onPress={onDismiss}
         />
       </Animated.View>
     </View>
@@ -77,23 +71,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  banner: {
-    ...cardStyle,
-    flexDirection: 'row',
-    alignItems: 'center',
-    width: '100%',
-    maxWidth: 440,
-    paddingRight: spacing.xs,
-    boxShadow: shadows.floating,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.row,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
+  banner: { ...cardStyle, width: '100%', maxWidth: 440, boxShadow: shadows.floating },
+  dismiss: { marginHorizontal: -spacing.md },
 });

@@ -20,6 +20,7 @@ export function TemplatePreview({ channel, body, media }: TemplatePreviewProps) 
   const segments = variables
     ? parseBody(body.trim(), variables)
     : [{ kind: 'text', text: body } as const];
+  const hasVariables = segments.some(({ kind }) => kind === 'variable');
 
   return (
     <View testID="template-preview" style={styles.panel}>
@@ -41,7 +42,10 @@ export function TemplatePreview({ channel, body, media }: TemplatePreviewProps) 
         </View>
       </View>
       <AppText variant="caption" color={colors.textSecondary} style={styles.caption}>
-        {joinDetails(t(`templates.channel.${channel}`), t('templates.preview.caption'))}
+        {joinDetails(
+          t(`templates.channel.${channel}`),
+          hasVariables && t('templates.preview.caption'),
+        )}
         {media && channel !== 'chat' && `\n${t('templates.preview.videoLink')}`}
       </AppText>
     </View>

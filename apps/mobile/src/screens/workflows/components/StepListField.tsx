@@ -76,7 +76,7 @@ export function StepListField({ form }: StepListFieldProps) {
     (type): SheetAction => ({
       label: t(`workflows.stepTypes.${type}.label`),
       description: t(`workflows.stepTypes.${type}.description`),
-      icon: STEP_APPEARANCES[type].icon,
+      ...STEP_APPEARANCES[type],
       worksOffline: true,
       onPress: () => setOpenStep({ type, index: steps.length }),
     }),

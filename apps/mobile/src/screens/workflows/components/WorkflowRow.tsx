@@ -22,7 +22,7 @@ export function WorkflowRow({ workflow, onPress }: WorkflowRowProps) {
       title={name}
       subtitle={joinDetails(
         t('workflows.steps.count', { count: steps.length }),
-        t(`workflows.triggers.${trigger}.label`),
+        t(`workflows.triggers.${trigger}.summary`),
       )}
       subtitleLineCount={2}
       leading={<IconTile {...TRIGGER_APPEARANCES[trigger]} />}
@@ -33,6 +33,7 @@ export function WorkflowRow({ workflow, onPress }: WorkflowRowProps) {
           runningPill
         )
       }
+      wrapsTrailing
       onPress={onPress}
     />
   );

@@ -10,7 +10,7 @@ import { useWorkflowRunAction } from '../../../api/workflows-api';
 import { AppText, Button, Icon, ListRow, Pill, RowGroup } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { requestConfirmation } from '../../../stores/overlay-store';
-import { joinDetails } from '../../../utils/text';
+import { getFirstName, joinDetails } from '../../../utils/text';
 import { RunSteps } from './RunSteps';
 
 const STATUS_TONES: Record<WorkflowRun['status'], Tone> = {
@@ -50,7 +50,7 @@ export function WorkflowRunCard({ run }: WorkflowRunCardProps) {
       <ListRow
         aria-expanded={isExpanded}
         title={name}
-        subtitle={joinDetails(formatDateTime(run.createdAt), run.startedByName)}
+        subtitle={joinDetails(formatDateTime(run.createdAt), getFirstName(run.startedByName ?? ''))}
         subtitleLineCount={2}
         trailing={
           <>

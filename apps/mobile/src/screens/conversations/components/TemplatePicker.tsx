@@ -1,0 +1,124 @@
+import type { ConversationDetail } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTemplatePreviews } from '../../../api/messages-api';
+import {
+  Button,
+  EmptyState,
+  FormScrollView,
+  NoResultsState,
+  QueryView,
+  SearchField,
+} from '../../../components';
+import { useIsWide } from '../../../hooks/useLayout';
+import { useAccess } from '../../../hooks/useMembership';
+import type { Channel } from '../channels';
+import { TemplateChoices } from './TemplateChoices';
+import { TemplateForm } from './TemplateForm';
+
+interface NoTemplatesStateProps {
+  channel: Channel;
+  onCreate(): void;
+}
+
+function NoTemplatesState({ channel, onCreate }: NoTemplatesStateProps) {
+  const { t } = useTranslation();
+  const canCreate = useAccess('settings');
+  return (
+    <EmptyState
+      icon={LayoutTemplate}
+      title={t(`conversations.picker.emptyTitle.${channel}`)}
+      message={t(
+        `conversations.picker.${canCreate ? 'emptyMessage' : 'emptyMessageWithoutAccess'}`,
+      )}
+    >
+      {canCreate && (
+        <Button
+          label={t('conversations.picker.create')}
+          icon={Plus}
+          requiresNetwork
+          onPress={onCreate}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+export interface TemplatePickerProps extends NoTemplatesStateProps {
+  conversation: ConversationDetail;
+  projectId?: string;
+  onSent(): void;
+}
+
+/** The list is beside the selected template on a tablet, and under it on a phone. */
+export function TemplatePicker({
+  conversation,
+  channel,
+  projectId,
+  onSent,
+  onCreate,
+}: TemplatePickerProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [search, setSearch] = useState('');
+  const [selectedId, setSelectedId] = useState<string>();
+  const { contactId } = conversation;
+  const query = useTemplatePreviews({ contactId, channel, projectId, search });
+  const previews = query.data ?? [];
+  const selected = previews.find(({ template }) => template.id === selectedId) ?? previews[0];
+
+  if (search === '' && !query.isPlaceholderData && query.data?.length === 0) {
+    return (
+      <FormScrollView>
+        <NoTemplatesState channel={channel} onCreate={onCreate} />
+      </FormScrollView>
+    );
+  }
+
+  const choices = selected && (
+    <TemplateChoices
+      query={query}
+      selectedId={selected.template.id}
+      omitsSelected={!isWide}
+      onSelect={setSelectedId}
+    />
+  );
+  return (
+    <View style={[styles.picker, isWide && styles.columns]}>
+      <View style={isWide && styles.listColumn}>
+        <SearchField
+          placeholder={t('conversations.picker.search')}
+          onSearch={setSearch}
+          style={styles.search}
+        />
+        {isWide && <FormScrollView>{choices}</FormScrollView>}
+      </View>
+      <View style={styles.formColumn}>
+        {selected ? (
+          <TemplateForm conversation={conversation} listedPreview={selected} onSent={onSent}>
+            {!isWide && choices}
+          </TemplateForm>
+        ) : (
+          <FormScrollView>
+            <QueryView query={query}>{() => <NoResultsState />}</QueryView>
+          </FormScrollView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed height keeps the search field still while the matches change.
+  picker: { flexShrink: 1, height: 620 },
+  columns: { flexDirection: 'row', height: 520 },
+  // Each column has its own gutters, and the two that meet overlap.
+  listColumn: { flex: 1, marginRight: -spacing.gutter },
+  formColumn: { flex: 1 },
+  search: { marginHorizontal: spacing.gutter, marginTop: spacing.sm, marginBottom: spacing.xs },
+});

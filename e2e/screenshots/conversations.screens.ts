@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { createContact } from '../support/accounts';
@@ -9,13 +9,12 @@ import {
   getChatUrl,
   getConversationRow,
   getMessage,
-  openChatLinkSheet,
   openThread,
   postClientReply,
   selectChannel,
 } from '../support/conversations';
 import { expect, test } from '../support/fixtures';
-import { waitForEmail } from '../support/inbox';
+import { LONG_CONTACT_NAME, LONG_TEMPLATE_NAME, UNBROKEN_TEXT } from '../support/long-text';
 import { createTemplate } from '../support/templates';
 import { uploadVideo } from '../support/videos';
 
@@ -42,7 +41,10 @@ test('demo conversations', async ({ page, demoOwner }) => {
   await getButton(page, /^Summer offer/).click();
   await captureScreen(page, 'thread-template-pending');
   await closeSheet(page);
-  await openChatLinkSheet(page);
+  await getButton(page, /conversation options$/).click();
+  await captureScreen(page, 'thread-menu');
+  await getButton(page.getByRole('dialog'), /^Chat link/).click();
+  await expect(getButton(page, 'Reset link')).toBeVisible();
   await captureScreen(page, 'thread-chat-link');
   await closeSheet(page);
   await switchThread(page, 'Chloe');
@@ -58,13 +60,14 @@ test('empty and failing conversations', async ({ page, owner }) => {
   await openApp(page, owner);
   await openSection(page, 'Conversations');
   await captureScreen(page, 'conversations-empty');
+  await getButton(page, 'New conversation').click();
+  await captureScreen(page, 'conversations-new');
   await openThread(page, owner, randomUUID());
   await expect(page.getByText('This isn’t here any more')).toBeVisible();
   await captureScreen(page, 'thread-missing');
 
   const contact = await createContact(owner, {
-    firstName: 'Maximiliana-Wilhelmina',
-    lastName: 'Featherstonehaugh-Cholmondeley',
+    ...LONG_CONTACT_NAME,
     email: '',
     phone: '+447700900456',
   });
@@ -99,33 +102,55 @@ test('empty and failing conversations', async ({ page, owner }) => {
   await captureScreen(page, 'thread-unsent-offline');
 });
 
-test('pages and e-mails for the client', async ({ page, owner }) => {
-  const contact = await createContact(owner);
-  const conversationId = await createConversation(owner, contact.id);
-  const { id: mediaAssetId } = await uploadVideo(owner);
-  for (const channel of ['chat', 'email'] as const) {
-    const { id: templateId } = await createTemplate(owner, {
-      approve: true,
-      channel,
-      mediaAssetId,
-    });
-    const request = { idempotencyKey: randomUUID(), templateId };
-    await owner.post(`/conversations/${conversationId}/messages`, request);
-  }
-  const message = await waitForEmail(contact.email, /^A message from/);
-  const notice = await waitForEmail(contact.email, /^(?!A message from)/);
-  await page.setContent(notice.html);
-  await captureScreen(page, 'client-chat-notice-email');
-  await page.setContent(message.html);
-  await captureScreen(page, 'client-message-email');
-  await page.goto(/http\S+\/v\/\S+/.exec(message.text)![0]);
-  await captureScreen(page, 'client-video-page');
+test('loading and failed requests', async ({ page, owner }) => {
+  const conversationId = await createConversation(owner, (await createContact(owner)).id);
+  const pendingRequest = new Promise<Route>((resolve) => page.route('**/messages*', resolve));
+  await openThread(page, owner, conversationId);
+  await expect(getButton(page, 'Choose a template')).toBeVisible();
+  await captureScreen(page, 'thread-loading', { isLoading: true });
+  await page.route('**/messages*', (route) => route.fulfill({ status: 500, json: {} }));
+  await (await pendingRequest).fulfill({ status: 500, json: {} });
+  await captureScreen(page, 'thread-error');
+});
 
-  const chatUrl = await getChatUrl(owner, conversationId);
-  await postClientReply(chatUrl, 'That’s beautiful. Are you free on 26 June?');
-  await page.goto(chatUrl);
-  await captureScreen(page, 'client-chat-page');
-  await owner.post(`/conversations/${conversationId}/chat-link/reset`);
-  await expect(page.getByText('This link no longer works')).toBeVisible();
-  await captureScreen(page, 'client-chat-revoked');
+test('long names and text', async ({ page, owner }) => {
+  const contact = await createContact(owner, { ...LONG_CONTACT_NAME, phone: '+447700900456' });
+  const conversationId = await createConversation(owner, contact.id);
+  const project = await owner.post('/projects', {
+    title: UNBROKEN_TEXT,
+    contactId: contact.id,
+    type: 'wedding',
+  });
+  const { id: templateId } = await createTemplate(owner, {
+    approve: true,
+    name: LONG_TEMPLATE_NAME,
+    body: 'Hi {{full_name}}, here is {{project_title}}.',
+    mediaAssetId: (await uploadVideo(owner)).id,
+  });
+  await createTemplate(owner, { name: UNBROKEN_TEXT });
+  await createTemplate(owner, { approve: true, name: 'Venue visit' });
+  await owner.post(`/conversations/${conversationId}/messages`, {
+    idempotencyKey: randomUUID(),
+    templateId,
+    projectId: project.id,
+  });
+  await postClientReply(await getChatUrl(owner, conversationId), UNBROKEN_TEXT.repeat(2));
+
+  await openApp(page, owner);
+  await openSection(page, 'Conversations');
+  await captureScreen(page, 'conversations-long');
+  await page.getByRole('checkbox', { name: 'Unread' }).click();
+  await getConversationRow(page, LONG_CONTACT_NAME.firstName).click();
+  await captureScreen(page, 'thread-long');
+  await getButton(page, 'Choose a template').click();
+  await captureScreen(page, 'thread-template-picker-long');
+  await getButton(page, /^Venue visit/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'thread-template-picker-others');
+  await closeSheet(page);
+  await getTextField(page, 'Message').fill(`${UNBROKEN_TEXT} `.repeat(70));
+  await captureScreen(page, 'thread-draft-too-long');
+  if (isPhone(page)) await getButton(page, 'Back').click();
+  await captureScreen(page, 'conversations-all-read');
+  await page.getByLabel('Search conversations').fill('Nobody');
+  await captureScreen(page, 'conversations-no-results');
 });

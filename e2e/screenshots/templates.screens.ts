@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import { getButton, getTextField } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { LONG_TEMPLATE_NAME, UNBROKEN_TEXT } from '../support/long-text';
 import { createTemplate, openTemplates } from '../support/templates';
 import { generateVideo, MEGABYTE, pickVideo } from '../support/videos';
 
@@ -11,6 +12,9 @@ test('templates', async ({ page, demoOwner }) => {
   await captureScreen(page, 'templates-list');
   await getButton(page, /^Summer offer/).click();
   await captureScreen(page, 'templates-pending');
+  await getButton(page, 'Reject').click();
+  await captureScreen(page, 'templates-reject');
+  await getButton(page.getByRole('dialog'), 'Close').click();
   await page.route('**/media/files/**/*.mp4*', (route) => route.abort());
   await getButton(page, 'Play preview video').click();
   await expect(page.getByText('This video won’t play right now.')).toBeVisible();
@@ -26,12 +30,28 @@ test('template states', async ({ page, owner }) => {
   await captureScreen(page, 'templates-empty');
   const { id } = await createTemplate(owner, {
     channel: 'email',
-    name: 'Thank you for choosing us for your three-day destination wedding in the Scottish Highlands',
+    name: LONG_TEMPLATE_NAME,
     body: 'Dear {{full_name}},\n\nWe will see you on {{appointment_time}}.\n\n{{sender_name}}',
   });
   await owner.post(`/templates/${id}/reject`, { reason: 'Mention the travel costs as well.' });
+  const approved = await createTemplate(owner, {
+    approve: true,
+    name: UNBROKEN_TEXT,
+    body: UNBROKEN_TEXT,
+  });
+  const steps = [{ type: 'send_template', templateId: approved.id }];
+  await owner.post('/workflows', { name: 'Welcome', steps });
+  await expect(getButton(page, /^Llanfair/)).toBeVisible();
+  await captureScreen(page, 'templates-list-long');
   await getButton(page, /^Thank you/).click();
   await captureScreen(page, 'templates-rejected');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Llanfair/).click();
+  await captureScreen(page, 'templates-approved');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'templates-menu');
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'templates-delete');
 });
 
 test('upload states', async ({ page, owner }) => {
@@ -46,7 +66,7 @@ test('upload states', async ({ page, owner }) => {
   await captureScreen(page, 'templates-editor-errors');
 
   const pendingUpload = new Promise<Route>((resolve) => page.route('**/media/*/upload*', resolve));
-  await pickVideo(page, 'Video', await generateVideo(2 * MEGABYTE));
+  await pickVideo(page, 'Video', await generateVideo(2 * MEGABYTE, `${UNBROKEN_TEXT}.mp4`));
   await captureVideoField('upload-progress');
   await (await pendingUpload).abort();
   await expect(page.getByText('Upload failed')).toBeVisible();

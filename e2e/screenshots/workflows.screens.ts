@@ -1,7 +1,8 @@
 import { createContact } from '../support/accounts';
-import { getButton, openApp, selectOption } from '../support/app';
+import { getButton, getTextField, openApp, selectOption } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { LONG_TEMPLATE_NAME, UNBROKEN_TEXT } from '../support/long-text';
 import { createTemplate } from '../support/templates';
 import { chooseStepType, openWorkflows, submitStep } from '../support/workflows';
 
@@ -17,6 +18,15 @@ test('workflows', async ({ page, demoOwner }) => {
   await selectOption(page, 'Template', 'Summer offer');
   await captureScreen(page, 'workflows-step-template');
   await submitStep(page);
+  await chooseStepType(page, 'Notify someone');
+  await captureScreen(page, 'workflows-step-notify');
+  await submitStep(page);
+  await chooseStepType(page, 'Add a tag');
+  await captureScreen(page, 'workflows-step-tag');
+  await getTextField(page, 'Tag').fill(UNBROKEN_TEXT);
+  await submitStep(page);
+  await getButton(page, 'Add a step').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'workflows-editor-long');
   await getButton(page, 'Add a step').click();
   await captureScreen(page, 'workflows-step-types');
 });
@@ -27,6 +37,8 @@ test('no workflows', async ({ page, owner }) => {
   await getButton(page, 'Build my own').click();
   await getButton(page, 'Save workflow').click();
   await captureScreen(page, 'workflows-editor-errors');
+  await getButton(page, /^Starts:/).click();
+  await captureScreen(page, 'workflows-triggers');
 });
 
 test('workflow runs', async ({ page, owner }) => {
@@ -53,4 +65,13 @@ test('workflow runs', async ({ page, owner }) => {
   await getButton(page, 'Start a workflow').click();
   await page.getByRole('radio', { name: 'Welcome' }).click();
   await captureScreen(page, 'workflows-start');
+});
+
+test('workflows with long names and problems', async ({ page, owner }) => {
+  const { id: templateId } = await createTemplate(owner, { name: LONG_TEMPLATE_NAME });
+  const steps = [{ type: 'send_template', templateId }];
+  await owner.post('/workflows', { name: LONG_TEMPLATE_NAME, steps });
+  await owner.post('/workflows', { name: UNBROKEN_TEXT, trigger: 'appointment_booked', steps: [] });
+  await openWorkflows(page, owner);
+  await captureScreen(page, 'workflows-list-long');
 });

@@ -1,9 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { ChatLink } from '@slatebook/contracts';
-import { randomBytes } from 'node:crypto';
+import type { ChatLink, Template } from '@slatebook/contracts';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Account } from './accounts';
 import { getButton, openApp } from './app';
+import { createTemplate } from './templates';
+import { uploadVideo } from './videos';
 
 export async function createConversation(account: Account, contactId: string): Promise<string> {
   return (await account.post('/conversations', { contactId })).id;
@@ -21,6 +23,18 @@ export async function postClientReply(chatUrl: string, body: string): Promise<vo
     body: JSON.stringify({ body, idempotencyKey: randomBytes(16).toString('hex') }),
   });
   expect(response.ok).toBe(true);
+}
+
+/** Uploads a video, and sends it on `channel` in a new approved template. */
+export async function sendVideoTemplate(
+  account: Account,
+  conversationId: string,
+  channel: Template['channel'],
+): Promise<void> {
+  const { id: mediaAssetId } = await uploadVideo(account);
+  const template = await createTemplate(account, { approve: true, channel, mediaAssetId });
+  const request = { idempotencyKey: randomUUID(), templateId: template.id };
+  await account.post(`/conversations/${conversationId}/messages`, request);
 }
 
 export function openThread(page: Page, account: Account, conversationId: string): Promise<void> {

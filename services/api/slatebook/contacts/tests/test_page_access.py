@@ -5,7 +5,7 @@ from itertools import product
 import pytest
 from django.utils import timezone
 
-from slatebook.contacts import models
+from slatebook.contacts.models import contacts
 from slatebook.contacts.services import update_contact
 from slatebook.funnels.models import Opportunity
 from slatebook.funnels.tests.factories import create_owned_opportunity
@@ -25,13 +25,13 @@ def create_records(actor, *, contact_owner, assignees, deleted_at=None):
     update_contact(contact=contact, owner=contact_owner, deleted_at=deleted_at)
 
 
-@pytest.mark.parametrize("max_sorted_count", [0, models.MAX_SORTED_CONTACT_COUNT])
+@pytest.mark.parametrize("max_sorted_count", [0, contacts.MAX_SORTED_CONTACT_COUNT])
 @pytest.mark.parametrize(
     "permissions",
     [["contacts.all"], FEATURES, ["contacts.assigned", *FEATURES], ["contacts.all", *FEATURES]],
 )
 def test_both_filters_keep_the_same_rows(owner, monkeypatch, permissions, max_sorted_count):
-    monkeypatch.setattr(models, "MAX_SORTED_CONTACT_COUNT", max_sorted_count)
+    monkeypatch.setattr(contacts, "MAX_SORTED_CONTACT_COUNT", max_sorted_count)
     member = MemberFactory(workspace=owner.workspace, permissions=permissions)
     stranger = OwnerFactory()
     create_records(stranger, contact_owner=stranger, assignees=[])

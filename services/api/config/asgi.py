@@ -1,7 +1,11 @@
 """The uvicorn entry point: Socket.IO outermost, then Starlette routes, then Django on threads."""
 
+import gc
+from importlib import import_module
+
 import socketio
 from a2wsgi import WSGIMiddleware
+from django.conf import settings
 from django.core.wsgi import get_wsgi_application
 from starlette.applications import Starlette
 from starlette.routing import Mount
@@ -24,4 +28,14 @@ def create_application() -> ASGIApp:
     return drop_underscore_headers(socketio.ASGIApp(socket_server, http_application))
 
 
+def freeze_loaded_objects() -> None:
+    """Import every view, then exempt the loaded modules from garbage collection.
+
+    A full collection would otherwise traverse them while every request and socket waits.
+    """
+    import_module(settings.ROOT_URLCONF)
+    gc.freeze()
+
+
 application = create_application()
+freeze_loaded_objects()

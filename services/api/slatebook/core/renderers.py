@@ -1,6 +1,7 @@
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.settings import api_settings
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
@@ -29,8 +30,12 @@ def camelize_container(container: Any) -> Any:
 
 
 class CamelCaseJSONRenderer(JSONRenderer):
-    """Matches the camel-case package's renderer, which converts each key again on every row."""
+    """Replaces the camel-case package's renderer, which converts each key again on every row."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
+        if data is None:
+            return b""
         converted = camelize_container(data) if isinstance(data, CONTAINER_TYPES) else data
-        return bytes(super().render(converted, *args, **kwargs))
+        return orjson.dumps(
+            converted, default=self.encoder_class().default, option=orjson.OPT_UTC_Z
+        )

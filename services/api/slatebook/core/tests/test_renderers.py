@@ -1,3 +1,5 @@
+from datetime import UTC
+
 from djangorestframework_camel_case import render
 from hypothesis import given
 from hypothesis import strategies as st
@@ -7,8 +9,16 @@ from slatebook.core.renderers import CamelCaseJSONRenderer
 KEYS = st.sampled_from(["custom_values", "variables", "phone_e164", "steps.0.member_id"]) | st.text(
     "ab1_", max_size=6
 )
+SCALARS = st.one_of(
+    st.none(),
+    st.integers(-(2**63), 2**63 - 1),
+    st.uuids(),
+    st.dates(),
+    st.datetimes(timezones=st.just(UTC)),
+    st.text('a_b"\n🎬'),
+)
 DOCUMENTS = st.recursive(
-    st.none() | st.integers() | st.uuids() | st.text("a_b"),
+    SCALARS,
     lambda children: st.lists(children) | st.dictionaries(KEYS, children),
 )
 

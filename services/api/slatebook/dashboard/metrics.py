@@ -13,6 +13,7 @@ from slatebook.messaging.models import Conversation
 from slatebook.messaging.previews import load_conversation_rows
 from slatebook.projects.board import list_cards, total_by_status
 from slatebook.projects.cards import build_cards
+from slatebook.scheduling.entries import build_entries, select_entry_rows
 from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member
@@ -95,14 +96,16 @@ def get_appointment_metrics(member: Member) -> dict[str, Any]:
     start, end = get_day_bounds(member.workspace)
     visible = Appointment.objects.filter_by_access(member).exclude_cancelled()
     appointments = visible.filter_overlapping(start, end).order_by("start_utc", "id")
-    start_times = list(appointments.values_list("start_utc", flat=True))
+    rows = list(select_entry_rows(appointments, member=member))
     now = timezone.now()
     return {
         "today_start_utc": start,
         "today_end_utc": end,
-        "appointments_today": len(start_times) if member.has_access(Access.CALENDAR) else None,
-        "next_appointment_start_utc": next((time for time in start_times if time >= now), None),
-        "today_appointments": appointments.select_details(member)[:MAX_APPOINTMENT_ROWS],
+        "appointments_today": len(rows) if member.has_access(Access.CALENDAR) else None,
+        "next_appointment_start_utc": next(
+            (row.start_utc for row in rows if row.start_utc >= now), None
+        ),
+        "today_appointments": build_entries(rows[:MAX_APPOINTMENT_ROWS]),
     }
 
 

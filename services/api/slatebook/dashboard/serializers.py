@@ -13,11 +13,20 @@ class WeeklyLeadCountSerializer(serializers.Serializer[Any]):
     count = serializers.IntegerField()
 
 
+class PrebuiltListField(serializers.Field[Any, Any, Any, Any]):
+    def to_representation(self, items: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        """`build_cards` and `build_entries` return items in their final form."""
+        return items
+
+
 @extend_schema_field(ProjectCardSerializer(many=True))
-class ProjectCardListField(serializers.Field[Any, Any, Any, Any]):
-    def to_representation(self, cards: list[dict[str, Any]]) -> list[dict[str, Any]]:
-        """`build_cards` returns cards in their final form."""
-        return cards
+class ProjectCardListField(PrebuiltListField):
+    pass
+
+
+@extend_schema_field(AppointmentSerializer(many=True))
+class AppointmentListField(PrebuiltListField):
+    pass
 
 
 class DashboardSerializer(serializers.Serializer[Any]):
@@ -43,7 +52,7 @@ class DashboardSerializer(serializers.Serializer[Any]):
 
     appointments_today = serializers.IntegerField(allow_null=True)
     next_appointment_start_utc = serializers.DateTimeField(allow_null=True)
-    today_appointments = AppointmentSerializer(many=True)
+    today_appointments = AppointmentListField()
 
     awaiting_reply_count = serializers.IntegerField(allow_null=True)
     awaiting_reply_conversations = ConversationSerializer(many=True)

@@ -72,14 +72,10 @@ def match_booked_resource(resource_id: UUID) -> models.Q:
 
 def match_visible_appointment(member: Member) -> models.Q:
     """Return the condition for an appointment that `member` sees in full, not just as busy."""
-    contact = Contact.objects.filter(id=models.OuterRef("contact_id"))
-    has_visible_contact = match_per_row(
-        models.Exists(contact.filter(match_visible_contact(member)))
-    )
-    if member.has_access(Access.ALL_CONTACTS):
-        return has_visible_contact
-    has_live_contact = match_per_row(models.Exists(contact.filter(deleted_at=None)))
-    return has_visible_contact | (match_booked_member(member.id) & has_live_contact)
+    is_visible = match_visible_contact(member, prefix="contact__")
+    if not member.has_access(Access.ALL_CONTACTS):
+        is_visible |= match_booked_member(member.id) & models.Q(contact__deleted_at=None)
+    return match_per_row(is_visible)
 
 
 class AppointmentQuerySet(models.QuerySet["Appointment"]):
@@ -110,23 +106,6 @@ class AppointmentQuerySet(models.QuerySet["Appointment"]):
 
     def exclude_cancelled(self) -> Self:
         return self.exclude(status=Appointment.Status.CANCELLED)
-
-    def select_details(self, member: Member) -> Self:
-        """Load what `AppointmentSerializer` shows to `member`, with no join in the main query."""
-        contact = Contact.objects.filter(id=models.OuterRef("contact_id"))
-        project = Project.objects.filter_by_access(member).filter(id=models.OuterRef("project_id"))
-        members = Member.objects.only("name", "status").order_by("created_at")
-        return self.prefetch_related(
-            "service",
-            models.Prefetch("members", members, "booked_members"),
-            models.Prefetch(
-                "resources", Resource.objects.order_by("created_at"), "booked_resources"
-            ),
-        ).annotate(
-            contact_name=models.Subquery(contact.values("full_name")),
-            is_contact_visible=models.Exists(contact.filter(match_visible_contact(member))),
-            project_title=models.Subquery(project.values("title")),
-        )
 
 
 class Appointment(WorkspaceModel):

@@ -1,8 +1,4 @@
-"""Appointments as the API returns them. The rows must come from `select_details`."""
-
-from collections.abc import Sequence
-from typing import Any
-from uuid import UUID
+"""The schema of appointments as the API returns them. `entries.py` builds the values."""
 
 from drf_spectacular.utils import PolymorphicProxySerializer
 from rest_framework import serializers
@@ -27,18 +23,12 @@ class BusyAppointmentSerializer(serializers.ModelSerializer[Appointment]):
     """An appointment that the member may not see: only when, and whom and what it occupies."""
 
     visibility = serializers.ChoiceField(["busy"], default="busy")
-    member_ids = serializers.SerializerMethodField()
-    resource_ids = serializers.SerializerMethodField()
+    member_ids = serializers.ListField(child=serializers.UUIDField(), read_only=True)
+    resource_ids = serializers.ListField(child=serializers.UUIDField(), read_only=True)
 
     class Meta:
         model = Appointment
         fields = ["id", "visibility", "start_utc", "end_utc", "member_ids", "resource_ids"]
-
-    def get_member_ids(self, appointment: Any) -> list[UUID]:
-        return [member.id for member in appointment.booked_members]
-
-    def get_resource_ids(self, appointment: Any) -> list[UUID]:
-        return [resource.id for resource in appointment.booked_resources]
 
 
 class AppointmentSerializer(BusyAppointmentSerializer):
@@ -47,9 +37,9 @@ class AppointmentSerializer(BusyAppointmentSerializer):
     visibility = serializers.ChoiceField(["full"], default="full")
     workspace_id = serializers.UUIDField()
     service_id = serializers.UUIDField()
-    service_name = serializers.CharField(source="service.name")
-    color_index = serializers.IntegerField(source="service.color_index")
-    required_members = serializers.IntegerField(source="service.required_members")
+    service_name = serializers.CharField()
+    color_index = serializers.IntegerField()
+    required_members = serializers.IntegerField()
     contact_id = serializers.UUIDField()
     contact_name = serializers.CharField()
     is_contact_visible = serializers.BooleanField(
@@ -58,8 +48,8 @@ class AppointmentSerializer(BusyAppointmentSerializer):
     project_id = serializers.UUIDField(allow_null=True)
     # Null if the member may not see the project.
     project_title = serializers.CharField(allow_null=True)
-    members = BookedMemberSerializer(source="booked_members", many=True)
-    resources = BookedResourceSerializer(source="booked_resources", many=True)
+    members = BookedMemberSerializer(many=True)
+    resources = BookedResourceSerializer(many=True)
 
     class Meta(BusyAppointmentSerializer.Meta):
         fields = [
@@ -92,12 +82,3 @@ CALENDAR_ENTRY_SCHEMA = PolymorphicProxySerializer(
     resource_type_field_name="visibility",
     many=True,
 )
-
-
-def serialize_calendar_entries(appointments: Sequence[Any]) -> list[dict[str, Any]]:
-    """Serialize rows of `filter_by_access_or_busy`, each by its `is_visible` annotation."""
-    full_serializer, busy_serializer = AppointmentSerializer(), BusyAppointmentSerializer()
-    return [
-        (full_serializer if row.is_visible else busy_serializer).to_representation(row)
-        for row in appointments
-    ]

@@ -13,6 +13,7 @@ from slatebook.scheduling.availability import (
     describe_availability,
 )
 from slatebook.scheduling.clashes import ClashError, find_clashes
+from slatebook.scheduling.entries import build_entries, build_entries_or_busy, select_entry_rows
 from slatebook.scheduling.models import (
     Appointment,
     AppointmentQuerySet,
@@ -26,11 +27,7 @@ from slatebook.scheduling.request_serializers import (
     AppointmentUpdateSerializer,
     AvailabilityCheckSerializer,
 )
-from slatebook.scheduling.serializers import (
-    CALENDAR_ENTRY_SCHEMA,
-    AppointmentSerializer,
-    serialize_calendar_entries,
-)
+from slatebook.scheduling.serializers import CALENDAR_ENTRY_SCHEMA, AppointmentSerializer
 from slatebook.scheduling.services import book_appointment, build_appointment, update_appointment
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.base_views import WorkspaceViewSet
@@ -72,16 +69,16 @@ class AppointmentViewSet(WorkspaceViewSet[Appointment]):
         return super().handle_exception(exc)
 
     def build_response(self, appointment: Appointment, *, status: int = 200) -> Response:
-        detailed_appointment = Appointment.objects.select_details(self.member).get(
-            id=appointment.id
-        )
-        return Response(AppointmentSerializer(detailed_appointment).data, status=status)
+        rows = select_entry_rows(Appointment.objects.filter(id=appointment.id), member=self.member)
+        return Response(build_entries([rows.get()])[0], status=status)
 
     @extend_schema(parameters=[AppointmentQuerySerializer], responses=CALENDAR_ENTRY_SCHEMA)
     def list(self, request: Request) -> Response:
         appointments = filter_calendar(self.member, self.validate_query(AppointmentQuerySerializer))
-        page = self.paginate_queryset(appointments.select_details(self.member))
-        return self.get_paginated_response(serialize_calendar_entries(page or []))
+        rows = select_entry_rows(appointments, "is_visible", member=self.member)
+        return self.get_paginated_response(
+            build_entries_or_busy(self.paginate_queryset(rows) or [])
+        )
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return self.build_response(self.get_object())

@@ -3,6 +3,7 @@
 from slatebook.contacts.access import has_contact_access
 from slatebook.contacts.models import Contact
 from slatebook.scheduling.models import Appointment
+from slatebook.workspaces.access import Access
 from slatebook.workspaces.models import Member
 
 
@@ -20,15 +21,14 @@ def list_contact_viewers(contact: Contact) -> list[Member]:
 
 
 def list_appointment_viewers(appointment: Appointment) -> list[Member]:
-    appointments = Appointment.objects.filter(id=appointment.id)
+    """Apply `match_visible_appointment` to loaded members, which takes no query for each."""
     booked_ids = set(appointment.members.values_list("id", flat=True))
-    # Checking a viewer costs a query, so members with no tie to the appointment are skipped.
-    members = [
+    return [
         member
         for member in list_active_members(appointment.contact)
-        if member.id in booked_ids or has_contact_access(member, appointment.contact)
+        if member.has_access(Access.CALENDAR)
+        and (member.id in booked_ids or can_see_contact(member, appointment.contact))
     ]
-    return [member for member in members if appointments.filter_by_access(member).exists()]
 
 
 def list_responsible_members(contact: Contact) -> list[Member]:

@@ -13,6 +13,7 @@ def get_socket_refusal(client_address):
     return refusal.value.error_args["message"]
 
 
+@pytest.mark.django_db(transaction=True)
 def test_chat_socket_connections_are_throttled_per_address(monkeypatch):
     monkeypatch.setattr(ChatSocketThrottle, "rate", "1/minute")
     refusals = [get_socket_refusal(address) for address in ("192.0.2.1", "192.0.2.1", "192.0.2.2")]

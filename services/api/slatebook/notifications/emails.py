@@ -17,6 +17,7 @@ from slatebook.notifications.models import (
 )
 from slatebook.scheduling.models import Appointment
 from slatebook.workspaces.models import Member
+from slatebook.workspaces.regions import format_timezone_label
 
 logger = logging.getLogger(__name__)
 
@@ -123,11 +124,13 @@ def format_title(notification: Notification) -> str:
         case Notification.Kind.BOOKING:
             return f"New booking: {notification.subject_name} with {name}"
         case _:
-            return f"{notification.subject_name}: {name}"
+            return f"Reminder about {name}"
 
 
 def format_detail(notification: Notification, member: Member) -> str:
+    if notification.kind == Notification.Kind.WORKFLOW:
+        return notification.body or f"From the workflow “{notification.subject_name}”"
     if notification.appointment is None:
         return notification.body
     start = notification.appointment.start_utc.astimezone(ZoneInfo(member.timezone))
-    return f"{dateformat.format(start, 'l j F Y, H:i')} ({member.timezone})"
+    return f"{dateformat.format(start, 'l j F Y, H:i')} ({format_timezone_label(member.timezone)})"

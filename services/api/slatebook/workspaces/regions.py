@@ -25,7 +25,7 @@ def get_timezone_region(timezone: str) -> str | None:
 
 
 def format_timezone_label(timezone: str) -> str:
-    """Return a label such as "New York time", for text that a contact reads."""
+    """Return a label such as "New York time", for messages and e-mails."""
     city = timezone.rpartition("/")[2].replace("_", " ")
     return f"{city} time"
 

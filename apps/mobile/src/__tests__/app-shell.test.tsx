@@ -43,6 +43,11 @@ async function changeContactsOnServer(contacts) {
   await advanceTime();
 }
 
+/** A render of the contact's row creates a new element, and so new props, for its name. */
+function getNameProps() {
+  return screen.getByText(contact.fullName).props;
+}
+
 function neverRespond() {
   return new Promise(() => {});
 }
@@ -121,11 +126,17 @@ test('a timeout offers Retry', async () => {
 
 test('typing in a search field renders no list row', async () => {
   await showContacts();
-  // A render of the row creates a new element, and so new props, for its name.
-  const getNameProps = () => screen.getByText(contact.fullName).props;
   const initialProps = getNameProps();
   for (const text of ['a', 'am', 'ama']) fireEvent.changeText(screen.getByRole('searchbox'), text);
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('ama');
+  expect(getNameProps()).toBe(initialProps);
+});
+
+test('a prepended row renders no other row', async () => {
+  await showContacts();
+  const initialProps = getNameProps();
+  await changeContactsOnServer([otherContact, contact]);
+  await screen.findByText(otherContact.fullName);
   expect(getNameProps()).toBe(initialProps);
 });
 

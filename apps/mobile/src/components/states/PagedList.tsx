@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { colors, spacing } from '@slatebook/design-tokens';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,19 @@ import { GroupedRow } from './GroupedRow';
 import { QueryView } from './QueryView';
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface RowProps {
+  item: unknown;
+  renderRow(item: unknown): ReactElement;
+}
+
+// Items are compared by value: a refetch gives a new object to each item whose index changed.
+const MemoizedRow = memo(
+  ({ item, renderRow }: RowProps) => renderRow(item),
+  (previous, next) =>
+    previous.renderRow === next.renderRow &&
+    replaceEqualDeep(previous.item, next.item) === previous.item,
+);
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -44,14 +58,15 @@ export function PagedList<Item extends { id: string }>({
   const paddingBottom = useBottomInset() + spacing.gutter + (hasFab ? FAB_SIZE + spacing.md : 0);
   const lastIndex = (query.data?.length ?? 0) - 1;
   const renderItem = useCallback(
-    ({ item, index }: { item: Item; index: number }) =>
-      appearance === 'plain' ? (
-        renderRow(item)
-      ) : (
+    ({ item, index }: { item: Item; index: number }) => {
+      const row = <MemoizedRow item={item} renderRow={renderRow} />;
+      if (appearance === 'plain') return row;
+      return (
         <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
-          {renderRow(item)}
+          {row}
         </GroupedRow>
-      ),
+      );
+    },
     [appearance, lastIndex, renderRow],
   );
 

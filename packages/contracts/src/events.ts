@@ -21,8 +21,3 @@ export type RealtimeEventName =
   | 'workflow-run:changed'
   | 'workflow:changed'
   | 'workspace:changed';
-
-/** An event carries the record's ID only. The app refetches through the API, which authorizes. */
-export interface RealtimeEventPayload {
-  id: string;
-}

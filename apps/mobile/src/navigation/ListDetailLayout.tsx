@@ -58,8 +58,12 @@ export function ListDetailLayout({
       )}
       <View
         testID="detail-pane"
-        pointerEvents={hasDetail ? 'auto' : 'none'}
-        style={[styles.detail, detailStyle, !hasDetail && !hadDetail && styles.behindList]}
+        style={[
+          styles.detail,
+          detailStyle,
+          !hasDetail && styles.empty,
+          !hasDetail && !hadDetail && styles.behindList,
+        ]}
       >
         {detail}
       </View>
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   listPane: { borderRightWidth: 1, borderRightColor: colors.fieldBorder },
   detail: { position: 'absolute', top: 0, right: 0, bottom: 0, overflow: 'hidden' },
+  empty: { pointerEvents: 'none' },
   behindList: { zIndex: -1 },
   cover: { left: 0 },
   panel: { width: PANEL_WIDTH },

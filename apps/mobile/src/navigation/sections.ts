@@ -36,7 +36,7 @@ export const SECTIONS: AppSection[] = [
     isInMore: true,
   },
   { name: 'Funnels', icon: Funnel, access: 'funnels', detailStyle: 'pane', isInMore: true },
-  { name: 'Team', icon: UserRoundPlus, access: 'owner', detailStyle: 'panel', isInMore: true },
+  { name: 'Team', icon: UserRoundPlus, access: 'owner', detailStyle: 'pane', isInMore: true },
   { name: 'Settings', icon: Settings, access: 'member', detailStyle: 'pane', isInMore: true },
   { name: 'More', icon: Ellipsis, access: 'member', detailStyle: 'panel' },
 ];

@@ -40,9 +40,13 @@ export function countDaysBetween(from: DateKey, to: DateKey): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
+export function isInCurrentYear(date: DateKey): boolean {
+  return Number(date.slice(0, 4)) === new Date().getFullYear();
+}
+
 /** Adds the year when it is not the current one. */
 export function formatDateKey(date: DateKey, style: DateStyle, locale: string): string {
-  const hasYear = style !== 'weekday' && Number(date.slice(0, 4)) !== new Date().getFullYear();
+  const hasYear = style !== 'weekday' && !isInCurrentYear(date);
   const year = hasYear ? 'numeric' : undefined;
   const format = getDateTimeFormat(locale, { ...DATE_STYLES[style], year, timeZone: 'UTC' });
   return format.format(Date.parse(date));

@@ -1,6 +1,8 @@
 import { spacing } from '@slatebook/design-tokens';
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { useFontScale } from '../../hooks/useFontScale';
 
 interface FieldRowProps {
   /** The fields stack when they would be narrower than this, times the font scale. */
@@ -9,7 +11,7 @@ interface FieldRowProps {
 }
 
 export function FieldRow({ minFieldWidth = 160, children }: FieldRowProps) {
-  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
+  const flexBasis = minFieldWidth * useFontScale();
   return (
     <View style={styles.row}>
       {Children.toArray(children).map((field, index) => (

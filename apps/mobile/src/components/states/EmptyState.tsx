@@ -47,9 +47,7 @@ export function NoResultsState() {
 
 const styles = StyleSheet.create({
   card: {
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.gutter,

@@ -3,12 +3,11 @@ import { spacing } from '@slatebook/design-tokens';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDashboard } from '../../api/dashboard-api';
 import { CardSkeleton, EmptyState, QueryView, Screen, ScreenScrollView } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsWide } from '../../hooks/useLayout';
 import { useAccess, useMembership } from '../../hooks/useMembership';
 import { getDateKey } from '../../utils/dates';
 import { getFirstName, joinDetails } from '../../utils/text';
@@ -23,6 +22,8 @@ import { ProjectStatusCard } from './components/ProjectStatusCard';
 import { getDayPeriod } from './day-period';
 
 const MIN_PANEL_WIDTH = 310;
+/** Below this window width, in points at font scale 1, the time-of-day greeting wraps. */
+const MIN_GREETING_WIDTH = 380;
 const METRIC_COUNT = 4;
 const METRICS_PER_PANEL = 2;
 
@@ -49,9 +50,11 @@ function DashboardSkeleton({ panelCount }: LayoutProps) {
 
 interface DashboardContentProps extends LayoutProps {
   dashboard: Dashboard;
+  width: number;
+  isFirstUse: boolean;
 }
 
-function DashboardContent({ dashboard, panelCount }: DashboardContentProps) {
+function DashboardContent({ dashboard, panelCount, width, isFirstUse }: DashboardContentProps) {
   const { t } = useTranslation();
   const canSeeContacts = useAccess('contacts');
   const canSeeProjects = dashboard.overdueProjectCount !== null;
@@ -70,14 +73,17 @@ function DashboardContent({ dashboard, panelCount }: DashboardContentProps) {
     );
   }
 
-  const isFirstUse = canSeeContacts && !dashboard.hasContacts;
   // A member without contacts can still be assigned to projects and booked on appointments.
   const hasAssignments =
     Boolean(appointmentsToday) || Object.values(projectsByStatus).some(Boolean);
   return (
     <>
       {isFirstUse && <FirstContactCard />}
-      <MetricCards dashboard={dashboard} columnCount={panelCount * METRICS_PER_PANEL} />
+      <MetricCards
+        dashboard={dashboard}
+        gridWidth={width}
+        maxColumnCount={panelCount * METRICS_PER_PANEL}
+      />
       {(!isFirstUse || hasAssignments) && (
         <>
           <Grid columnCount={panelCount}>
@@ -96,14 +102,14 @@ export function DashboardScreen() {
   const { name, timezone, workspace } = useMembership();
   const { formatDate } = useFormatters();
   const query = useDashboard();
-  const isWide = useIsWide();
-  const [width, setWidth] = useState<number>();
-  const hasTwoPanels = width === undefined ? isWide : width >= 2 * MIN_PANEL_WIDTH + spacing.md;
-  const panelCount = hasTwoPanels ? 2 : 1;
-  const hasNoContacts = query.data?.hasContacts === false;
-  const titleKey = hasNoContacts
-    ? 'dashboard.welcome'
-    : (`dashboard.greeting.${getDayPeriod(Date.now(), timezone)}` as const);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const width = measuredWidth ?? windowWidth - 2 * spacing.gutter;
+  const panelCount = width >= 2 * MIN_PANEL_WIDTH + spacing.md ? 2 : 1;
+  const isFirstUse = useAccess('contacts') && query.data?.hasContacts === false;
+  const greeting =
+    windowWidth / fontScale < MIN_GREETING_WIDTH ? 'short' : getDayPeriod(Date.now(), timezone);
+  const titleKey = isFirstUse ? 'dashboard.welcome' : (`dashboard.greeting.${greeting}` as const);
   const today = getDateKey(Date.now(), workspace.timezone);
 
   return (
@@ -112,15 +118,22 @@ export function DashboardScreen() {
       subtitle={joinDetails(workspace.name, formatDate(today, 'medium'))}
       actions={<NotificationsButton />}
     >
-      <ScreenScrollView isFullWidth={!hasNoContacts} onRefresh={query.refetch}>
+      <ScreenScrollView isFullWidth onRefresh={query.refetch}>
         <PasskeyOffer />
         <View
           style={styles.content}
           // A hidden tab reports a width of zero.
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width || undefined)}
+          onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width || undefined)}
         >
           <QueryView query={query} skeleton={<DashboardSkeleton panelCount={panelCount} />}>
-            {(dashboard) => <DashboardContent dashboard={dashboard} panelCount={panelCount} />}
+            {(dashboard) => (
+              <DashboardContent
+                dashboard={dashboard}
+                panelCount={panelCount}
+                width={width}
+                isFirstUse={isFirstUse}
+              />
+            )}
           </QueryView>
         </View>
       </ScreenScrollView>

@@ -78,6 +78,15 @@ test('offers no booking to a member without a contacts permission', async () => 
   expect(screen.queryByText('Book an appointment')).toBeNull();
 });
 
+test('a member without a contacts permission is not greeted as new', async () => {
+  await showDashboard(
+    { hasContacts: false },
+    buildMembership({ role: 'member', permissions: ['calendar'] }),
+  );
+  await screen.findByText('Appointments today');
+  expect(screen.queryByText('Welcome, Maya')).toBeNull();
+});
+
 test('leaves archived projects out of the total', async () => {
   await showDashboard();
   expect(await screen.findByText('5 on the board')).toBeOnTheScreen();

@@ -1,40 +1,17 @@
 import { colors, sizes, spacing, tones, type Tone } from '@slatebook/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, cardStyle, Icon, Touchable } from '../../../components';
+import { METRIC_CARD_PADDING } from '../metric-layout';
 
-const CARD_PADDING = 14;
-const MAX_VALUE_FONT_SIZE = 25;
-/** An upper bound of the mean width of a figure's characters, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.62;
-
-interface MetricValueProps {
-  value: string;
-}
-
-/** Shrinks a long amount to one line. `adjustsFontSizeToFit` covers the system font scale. */
-function MetricValue({ value }: MetricValueProps) {
-  const [width, setWidth] = useState(0);
-  const fittingFontSize = width > 0 ? width / (value.length * CHARACTER_WIDTH_RATIO) : Infinity;
-  return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <AppText
-        variant="title"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={{ fontSize: Math.min(MAX_VALUE_FONT_SIZE, fittingFontSize) }}
-      >
-        {value}
-      </AppText>
-    </View>
-  );
-}
+const VALUE_LINE_HEIGHT_RATIO = 1.28;
 
 interface MetricCardProps {
   label: string;
   value: string;
+  /** Already includes the system font scale. */
+  valueFontSize: number;
   detail: string;
   icon: LucideIcon;
   tone: Tone;
@@ -46,6 +23,7 @@ interface MetricCardProps {
 export function MetricCard({
   label,
   value,
+  valueFontSize,
   detail,
   icon,
   tone,
@@ -60,7 +38,15 @@ export function MetricCard({
         </AppText>
         <Icon icon={icon} size={18} color={tones[tone].text} />
       </View>
-      <MetricValue value={value} />
+      <AppText
+        variant="title"
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize: valueFontSize, lineHeight: valueFontSize * VALUE_LINE_HEIGHT_RATIO }}
+      >
+        {value}
+      </AppText>
     </View>
   );
 
@@ -95,8 +81,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingTop: CARD_PADDING,
-    paddingHorizontal: CARD_PADDING,
+    paddingTop: METRIC_CARD_PADDING,
+    paddingHorizontal: METRIC_CARD_PADDING,
   },
   labelRow: { flexDirection: 'row', gap: 2 },
   label: { flex: 1, marginTop: 1 },
@@ -106,6 +92,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
     paddingVertical: spacing.md,
-    paddingHorizontal: CARD_PADDING,
+    paddingHorizontal: METRIC_CARD_PADDING,
   },
 });

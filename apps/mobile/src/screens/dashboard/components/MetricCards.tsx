@@ -4,28 +4,41 @@ import FunnelIcon from 'lucide-react-native/icons/funnel';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAccess } from '../../../hooks/useMembership';
 import { openSection, useAppNavigation } from '../../../navigation/navigation-actions';
 import { formatUtcOffset } from '../../../utils/dates';
 import { useCalendarTimezone } from '../../calendar/useCalendarTimezone';
+import { computeMetricLayout } from '../metric-layout';
 import { Grid } from './Grid';
 import { MetricCard } from './MetricCard';
 
 interface MetricCardsProps {
   dashboard: Dashboard;
-  columnCount: number;
+  gridWidth: number;
+  maxColumnCount: number;
 }
 
 /** A figure that is null, because the member lacks its permission, gets no card. */
-export function MetricCards({ dashboard, columnCount }: MetricCardsProps) {
+export function MetricCards({ dashboard, gridWidth, maxColumnCount }: MetricCardsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney, formatTime, moneyFormat } = useFormatters();
   const { timezone } = useCalendarTimezone();
   const canSeeContacts = useAccess('contacts');
+  const { fontScale } = useWindowDimensions();
   const { openValueMinor, wonThisMonthMinor, appointmentsToday } = dashboard;
+  const openValue = formatMoney(openValueMinor ?? 0);
+  const wonValue = formatMoney(wonThisMonthMinor ?? 0);
+  const { columnCount, valueFontSize } = computeMetricLayout({
+    gridWidth,
+    maxColumnCount,
+    valueLength: Math.max(openValue.length, wonValue.length),
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+  });
 
   function describeNextAppointment(): string {
     const start = dashboard.nextAppointmentStartUtc;
@@ -42,6 +55,7 @@ export function MetricCards({ dashboard, columnCount }: MetricCardsProps) {
         <MetricCard
           label={t('dashboard.newLeads.label')}
           value={dashboard.newLeadsWeek.toLocaleString(moneyFormat.locale)}
+          valueFontSize={valueFontSize}
           detail={t('dashboard.newLeads.detail', { count: dashboard.newLeadsMonth })}
           icon={UserRoundPlus}
           tone="blue"
@@ -52,7 +66,8 @@ export function MetricCards({ dashboard, columnCount }: MetricCardsProps) {
       {openValueMinor !== null && (
         <MetricCard
           label={t('dashboard.openValue')}
-          value={formatMoney(openValueMinor)}
+          value={openValue}
+          valueFontSize={valueFontSize}
           detail={t('funnels.opportunityCount', { count: dashboard.openCount ?? 0 })}
           icon={FunnelIcon}
           tone="violet"
@@ -67,7 +82,8 @@ export function MetricCards({ dashboard, columnCount }: MetricCardsProps) {
       {wonThisMonthMinor !== null && (
         <MetricCard
           label={t('dashboard.won')}
-          value={formatMoney(wonThisMonthMinor)}
+          value={wonValue}
+          valueFontSize={valueFontSize}
           detail={t('funnels.opportunityCount', { count: dashboard.wonThisMonthCount ?? 0 })}
           icon={Trophy}
           tone="green"
@@ -83,6 +99,7 @@ export function MetricCards({ dashboard, columnCount }: MetricCardsProps) {
         <MetricCard
           label={t('dashboard.appointments.label')}
           value={String(appointmentsToday)}
+          valueFontSize={valueFontSize}
           detail={describeNextAppointment()}
           icon={CalendarDays}
           tone="amber"

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, ToneDot, Touchable } from '../../../components';
 import { openSection } from '../../../navigation/navigation-actions';
 import { PROJECT_STATUS_TONES, PROJECT_STATUSES } from '../../projects/project-status';
-import { Grid } from './Grid';
 import { PanelCard } from './PanelCard';
+
+const LEGEND_ROW_COUNT = 3;
 
 interface ProjectStatusCardProps {
   counts: Dashboard['projectsByStatus'];
@@ -22,6 +23,7 @@ export function ProjectStatusCard({ counts }: ProjectStatusCardProps) {
     label: t(`projects.status.${status}`),
   }));
   const totalCount = entries.reduce((sum, { count }) => sum + count, 0);
+  const legendColumns = [entries.slice(0, LEGEND_ROW_COUNT), entries.slice(LEGEND_ROW_COUNT)];
 
   return (
     <PanelCard
@@ -39,24 +41,26 @@ export function ProjectStatusCard({ counts }: ProjectStatusCardProps) {
           ))}
       </View>
       <View style={styles.legend}>
-        <Grid columnCount={2} columnGap={spacing.xxl}>
-          {entries.map(({ status, count, tone, label }) => (
-            <Touchable
-              key={status}
-              aria-label={`${label}: ${count}`}
-              style={styles.entry}
-              onPress={() => openSection('Projects', { status })}
-            >
-              <ToneDot tone={tone} />
-              <AppText variant="secondary" style={styles.label}>
-                {label}
-              </AppText>
-              <AppText testID={`project-count-${status}`} variant="bodyStrong">
-                {count}
-              </AppText>
-            </Touchable>
-          ))}
-        </Grid>
+        {legendColumns.map((column, columnIndex) => (
+          <View key={columnIndex} style={styles.legendColumn}>
+            {column.map(({ status, count, tone, label }) => (
+              <Touchable
+                key={status}
+                aria-label={`${label}: ${count}`}
+                style={styles.entry}
+                onPress={() => openSection('Projects', { status })}
+              >
+                <ToneDot tone={tone} />
+                <AppText variant="secondary" style={styles.label}>
+                  {label}
+                </AppText>
+                <AppText testID={`project-count-${status}`} variant="bodyStrong">
+                  {count}
+                </AppText>
+              </Touchable>
+            ))}
+          </View>
+        ))}
       </View>
     </PanelCard>
   );
@@ -66,7 +70,14 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3, height: 10 },
   emptyBar: { borderRadius: radii.pill, backgroundColor: colors.track },
   segment: { minWidth: 6, borderRadius: 4 },
-  legend: { marginTop: spacing.xs, marginBottom: -spacing.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  legendColumn: { flexGrow: 1 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: sizes.touchTarget },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
 });

@@ -13,7 +13,7 @@ const CSV_LINES = [
   'Jon Hale;;;Hale & Co',
 ];
 
-test('a CSV is imported with an edited mapping, then exported', async ({ page, owner }) => {
+test('a CSV is imported with an edited mapping', async ({ page, owner }) => {
   await createContact(owner, { email: 'amara@example.com' });
   await openApp(page, owner);
   await openSection(page, 'Contacts');
@@ -26,13 +26,25 @@ test('a CSV is imported with an edited mapping, then exported', async ({ page, o
   await getButton(page, 'Import 3 rows').click();
 
   await expect(page.getByRole('heading', { name: 'Import finished' })).toBeVisible();
-  for (const name of ['Created: 1', 'Matched: 1', 'Refused: 1']) {
+  for (const name of ['Added: 1', 'Existing: 1', 'Skipped: 1']) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
   await expect(page.getByText('Row 5 · Jon Hale')).toBeVisible();
   await expect(page.getByText('There’s no e-mail address or phone number.')).toBeVisible();
   await getButton(page, 'Done').click();
   await expect(getButton(page, /^Zoë Müller/)).toBeVisible();
+});
+
+test('the export downloads a CSV whose formulas are escaped', async ({ page, owner }) => {
+  await createContact(owner, {
+    firstName: 'Zoë',
+    lastName: 'Müller',
+    email: 'zoe@example.com',
+    phone: '+442079460958',
+    company: '=Kite',
+  });
+  await openApp(page, owner);
+  await openSection(page, 'Contacts');
 
   const download = page.waitForEvent('download');
   await getButton(page, 'Import and export').click();

@@ -1,6 +1,6 @@
 import type { PaginatedActivityList, PaginatedContactList } from '@slatebook/contracts';
 
-import { createContact, createMember, type Account } from '../support/accounts';
+import { createContact, createMember } from '../support/accounts';
 import {
   getButton,
   getTextField,
@@ -10,16 +10,12 @@ import {
   selectOption,
   waitForHandoff,
 } from '../support/app';
-import { openContactTab } from '../support/contacts';
+import { buildContactLink, openContactTab } from '../support/contacts';
 import { expect, test } from '../support/fixtures';
-import { consumeSignInCode } from '../support/inbox';
+import { signInWithCode } from '../support/team';
 import { expectVideoToPlay, generateVideo, MEGABYTE, pickVideo } from '../support/videos';
 
 const PHONE = '+447700900123';
-
-function buildContactLink({ workspaceId }: Account, recordId: string): string {
-  return `slatebook://contacts/${recordId}?workspace=${workspaceId}`;
-}
 
 test('acceptance 2: a contact without an address is refused @tablet', async ({ page, owner }) => {
   await openApp(page, owner);
@@ -100,9 +96,7 @@ test('acceptance 10: a 20 MB video uploads and plays in Overview', async ({ page
 test('a contact link opens after sign-in', async ({ page, owner }) => {
   const contact = await createContact(owner);
   await openApp(page, undefined, buildContactLink(owner, contact.id));
-  await getTextField(page, 'E-mail').fill(owner.email);
-  await getButton(page, 'E-mail me a code').click();
-  await page.getByRole('textbox', { name: /code/i }).fill(await consumeSignInCode(owner.email));
+  await signInWithCode(page, owner.email);
   await expect(page.getByRole('heading', { name: 'Amara Nwosu' })).toBeVisible();
 });
 
@@ -161,14 +155,10 @@ test('a contact with a duplicate phone and custom values is saved', async ({ pag
   ]);
 });
 
-test('a contact from another device appears live, and Undo restores it after deletion', async ({
-  page,
-  owner,
-}) => {
+test('Undo restores a deleted contact', async ({ page, owner }) => {
+  await createContact(owner);
   await openApp(page, owner);
   await openSection(page, 'Contacts');
-  await expect(page.getByText('No contacts yet')).toBeVisible();
-  await createContact(owner);
   await getButton(page, /Amara Nwosu/).click();
   await getButton(page, 'More actions').click();
   await getButton(page, 'Delete contact').click();

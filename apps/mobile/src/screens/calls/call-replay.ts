@@ -15,7 +15,7 @@ const TRANSIENT_STATUSES = [401, 408, 429];
 const inFlightKeys = new Set<string>();
 
 /** Returns undefined for a failure that a later attempt may not have. */
-export function getRefusalReason(error: unknown): RefusalReason | undefined {
+function getRefusalReason(error: unknown): RefusalReason | undefined {
   if (!(error instanceof ApiError) || TRANSIENT_STATUSES.includes(error.status)) return undefined;
   if (error.status < 400 || error.status >= 500) return undefined;
   if (error.status === 403) return 'denied';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { create } from 'zustand';
 
 import { useMembership } from '../../hooks/useMembership';
 import { usePlatformServices } from '../../services/platform-services';
@@ -13,13 +12,6 @@ import {
 import { useSessionStore } from '../../stores/session-store';
 
 const NO_CALLS: QueuedCall[] = [];
-
-/** The idempotency keys of the refused calls whose sheet was closed since the app started. */
-export const useSeenRefusalStore = create<{ seenKeys: string[] }>(() => ({ seenKeys: [] }));
-
-export function showRefusedCalls(): void {
-  useSeenRefusalStore.setState({ seenKeys: [] });
-}
 
 /** The signed-in member's queue and its calls. */
 export function useCallQueue(): { queue: CallQueue; calls: QueuedCall[] } {

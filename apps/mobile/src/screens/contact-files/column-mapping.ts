@@ -25,9 +25,7 @@ export function setTargetValue(column: ImportColumn, value: string): ImportColum
 }
 
 /** Returns what the mapping lacks for a contact, or null if it is complete. */
-export function findMappingProblem(
-  columns: ImportColumn[],
-): 'nameMissing' | 'addressMissing' | null {
+export function validateMapping(columns: ImportColumn[]): 'nameMissing' | 'addressMissing' | null {
   const hasTarget = (targets: readonly ColumnTarget[]) =>
     columns.some(({ target }) => targets.includes(target));
   if (!hasTarget(NAME_TARGETS)) return 'nameMissing';

@@ -1,3 +1,4 @@
+import { spacing } from '@slatebook/design-tokens';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,7 @@ const TABS: { value: ContactTab; access: Access }[] = [
 ];
 
 /** The scroll offset past which the name moves to the header. */
-const NAME_OFFSET = 110;
+const HEADER_TITLE_SCROLL_OFFSET = 110;
 
 interface ContactDetailsProps {
   contactId: string;
@@ -73,16 +74,19 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
       <ScreenScrollView
         contentContainerStyle={styles.content}
         scrollEventThrottle={100}
-        onScroll={(event) => setIsNameHidden(event.nativeEvent.contentOffset.y > NAME_OFFSET)}
+        onScroll={(event) =>
+          setIsNameHidden(event.nativeEvent.contentOffset.y > HEADER_TITLE_SCROLL_OFFSET)
+        }
         onRefresh={() => client.refetchQueries({ type: 'active' })}
       >
         <ContactSummary contact={contact} />
         <CallQueueNotice contactId={contactId} />
-        {/* With large text the tabs scroll sideways instead of truncating. */}
+        {/* With large text the tabs scroll horizontally instead of truncating. */}
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.tabs}
+          style={styles.tabScroller}
+          contentContainerStyle={styles.tabScrollerContent}
         >
           <View style={styles.tabs}>
             <SegmentedControl<ContactTab>
@@ -109,5 +113,7 @@ export function ContactDetailsScreen({ route }: ScreenProps<'ContactDetails'>) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
+  tabScroller: { marginHorizontal: -spacing.gutter },
+  tabScrollerContent: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   tabs: { flexGrow: 1 },
 });

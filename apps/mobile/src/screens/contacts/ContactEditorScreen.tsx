@@ -25,7 +25,8 @@ import { CustomValueFields } from './components/CustomValueFields';
 import { DuplicateWarning } from './components/DuplicateWarning';
 import { OwnerField } from './components/OwnerField';
 import { TagsField } from './components/TagsField';
-import { CONTACT_SOURCES, CONTACT_TYPES, useContactForm } from './useContactForm';
+import { CONTACT_SOURCES, CONTACT_TYPES } from './contact-schema';
+import { useContactForm } from './useContactForm';
 
 function openContact(contactId: string): void {
   openDetail('Contacts', 'ContactDetails', { contactId });

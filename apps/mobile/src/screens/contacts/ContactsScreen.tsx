@@ -2,11 +2,11 @@ import type { Contact, PaginatedContactList } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useContactsWithTotal, type ContactFilters } from '../../api/contacts-api';
+import { useContactsWithTotal } from '../../api/contacts-api';
 import {
   Button,
   EmptyState,
@@ -27,6 +27,7 @@ import { CallQueueNotice } from '../calls/components/CallQueueNotice';
 import { ContactFilesMenu } from './components/ContactFilesMenu';
 import { ContactFilterBar } from './components/ContactFilterBar';
 import { ContactRow } from './components/ContactRow';
+import { useContactFilters } from './useContactFilters';
 
 /** Never empty, so that the header keeps its height while the filters change. */
 function formatTotal(page: PaginatedContactList | undefined, locale: string): string {
@@ -38,25 +39,6 @@ function formatTotal(page: PaginatedContactList | undefined, locale: string): st
     : i18n.t('contacts.list.total', { total, count: page.total });
 }
 
-/** A new `newLeadDays` param replaces all filters, so the list equals the dashboard's count. */
-function useContactFilters(params: ScreenProps<'Contacts'>['route']['params']) {
-  const [state, setState] = useState({
-    params,
-    filters: { newLeadDays: params?.newLeadDays } as ContactFilters,
-    resetCount: 0,
-  });
-  if (params && params !== state.params) {
-    setState({
-      params,
-      filters: { newLeadDays: params.newLeadDays },
-      resetCount: state.resetCount + 1,
-    });
-  }
-  const changeFilters = (changes: ContactFilters) =>
-    setState((current) => ({ ...current, filters: { ...current.filters, ...changes } }));
-  return { filters: state.filters, resetCount: state.resetCount, changeFilters };
-}
-
 function ContactList({ route }: ScreenProps<'Contacts'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -65,6 +47,7 @@ function ContactList({ route }: ScreenProps<'Contacts'>) {
   const { query, firstPage } = useContactsWithTotal(filters);
   const selectedId = useOpenDetail()?.params?.contactId;
   const isFiltered = Object.values(filters).some(Boolean);
+  const hasNoContacts = !isFiltered && firstPage?.total === 0;
   const openEditor = () => navigation.navigate('ContactEditor', { opensDetails: true });
   const renderRow = useCallback(
     (contact: Contact) => (
@@ -86,6 +69,7 @@ function ContactList({ route }: ScreenProps<'Contacts'>) {
       <Button
         label={t('contacts.list.importFile')}
         variant="plain"
+        size="header"
         requiresNetwork
         onPress={() => navigation.navigate('ContactImport')}
       />
@@ -99,13 +83,17 @@ function ContactList({ route }: ScreenProps<'Contacts'>) {
       actions={<ContactFilesMenu />}
     >
       <CallQueueNotice style={styles.pinned} />
-      <SearchField
-        key={resetCount}
-        placeholder={t('contacts.list.search')}
-        onSearch={(search) => changeFilters({ search: search || undefined })}
-        style={styles.pinned}
-      />
-      <ContactFilterBar filters={filters} onChange={changeFilters} />
+      {!hasNoContacts && (
+        <>
+          <SearchField
+            key={resetCount}
+            placeholder={t('contacts.list.search')}
+            onSearch={(search) => changeFilters({ search: search || undefined })}
+            style={styles.pinned}
+          />
+          <ContactFilterBar filters={filters} onChange={changeFilters} />
+        </>
+      )}
       {/* The key returns the list to its first row when the filters change. */}
       <PagedList
         key={JSON.stringify(filters)}

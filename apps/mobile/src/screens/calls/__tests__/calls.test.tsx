@@ -16,8 +16,8 @@ import {
 import { pressButton } from '../../../__tests__/support/user-actions';
 import { useCallQueueStore } from '../../../stores/call-queue-store';
 import { buildActivity, buildContact } from '../../contacts/__tests__/contact-fixtures';
-import { REPLAY_INTERVAL_MS } from '../CallHost';
-import { useSeenRefusalStore } from '../useCallQueue';
+import { useSeenRefusalStore } from '../seen-refusal-store';
+import { REPLAY_INTERVAL_MS } from '../useCallReplay';
 
 const contact = buildContact();
 const callsPath = `/contacts/${contact.id}/calls`;
@@ -37,9 +37,9 @@ beforeEach(async () => {
   await screen.findByText('Nothing has happened yet');
 });
 
-afterEach(terminateWithQueue);
+afterEach(terminateAndResetStores);
 
-async function terminateWithQueue() {
+async function terminateAndResetStores() {
   await terminateApp();
   useCallQueueStore.setState({}, true);
   useSeenRefusalStore.setState({ seenKeys: [] });
@@ -72,7 +72,7 @@ test('offers to log the call when no dialer opens', async () => {
 
 test('asks for the outcome after the app was terminated during the call', async () => {
   await pressButton('Call');
-  await terminateWithQueue();
+  await terminateAndResetStores();
   await launchApp({ services });
   expect(await screen.findByText('Call with Amara Nwosu')).toBeOnTheScreen();
 });
@@ -98,12 +98,12 @@ test('replays an offline call once after a restart, with its original time', asy
   await logCall();
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   const loggedAt = Date.now();
-  await terminateWithQueue();
+  await terminateAndResetStores();
   jest.setSystemTime(loggedAt + 60_000);
 
   await launchApp({ services });
   await screen.findByText('Call with Amara Nwosu logged');
-  await terminateWithQueue();
+  await terminateAndResetStores();
   await launchApp({ services });
   await waitForReplayInterval();
 
@@ -117,7 +117,7 @@ test.each([
 ])('does not replay a call under another %s', async (_scope, overrides) => {
   services.network.emit(false);
   await logCall();
-  await terminateWithQueue();
+  await terminateAndResetStores();
 
   const membership = buildMembership(overrides);
   server.onGet('/me').reply(200, buildMe(membership));
@@ -125,7 +125,7 @@ test.each([
   await waitForReplayInterval();
   expect(listSentCalls()).toEqual([]);
 
-  await terminateWithQueue();
+  await terminateAndResetStores();
   server.onGet('/me').reply(200, buildMe());
   await launchSignedInApp({ services });
   await waitFor(() => expect(listSentCalls()).toHaveLength(1));
@@ -146,7 +146,7 @@ test('keeps showing a refused call after a restart, without sending it again', a
   server.onPost(callsPath).reply(404, { code: 'not_found' });
   await logCall();
   await screen.findByText('This contact has been deleted.');
-  await terminateWithQueue();
+  await terminateAndResetStores();
   await launchApp({ services });
   expect(await screen.findByText('Try after six')).toBeOnTheScreen();
   expect(listSentCalls()).toHaveLength(1);

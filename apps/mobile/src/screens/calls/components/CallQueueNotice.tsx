@@ -4,7 +4,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button, Notice } from '../../../components';
 import { useIsOnline } from '../../../stores/connection-store';
-import { showRefusedCalls, useCallQueue } from '../useCallQueue';
+import { showRefusedCalls } from '../seen-refusal-store';
+import { useCallQueue } from '../useCallQueue';
 
 interface CallQueueNoticeProps {
   /** Limits the notice to one contact's calls. */

@@ -10,9 +10,9 @@ import { useIsOnline } from '../../../stores/connection-store';
 import { showToast } from '../../../stores/toast-store';
 import { formatPhone } from '../../../utils/phone';
 import { MAX_NOTE_LENGTH } from '../../contacts/contact-limits';
+import type { ActiveCall } from '../active-call';
 import type { CallOutcome } from '../call-outcomes';
 import { useCallQueue } from '../useCallQueue';
-import type { ActiveCall } from '../useStartCall';
 import { OutcomeField } from './OutcomeField';
 
 /** The workflows that a call can be linked to, and the one that is running for the contact. */

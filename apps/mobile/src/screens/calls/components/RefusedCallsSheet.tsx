@@ -9,7 +9,8 @@ import { removeCall, saveCall, type QueuedCall } from '../../../stores/call-queu
 import { requestConfirmation } from '../../../stores/overlay-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { joinDetails } from '../../../utils/text';
-import { useCallQueue, useSeenRefusalStore } from '../useCallQueue';
+import { markRefusalsSeen, useSeenRefusalStore } from '../seen-refusal-store';
+import { useCallQueue } from '../useCallQueue';
 
 interface RefusedCallCardProps {
   call: QueuedCall;
@@ -64,6 +65,7 @@ function RefusedCallCard({ call }: RefusedCallCardProps) {
       <ChipGroup>
         <Button
           size="small"
+          variant={isWorkflowRefused ? 'primary' : 'secondary'}
           label={t(isWorkflowRefused ? 'calls.refused.withoutWorkflow' : 'common.actions.retry')}
           onPress={retryCall}
         />
@@ -101,7 +103,7 @@ export function RefusedCallsSheet({ isSuspended }: RefusedCallsSheetProps) {
     <Sheet
       title={t('calls.refused.title', { count: refusedCalls.length })}
       isVisible={isVisible}
-      onClose={() => useSeenRefusalStore.setState({ seenKeys: refusedKeys })}
+      onClose={() => markRefusalsSeen(refusedKeys)}
     >
       {refusedCalls.map((call) => (
         <RefusedCallCard key={call.request.idempotencyKey} call={call} />

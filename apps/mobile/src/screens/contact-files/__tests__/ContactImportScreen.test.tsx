@@ -92,13 +92,21 @@ test('retries an interrupted upload', async () => {
   expect(await screen.findByText('Check the columns')).toBeOnTheScreen();
 });
 
-test('shows upload progress, and aborts on Cancel', async () => {
+async function startPendingUpload() {
   files.upload.mockReturnValue(new Promise(() => {}));
   await pressControl('Choose a file');
   await waitFor(() => expect(files.upload).toHaveBeenCalled());
-  const { onProgress, signal } = files.upload.mock.calls[0][0];
+  return files.upload.mock.calls[0][0];
+}
+
+test('shows upload progress', async () => {
+  const { onProgress } = await startPendingUpload();
   act(() => onProgress(620));
-  await screen.findByText('Uploading · 62%');
+  expect(await screen.findByText('Uploading · 62%')).toBeOnTheScreen();
+});
+
+test('aborts the upload on Cancel', async () => {
+  const { signal } = await startPendingUpload();
   await pressControl('Cancel');
   await waitFor(() => expect(screen.queryByText(FILE.name)).toBeNull());
   expect(signal.aborted).toBe(true);

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchSignedInApp, showSection } from '../../../__tests__/support/render-app';
 import { buildPage, createTestServer, WORKSPACE_ID } from '../../../__tests__/support/test-server';
+import { pressButton } from '../../../__tests__/support/user-actions';
 
 let sharing;
 
@@ -15,8 +16,8 @@ beforeEach(async () => {
 });
 
 async function exportContacts() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Import and export' }));
-  fireEvent.press(await screen.findByRole('button', { name: /^Export contacts/ }));
+  await pressButton('Import and export');
+  await pressButton(/^Export contacts/);
 }
 
 test('shares a CSV named after the date in the workspace timezone', async () => {

@@ -53,6 +53,7 @@ export function ColumnMappingList({ columns, customFields, onChange }: ColumnMap
             aria-label={`${getHeader(column)}: ${getTargetLabel(column)}`}
             accessibilityHint={column.samples.join(', ')}
             title={getHeader(column)}
+            titleLineCount={3}
             subtitle={column.samples.join(', ')}
             subtitleLineCount={2}
             trailing={

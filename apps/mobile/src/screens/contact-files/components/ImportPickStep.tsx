@@ -101,16 +101,20 @@ export function ImportPickStep({ onOpenImport }: ImportPickStepProps) {
           action={getUploadAction()}
         />
       )}
-      <EmptyState
-        icon={FileUp}
-        title={t('contactFiles.pick.title')}
-        message={t('contactFiles.pick.message')}
-      >
-        <AppText variant="caption" isCentered>
-          {t('contactFiles.pick.limits')}
-        </AppText>
-      </EmptyState>
-      {!isUploading && <RecentImports onOpenImport={onOpenImport} />}
+      {!isUploading && (
+        <>
+          <EmptyState
+            icon={FileUp}
+            title={t('contactFiles.pick.title')}
+            message={t('contactFiles.pick.message')}
+          >
+            <AppText variant="caption" isCentered>
+              {t('contactFiles.pick.limits')}
+            </AppText>
+          </EmptyState>
+          <RecentImports onOpenImport={onOpenImport} />
+        </>
+      )}
     </EditorScreen>
   );
 }

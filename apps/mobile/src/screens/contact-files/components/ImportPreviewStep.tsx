@@ -18,10 +18,10 @@ import {
   SelectField,
 } from '../../../components';
 import { confirmDiscard, useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { findMappingProblem } from '../column-mapping';
+import { CONTACT_TYPES } from '../../contacts/contact-schema';
+import { validateMapping } from '../column-mapping';
 import { ColumnMappingList } from './ColumnMappingList';
 
-const CONTACT_TYPES = ['lead', 'client'] as const;
 const DATE_ORDERS = ['day_first', 'month_first'] as const;
 const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
 
@@ -40,7 +40,7 @@ export function ImportPreviewStep({ contactImport, onRestart }: ImportPreviewSte
   const hasChanges = Object.keys(changes).length > 0;
   useDiscardGuard(hasChanges);
   const { columns, defaultType, dateOrder, decimalSeparator } = { ...contactImport, ...changes };
-  const problem = findMappingProblem(columns);
+  const mappingError = validateMapping(columns);
   const startError = startImport.error ? getErrorMessage(startImport.error) : undefined;
   const changeSettings = (change: Partial<Settings>) => setChanges({ ...changes, ...change });
 
@@ -57,10 +57,10 @@ export function ImportPreviewStep({ contactImport, onRestart }: ImportPreviewSte
   return (
     <EditorScreen
       title={t('contactFiles.title')}
-      errorMessage={problem ? t(`contactFiles.preview.${problem}`) : startError}
+      errorMessage={mappingError ? t(`contactFiles.preview.${mappingError}`) : startError}
       submit={{
         label: t('contactFiles.preview.start', { count: contactImport.rowCount }),
-        disabled: problem !== null,
+        disabled: mappingError !== null,
         isLoading: startImport.isPending,
         onPress: () =>
           startImport.mutate({

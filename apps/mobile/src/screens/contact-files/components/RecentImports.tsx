@@ -11,7 +11,7 @@ interface RecentImportsProps {
   onOpenImport(importId: string): void;
 }
 
-/** Leads back to an import that was left running, and to earlier results. */
+/** Lists the latest started imports. A row reopens its progress or its result. */
 export function RecentImports({ onOpenImport }: RecentImportsProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
@@ -31,6 +31,7 @@ export function RecentImports({ onOpenImport }: RecentImportsProps) {
                   t('contactFiles.rowCount', { count: rowCount }),
                   formatDateTime(createdAt),
                 )}
+                subtitleLineCount={2}
                 trailing={
                   <Pill label={t(`contactFiles.status.${status}`)} tone={STATUS_TONES[status]} />
                 }

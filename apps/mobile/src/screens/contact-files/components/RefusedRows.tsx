@@ -36,7 +36,7 @@ export function RefusedRows({ importId }: RefusedRowsProps) {
                 subtitle={[t(`contactFiles.reasons.${reason}`), joinDetails(header, value)]
                   .join('\n')
                   .trim()}
-                subtitleLineCount={4}
+                subtitleLineCount={5}
               />
             ))}
           </RowGroup>

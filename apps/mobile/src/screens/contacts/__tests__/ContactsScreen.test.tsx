@@ -47,6 +47,13 @@ test('marks a capped total', () => {
   expect(screen.getByText('5,000+ people')).toBeOnTheScreen();
 });
 
+test('hides the search field when there are no contacts', async () => {
+  server.onGet('/contacts').reply(200, { ...buildPage([]), total: 0 });
+  emitServerEvent('contact:changed');
+  await screen.findByText('No contacts yet');
+  expect(screen.queryByRole('searchbox')).toBeNull();
+});
+
 test('combines the type, tag and owner filters', async () => {
   fireEvent.press(screen.getByRole('checkbox', { name: 'Leads' }));
   await pressButton('Tag');
@@ -56,12 +63,16 @@ test('combines the type, tag and owner filters', async () => {
   await waitForListParams({ type: 'lead', tag: 'wedding', ownerId: 'member-maya' });
 });
 
-test('the new leads filter replaces the others and can be removed', async () => {
+test('the new leads filter replaces the others', async () => {
   fireEvent.changeText(screen.getByRole('searchbox'), 'ama');
   await waitForListParams({ search: 'ama' });
   await showSection('Contacts', { newLeadDays: 7 });
   await waitForListParams({ newLeadDays: 7 });
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
+test('the new leads filter can be removed', async () => {
+  await showSection('Contacts', { newLeadDays: 7 });
   await pressButton('Remove filter: New leads, last 7 days');
   expect(screen.queryByText('New leads, last 7 days')).toBeNull();
 });

@@ -1,9 +1,11 @@
 import type { Activity } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useDeleteNote } from '../../../api/activities-api';
 import { ActionMenu, IconButton } from '../../../components';
@@ -32,7 +34,7 @@ function NoteMenu({ activity }: ActivityActionProps) {
   }
 
   return (
-    <>
+    <View style={styles.control}>
       <ActionMenu
         title={t('contacts.notes.label')}
         label={t('contacts.notes.actions')}
@@ -53,7 +55,7 @@ function NoteMenu({ activity }: ActivityActionProps) {
         isVisible={isEditing}
         onClose={() => setIsEditing(false)}
       />
-    </>
+    </View>
   );
 }
 
@@ -80,6 +82,12 @@ export function ActivityAction({ activity }: ActivityActionProps) {
       label={t('contacts.activity.open', { name: subjectName })}
       variant="plain"
       onPress={openSubject}
+      style={styles.control}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the entry's first lines and the card's padding.
+  control: { marginVertical: -spacing.xs, marginLeft: -spacing.sm, marginRight: -spacing.md },
+});

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { usePlatformServices } from '../../../services/platform-services';
 import { showErrorToast } from '../../../stores/toast-store';
 import { buildRecordLink } from '../../../utils/record-links';
-import { createActiveCall, useActiveCall } from '../../calls/useStartCall';
+import { createActiveCall, useActiveCall } from '../../calls/active-call';
 import { useContactDeletion } from '../useContactDeletion';
 
 interface ContactHeaderActionsProps {

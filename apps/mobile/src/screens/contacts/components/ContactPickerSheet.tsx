@@ -65,7 +65,7 @@ function SearchStep({ onSelect, onSwitchStep }: PickerStepProps) {
           variant="secondary"
           requiresNetwork
           onPress={onSwitchStep}
-          style={styles.pinned}
+          style={[styles.pinned, styles.createButton]}
         />
       )}
     </View>
@@ -119,11 +119,13 @@ export interface ContactPickerSheetProps {
 
 /** Searches the member's contacts, or creates one. */
 export function ContactPickerSheet({
+  title,
   newContactType,
   onSelect,
   onClose,
   ...sheetProps
 }: ContactPickerSheetProps) {
+  const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
 
@@ -140,6 +142,7 @@ export function ContactPickerSheet({
   };
   return (
     <Sheet
+      title={isCreating ? t('contacts.picker.create') : title}
       hasOwnScroll
       onClose={() => void runAfterDiscard(onClose)}
       onHidden={() => setIsCreating(false)}
@@ -161,4 +164,5 @@ export function ContactPickerSheet({
 const styles = StyleSheet.create({
   searchStep: { flexShrink: 1, height: 560 },
   pinned: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  createButton: { marginTop: spacing.md },
 });

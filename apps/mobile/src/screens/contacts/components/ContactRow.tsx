@@ -1,17 +1,8 @@
 import type { Contact } from '@slatebook/contracts';
-import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow, Pill } from '../../../components';
+import { Avatar, ListRow } from '../../../components';
 import { formatPhone } from '../../../utils/phone';
-
-interface ContactTypePillProps {
-  type: Contact['type'];
-}
-
-export function ContactTypePill({ type }: ContactTypePillProps) {
-  const { t } = useTranslation();
-  return <Pill label={t(`contacts.type.${type}`)} tone={type === 'client' ? 'blue' : 'amber'} />;
-}
+import { ContactTypePill } from './ContactTypePill';
 
 interface ContactRowProps {
   contact: Contact;

@@ -11,7 +11,10 @@ import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { useStartCall } from '../../calls/useStartCall';
 import { useOpenThread } from '../../conversations/useOpenThread';
-import { ContactTypePill } from './ContactRow';
+import { ContactTypePill } from './ContactTypePill';
+
+/** A longer name gets the smaller heading style, so that it shows in full. */
+const MAX_TITLE_LENGTH = 32;
 
 interface ContactSummaryProps {
   contact: Contact;
@@ -30,11 +33,15 @@ export function ContactSummary({ contact }: ContactSummaryProps) {
       <View style={styles.identity}>
         <Avatar name={contact.fullName} size={76} />
         <View style={styles.names}>
-          <AppText role="heading" variant="title" isCentered numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant={contact.fullName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            isCentered
+          >
             {contact.fullName}
           </AppText>
           {contact.company ? (
-            <AppText variant="secondary" isCentered numberOfLines={2}>
+            <AppText variant="secondary" isCentered>
               {contact.company}
             </AppText>
           ) : null}
@@ -88,7 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  names: { alignSelf: 'stretch' },
+  names: { alignSelf: 'stretch', gap: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.sm },
 });

@@ -14,21 +14,20 @@ import {
   QueryView,
 } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
+import type { QueuedCall } from '../../../stores/call-queue-store';
 import { useCallQueue } from '../../calls/useCallQueue';
 import { describeCall, useDescribeActivity } from '../activity-text';
 import { ActivityAction } from './ActivityAction';
 import { NoteSheet } from './NoteSheet';
 import { TimelineEntry } from './TimelineEntry';
 
-interface ContactTimelineProps {
-  contactId: string;
+interface QueuedCallsProps {
+  calls: QueuedCall[];
 }
 
-function QueuedCalls({ contactId }: ContactTimelineProps) {
+function QueuedCalls({ calls }: QueuedCallsProps) {
   const { t } = useTranslation();
   const member = useMembership();
-  const calls = useCallQueue().calls.filter((call) => call.contactId === contactId);
-  if (calls.length === 0) return null;
   return (
     <Card>
       {calls.map(({ request, workflowName, refusalReason }, index) => (
@@ -50,13 +49,17 @@ function QueuedCalls({ contactId }: ContactTimelineProps) {
   );
 }
 
+interface ContactTimelineProps {
+  contactId: string;
+}
+
 export function ContactTimeline({ contactId }: ContactTimelineProps) {
   const { t } = useTranslation();
   const query = useActivities(contactId);
   const describeActivity = useDescribeActivity();
-  const hasQueuedCall = useCallQueue().calls.some((call) => call.contactId === contactId);
+  const queuedCalls = useCallQueue().calls.filter((call) => call.contactId === contactId);
   const [isAddingNote, setIsAddingNote] = useState(false);
-  const emptyState = !hasQueuedCall && (
+  const emptyState = queuedCalls.length === 0 && (
     <EmptyState
       icon={MessagesSquare}
       title={t('contacts.activity.emptyTitle')}
@@ -73,7 +76,7 @@ export function ContactTimeline({ contactId }: ContactTimelineProps) {
         requiresNetwork
         onPress={() => setIsAddingNote(true)}
       />
-      <QueuedCalls contactId={contactId} />
+      {queuedCalls.length > 0 && <QueuedCalls calls={queuedCalls} />}
       <QueryView query={query}>
         {(activities) =>
           activities.length === 0 ? (

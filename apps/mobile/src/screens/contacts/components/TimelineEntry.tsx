@@ -27,7 +27,7 @@ export function TimelineEntry({
   const { formatDateTime } = useFormatters();
   return (
     <View testID="timeline-entry" style={styles.entry}>
-      <View style={styles.rail}>
+      <View style={styles.iconColumn}>
         <IconTile icon={icon} tone={tone} />
         {!isLast && <View style={styles.connector} />}
       </View>
@@ -48,7 +48,7 @@ export function TimelineEntry({
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
+  iconColumn: { alignItems: 'center' },
   connector: { flex: 1, width: 2, marginVertical: spacing.xs, backgroundColor: colors.divider },
   content: { flex: 1, gap: 6 },
   spaced: { paddingBottom: spacing.gutter },

@@ -1,14 +1,11 @@
 import { createEmailAddress } from '../support/accounts';
 import { getButton, getTextField, openApp, openSection } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { consumeSignInCode } from '../support/inbox';
+import { signInWithCode } from '../support/team';
 
 test('acceptance 1: a new account reaches an empty dashboard @tablet', async ({ page }) => {
-  const email = createEmailAddress();
   await openApp(page);
-  await getTextField(page, 'E-mail').fill(email);
-  await getButton(page, 'E-mail me a code').click();
-  await getTextField(page, 'Code').fill(await consumeSignInCode(email));
+  await signInWithCode(page, createEmailAddress());
   await getTextField(page, 'Your name').fill('Maya Osei');
   await getButton(page, 'Continue').click();
   await getTextField(page, 'Business name').fill('Northlight Films');

@@ -9,28 +9,31 @@ import { usePlatformServices } from '../../services/platform-services';
 import { dismissPasskeyOffer, useIsPasskeyOffered } from '../../stores/passkey-offer-store';
 import { AddPasskeyButton } from './components/AddPasskeyButton';
 
+/** The buttons move below the text when they would leave it less than this. */
+const MIN_SUMMARY_WIDTH = 300;
+
 function PasskeyOfferCard() {
   const { t } = useTranslation();
   const { data: passkeys } = usePasskeys();
   if (passkeys?.length !== 0) return null;
   return (
     <Card testID="passkey-offer" style={styles.card}>
-      <IconTile icon={KeyRound} tone="violet" />
-      <View style={styles.content}>
-        <View>
+      <View style={styles.summary}>
+        <IconTile icon={KeyRound} tone="violet" />
+        <View style={styles.texts}>
           <AppText variant="bodyStrong">{t('auth.passkeys.offerTitle')}</AppText>
           <AppText variant="secondary">{t('auth.passkeys.explanation')}</AppText>
         </View>
-        <ChipGroup>
-          <AddPasskeyButton size="small" />
-          <Button
-            label={t('auth.passkeys.notNow')}
-            variant="plain"
-            size="small"
-            onPress={dismissPasskeyOffer}
-          />
-        </ChipGroup>
       </View>
+      <ChipGroup>
+        <AddPasskeyButton size="small" />
+        <Button
+          label={t('auth.passkeys.notNow')}
+          variant="plain"
+          size="small"
+          onPress={dismissPasskeyOffer}
+        />
+      </ChipGroup>
     </Card>
   );
 }
@@ -42,6 +45,14 @@ export function PasskeyOffer() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md },
-  content: { flex: 1, gap: spacing.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_SUMMARY_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
 });

@@ -39,7 +39,7 @@ function PlanContent({ billing }: PlanContentProps) {
   const purchasePlan = usePurchasePlan(billing);
   const restorePurchases = useRestorePurchases(billing);
   const [outcome, setOutcome] = useState<keyof typeof OUTCOME_TONES | null>(null);
-  const isBusy = purchasePlan.isPending || restorePurchases.isPending;
+  const isRequestPending = purchasePlan.isPending || restorePurchases.isPending;
 
   function startPurchase(planId: string): void {
     setOutcome(null);
@@ -74,7 +74,7 @@ function PlanContent({ billing }: PlanContentProps) {
               label={t('billing.choose')}
               aria-label={t('billing.choosePlan', { name })}
               size="small"
-              disabled={isBusy}
+              disabled={isRequestPending}
               isLoading={purchasePlan.isPending && purchasePlan.variables === planId}
               requiresNetwork
               onPress={() => startPurchase(planId)}
@@ -100,7 +100,7 @@ function PlanContent({ billing }: PlanContentProps) {
           <Button
             label={t('billing.restore')}
             variant="secondary"
-            disabled={isBusy}
+            disabled={isRequestPending}
             isLoading={restorePurchases.isPending}
             requiresNetwork
             onPress={startRestore}

@@ -63,8 +63,8 @@ function FieldList({ fields }: FieldListProps) {
         <CustomFieldRow
           field={item}
           index={index}
-          isLast={index === fields.length - 1}
-          onMove={moveField}
+          fieldCount={fields.length}
+          onMove={(toIndex) => moveField(index, toIndex)}
         />
       )}
     />

@@ -11,12 +11,12 @@ export const MAX_OPTION_COUNT = 100;
 export const EMPTY_OPTION = { name: '', savedName: '' };
 
 export function createFieldSchema(otherLabels: string[]) {
-  const takenLabels = otherLabels.map((label) => label.toLowerCase());
+  const existingLabels = otherLabels.map((label) => label.toLowerCase());
   return z
     .object({
       label: requiredTextSchema.check(
         z.refine(
-          (label) => !takenLabels.includes(label.toLowerCase()),
+          (label) => !existingLabels.includes(label.toLowerCase()),
           i18n.t('customFields.editor.duplicateLabel'),
         ),
       ),
@@ -70,6 +70,6 @@ export function listRemovedOptions(
   request: PatchedCustomFieldUpdateRequest,
 ): string[] {
   const { options = savedField.options, renamedOptions = [] } = request;
-  const keptNames = [...options, ...renamedOptions.map(({ oldName }) => oldName)];
-  return savedField.options.filter((name) => !keptNames.includes(name));
+  const retainedNames = [...options, ...renamedOptions.map(({ oldName }) => oldName)];
+  return savedField.options.filter((name) => !retainedNames.includes(name));
 }

@@ -12,11 +12,11 @@ export function useConfirmRemoval(): (
 ) => Promise<boolean> {
   const { t } = useTranslation();
   const fetchUsage = useFetchCustomFieldUsage();
-  const seesAllContacts = useAccess('contacts.all');
+  const canSeeAllContacts = useAccess('contacts.all');
 
   function describeUsage(count: number): string {
     // The server counts only the member's visible contacts, but clears the value from all.
-    if (!seesAllContacts) return t('customFields.removal.unknownUsage');
+    if (!canSeeAllContacts) return t('customFields.removal.unknownUsage');
     return count > 0 ? t('customFields.removal.used', { count }) : t('customFields.removal.unused');
   }
 

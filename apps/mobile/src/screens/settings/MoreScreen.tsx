@@ -41,7 +41,7 @@ export function MoreScreen() {
   useFocusEffect(refreshAccount);
 
   return (
-    <Screen title={t('common.sections.More')}>
+    <Screen title={t(hasSidebar ? 'settings.more.accountTitle' : 'common.sections.More')}>
       <ScreenScrollView
         isFullWidth
         onRefresh={() => fetchAccount().catch((error) => showErrorToast(getErrorMessage(error)))}

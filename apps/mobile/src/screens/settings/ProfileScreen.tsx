@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRenameUser, useSetMemberTimezone } from '../../api/account-api';
-import { Button, Screen, ScreenScrollView } from '../../components';
+import { Button, Notice, Screen, ScreenScrollView } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
 import { usePlatformServices } from '../../services/platform-services';
 import { useIsOnline } from '../../stores/connection-store';
@@ -16,7 +16,7 @@ import { TimezoneSetting } from './components/TimezoneSetting';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const { name, email, timezone, workspace } = useMembership();
+  const { name, email, timezone } = useMembership();
   const deviceTimezone = usePlatformServices().device.getTimezone();
   const isOnline = useIsOnline();
   const renameUser = useRenameUser();
@@ -39,23 +39,27 @@ export function ProfileScreen() {
         />
         <TimezoneSetting
           label={t('settings.profile.timezone')}
-          hint={t('settings.profile.timezoneHint', {
-            timezone: formatTimezone(workspace.timezone),
-          })}
+          hint={t('settings.profile.timezoneHint')}
           value={timezone}
           disabled={!isOnline || setTimezone.isPending}
           onChange={saveTimezone}
         />
         {deviceTimezone !== timezone && (
-          <Button
-            label={t('settings.profile.useDeviceTimezone', {
+          <Notice
+            icon={LocateFixed}
+            message={t('settings.profile.deviceTimezone', {
               timezone: formatTimezone(deviceTimezone),
             })}
-            icon={LocateFixed}
-            variant="secondary"
-            disabled={setTimezone.isPending}
-            requiresNetwork
-            onPress={() => saveTimezone(deviceTimezone)}
+            action={
+              <Button
+                label={t('settings.profile.useDeviceTimezone')}
+                variant="secondary"
+                size="small"
+                disabled={setTimezone.isPending}
+                requiresNetwork
+                onPress={() => saveTimezone(deviceTimezone)}
+              />
+            }
           />
         )}
       </ScreenScrollView>

@@ -33,7 +33,7 @@ function MemberAccessEditor({ member }: MemberAccessEditorProps) {
   const closeEditor = useDiscardGuard(Object.keys(changes).length > 0);
   const name = getDisplayName(member);
 
-  function confirmStepDown(): Promise<boolean> {
+  function confirmSelfDemotion(): Promise<boolean> {
     return requestConfirmation({
       title: t('team.access.stepDownTitle'),
       message: t('team.access.stepDownMessage'),
@@ -43,7 +43,7 @@ function MemberAccessEditor({ member }: MemberAccessEditorProps) {
   }
 
   async function saveAccess(): Promise<void> {
-    if (isSelf && changes.role === 'member' && !(await confirmStepDown())) return;
+    if (isSelf && changes.role === 'member' && !(await confirmSelfDemotion())) return;
     changeAccess.mutate(changes, {
       onSuccess: () => {
         closeEditor();

@@ -84,10 +84,10 @@ function AccessList({ member }: MemberProps) {
 
 interface MemberDetailsProps extends MemberProps {
   /** The only owner can neither change role nor leave. */
-  isLocked: boolean;
+  isLastOwner: boolean;
 }
 
-function MemberDetails({ member, isLocked }: MemberDetailsProps) {
+function MemberDetails({ member, isLastOwner }: MemberDetailsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isSelf = useMembership().id === member.id;
@@ -108,12 +108,12 @@ function MemberDetails({ member, isLocked }: MemberDetailsProps) {
         <MemberPill member={member} />
       </PersonHeader>
       {isInvited && <InvitationNotice member={member} />}
-      <Section title={t('team.access.title')} trailing={!isLocked && editButton}>
+      <Section title={t('team.access.title')} trailing={!isLastOwner && editButton}>
         <AccessList member={member} />
       </Section>
-      {isLocked && <Notice tone="slate" message={t('team.access.onlyOwner')} />}
+      {isLastOwner && <Notice tone="slate" message={t('team.access.onlyOwner')} />}
       {isInvited && <InvitationActions member={member} />}
-      {!isInvited && !isLocked && (
+      {!isInvited && !isLastOwner && (
         <Button
           label={t(isSelf ? 'team.removal.leave' : 'team.removal.remove')}
           variant="plainDanger"
@@ -133,7 +133,7 @@ export function MemberDetailsScreen({ route }: ScreenProps<'MemberDetails'>) {
       title={t('team.details.title')}
       Frame={DetailsFrame}
     >
-      {(member, team) => <MemberDetails member={member} isLocked={isOnlyOwner(member, team)} />}
+      {(member, team) => <MemberDetails member={member} isLastOwner={isOnlyOwner(member, team)} />}
     </MemberView>
   );
 }

@@ -22,7 +22,14 @@ import { useAccess, useMembership } from '../../hooks/useMembership';
 import { useAppNavigation, useOpenDetail } from '../../navigation/navigation-actions';
 import { MemberPill } from './components/MemberPill';
 import { summarizeAccess } from './member-access';
-import { getDisplayName } from './member-status';
+import { getDisplayName, getInvitationStatus } from './member-status';
+
+/** The default role and a pending invitation are implied by the row's section. */
+function hasPill(member: Member): boolean {
+  return member.status === 'invited'
+    ? getInvitationStatus(member) !== 'pending'
+    : member.role === 'owner';
+}
 
 interface MemberSectionProps {
   title: string;
@@ -45,7 +52,7 @@ function MemberSection({ title, members }: MemberSectionProps) {
               member.id === ownId ? t('team.you', { name: member.name }) : getDisplayName(member)
             }
             subtitle={summarizeAccess(member)}
-            subtitleLineCount={2}
+            subtitleLineCount={3}
             leading={
               member.status === 'invited' ? (
                 <IconTile icon={Mail} tone="slate" size={40} />
@@ -53,11 +60,8 @@ function MemberSection({ title, members }: MemberSectionProps) {
                 <Avatar name={member.name} />
               )
             }
-            trailing={
-              (member.status === 'invited' || member.role === 'owner') && (
-                <MemberPill member={member} />
-              )
-            }
+            trailing={hasPill(member) && <MemberPill member={member} />}
+            wrapsTrailing={member.status === 'invited'}
             isSelected={member.id === openMemberId}
             onPress={() => navigation.navigate('MemberDetails', { memberId: member.id })}
           />

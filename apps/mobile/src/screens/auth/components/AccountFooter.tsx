@@ -1,3 +1,4 @@
+import { spacing } from '@slatebook/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,15 +13,16 @@ interface AccountFooterProps {
 export function AccountFooter({ email, onDeleteAccount }: AccountFooterProps) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.footer}>
       <AppText variant="secondary" isCentered>
         {t('auth.signedInAs', { email })}
       </AppText>
       <View style={styles.actions}>
-        <Button label={t('auth.signOut')} variant="plain" onPress={signOut} />
+        <Button label={t('auth.signOut')} variant="plain" size="small" onPress={signOut} />
         <Button
           label={t('settings.deletion.title')}
-          variant="plainDanger"
+          variant="plain"
+          size="small"
           onPress={onDeleteAccount}
         />
       </View>
@@ -29,5 +31,6 @@ export function AccountFooter({ email, onDeleteAccount }: AccountFooterProps) {
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: spacing.xs, marginTop: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -33,17 +33,17 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
       <View style={styles.row}>
         <Avatar name={name} size={48} />
         <View style={styles.fill}>
-          <AppText variant="heading" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="heading">{name}</AppText>
           <AppText variant="secondary">
             {t(`auth.invitations.from.${role}`, { name: inviterName })}
           </AppText>
         </View>
       </View>
-      <AppText variant="secondary">
-        {t('auth.invitations.access', { summary: summarizeAccess(invitation) })}
-      </AppText>
+      {role === 'member' && (
+        <AppText variant="secondary">
+          {t('auth.invitations.access', { summary: summarizeAccess(invitation) })}
+        </AppText>
+      )}
       <View style={styles.row}>
         <Button
           label={t('auth.invitations.decline')}

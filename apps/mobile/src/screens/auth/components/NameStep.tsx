@@ -7,6 +7,7 @@ import { useRenameUser } from '../../../api/account-api';
 import { Button, FormTextField } from '../../../components';
 import { applyServerErrors } from '../../../utils/forms';
 import { requiredTextSchema } from '../../../utils/schemas';
+import { MAX_NAME_LENGTH } from '../account-limits';
 import { EntryScreen, type OnboardingStepProps } from './EntryScreen';
 
 const formSchema = z.object({ name: requiredTextSchema });
@@ -33,7 +34,7 @@ export function NameStep({ footer }: OnboardingStepProps) {
         autoComplete="name"
         autoFocus
         enterKeyHint="next"
-        maxLength={100}
+        maxLength={MAX_NAME_LENGTH}
         onSubmitEditing={() => submitForm()}
       />
       <Button

@@ -3,6 +3,7 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, SelectField } from '../../../components';
+import { MAX_NAME_LENGTH } from '../account-limits';
 import { buildCurrencyOptions, buildTimezoneOptions } from '../regional-options';
 import type { WorkspaceFormValues } from '../workspace-form';
 
@@ -22,7 +23,7 @@ export function WorkspaceFields({ control, options }: WorkspaceFieldsProps) {
         autoCapitalize="words"
         autoComplete="organization"
         enterKeyHint="done"
-        maxLength={100}
+        maxLength={MAX_NAME_LENGTH}
       />
       <Controller
         control={control}

@@ -1,7 +1,5 @@
 import type { CustomField } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { useDeleteCustomField } from '../../../api/custom-fields-api';
-import { ActionMenu, cardStyle, IconTile, ListRow } from '../../../components';
+import { ActionMenu, buildMoveActions, cardStyle, IconTile, ListRow } from '../../../components';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { usePlatformServices } from '../../../services/platform-services';
 import { showToast } from '../../../stores/toast-store';
@@ -20,11 +18,11 @@ import { useConfirmRemoval } from '../useConfirmRemoval';
 interface CustomFieldRowProps {
   field: CustomField;
   index: number;
-  isLast: boolean;
-  onMove(from: number, to: number): void;
+  fieldCount: number;
+  onMove(toIndex: number): void;
 }
 
-export function CustomFieldRow({ field, index, isLast, onMove }: CustomFieldRowProps) {
+export function CustomFieldRow({ field, index, fieldCount, onMove }: CustomFieldRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { haptics } = usePlatformServices();
@@ -64,16 +62,7 @@ export function CustomFieldRow({ field, index, isLast, onMove }: CustomFieldRowP
             variant="plain"
             actions={[
               { label: t('common.actions.edit'), icon: Pencil, onPress: openEditor },
-              index > 0 && {
-                label: t('common.actions.moveUp'),
-                icon: ArrowUp,
-                onPress: () => onMove(index, index - 1),
-              },
-              !isLast && {
-                label: t('common.actions.moveDown'),
-                icon: ArrowDown,
-                onPress: () => onMove(index, index + 1),
-              },
+              ...buildMoveActions(index, fieldCount, onMove),
               {
                 label: t('common.actions.remove'),
                 icon: Trash,

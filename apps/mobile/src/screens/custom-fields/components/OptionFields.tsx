@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, FormTextField, IconButton, Section } from '../../../components';
+import { Button, FormTextField, IconButton, MAX_FONT_SCALE, Section } from '../../../components';
 import { EMPTY_OPTION, MAX_OPTION_COUNT, type FieldFormValues } from '../field-form';
 
 interface OptionFieldsProps {
@@ -15,6 +15,8 @@ interface OptionFieldsProps {
 export function OptionFields({ control }: OptionFieldsProps) {
   const { t } = useTranslation();
   const { fields: rows, append, remove } = useFieldArray({ control, name: 'optionRows' });
+  // Offsets the button by the field's label, whose height follows the font scale.
+  const marginTop = spacing.xl * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <Section title={t('customFields.editor.options')}>
       {rows.map((row, index) => (
@@ -32,7 +34,7 @@ export function OptionFields({ control }: OptionFieldsProps) {
               label={t('customFields.editor.removeOption', { number: index + 1 })}
               variant="plain"
               onPress={() => remove(index)}
-              style={styles.removeButton}
+              style={{ marginTop }}
             />
           )}
         </View>
@@ -53,5 +55,4 @@ export function OptionFields({ control }: OptionFieldsProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   input: { flex: 1 },
-  removeButton: { marginTop: spacing.xl },
 });

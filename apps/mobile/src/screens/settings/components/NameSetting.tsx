@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PickerField, TextPromptSheet } from '../../../components';
-
-const MAX_NAME_LENGTH = 100;
+import { MAX_NAME_LENGTH } from '../../auth/account-limits';
 
 interface NameSettingProps {
   label: string;

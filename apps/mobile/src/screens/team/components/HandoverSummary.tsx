@@ -46,7 +46,7 @@ export function HandoverSummary({ preview, successorName }: HandoverSummaryProps
             tone="amber"
             icon={TriangleAlert}
             title={t('team.removal.clashTitle', { name: successorName, count: clashes.length })}
-            message={t('team.removal.clashMessage')}
+            message={t('team.removal.clashMessage', { count: clashes.length })}
           />
           <RowGroup>
             {clashes.map(({ id, serviceName, contactName, startUtc }) => (

@@ -1,9 +1,9 @@
-import type { Route } from '@playwright/test';
-
 import { getButton, openApp } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { chooseImportFile } from '../support/contact-files';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/hold-requests';
+import { scrollTo } from '../support/scroll';
 
 const CSV_LINES = [
   'Name,E-mail,Mobile,Where they first heard about the studio,Anniversary,Fax',
@@ -32,22 +32,29 @@ test('contact import', async ({ page, owner }) => {
   await chooseImportFile(page, 'clients.csv', Buffer.from(CSV_LINES.join('\n')));
   await expect(getButton(page, 'Import 4 rows')).toBeVisible();
   await captureScreen(page, 'import-preview');
+  await scrollTo(page.getByRole('heading', { name: 'Check the columns' }));
+  await captureScreen(page, 'import-columns');
   await getButton(page, /^Mobile:/).click();
   await captureScreen(page, 'import-column-target');
   await page.getByRole('radio', { name: 'Phone' }).click();
+  const releaseStatus = await holdRequests(page, /\/contact-imports\/[0-9a-f-]{36}$/);
   await getButton(page, 'Import 4 rows').click();
+  await expect(getButton(page, 'Continue in the background')).toBeVisible();
+  await captureScreen(page, 'import-running');
+  releaseStatus();
   await expect(page.getByRole('heading', { name: 'Import finished' })).toBeVisible();
   await captureScreen(page, 'import-result');
+  await scrollTo(page.getByRole('heading', { name: 'Skipped rows' }));
+  await captureScreen(page, 'import-refused-rows');
   await getButton(page, 'Import another file').click();
+  await scrollTo(page.getByRole('heading', { name: 'Recent imports' }));
   await captureScreen(page, 'import-recent');
 
-  const pendingUpload = new Promise<Route>((resolve) =>
-    page.route('**/contact-imports?fileName=*', resolve),
-  );
+  const releaseUpload = await holdRequests(page, '**/contact-imports?fileName=*');
   const fileName = 'Maximiliana-Alexandrina Featherstonehaugh-Cholmondeley and others.vcf';
   await chooseImportFile(page, fileName, Buffer.from(VCARD_LINES.join('\r\n')));
   await captureScreen(page, 'import-uploading');
-  await (await pendingUpload).continue();
+  releaseUpload();
   await expect(getButton(page, 'Import 1 row')).toBeVisible();
   await captureScreen(page, 'import-preview-vcard');
 });

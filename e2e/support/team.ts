@@ -4,6 +4,8 @@ import { e2eStack } from '../../dev/scripts/environment';
 import { getButton, getTextField, isPhone, openSection } from './app';
 import { consumeSignInCode } from './inbox';
 
+export const LONG_MEMBER_NAME = 'Maximiliana-Alexandrina Featherstonehaugh-Cholmondeley';
+
 export async function signInWithCode(page: Page, email: string): Promise<void> {
   await getTextField(page, 'E-mail').fill(email);
   await getButton(page, 'E-mail me a code').click();

@@ -1,0 +1,1 @@
+export const LARGE_AMOUNT_MINOR = 987_654_321_099;

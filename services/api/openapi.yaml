@@ -6,16 +6,6 @@ paths:
   /appointments:
     get:
       operationId: appointmentsList
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -106,16 +96,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     post:
       operationId: appointmentsCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -155,16 +135,6 @@ paths:
   /appointments/{id}:
     get:
       operationId: appointmentsRetrieve
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -197,16 +167,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     patch:
       operationId: appointmentsPartialUpdate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -251,16 +211,6 @@ paths:
   /appointments/availability:
     post:
       operationId: appointmentsAvailabilityCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -294,7 +244,6 @@ paths:
   /auth/code:
     post:
       operationId: authCodeCreate
-      description: An endpoint that takes no access token.
       tags:
       - auth
       requestBody:
@@ -317,7 +266,6 @@ paths:
   /auth/passkey/register/options:
     post:
       operationId: authPasskeyRegisterOptionsCreate
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - auth
       security:
@@ -338,7 +286,6 @@ paths:
   /auth/passkey/register/verify:
     post:
       operationId: authPasskeyRegisterVerifyCreate
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - auth
       requestBody:
@@ -365,7 +312,6 @@ paths:
   /auth/passkey/sign-in/options:
     post:
       operationId: authPasskeySignInOptionsCreate
-      description: An endpoint that takes no access token.
       tags:
       - auth
       security:
@@ -386,7 +332,6 @@ paths:
   /auth/passkey/sign-in/verify:
     post:
       operationId: authPasskeySignInVerifyCreate
-      description: An endpoint that takes no access token.
       tags:
       - auth
       requestBody:
@@ -413,7 +358,6 @@ paths:
   /auth/refresh:
     post:
       operationId: authRefreshCreate
-      description: An endpoint that takes no access token.
       tags:
       - auth
       requestBody:
@@ -440,7 +384,6 @@ paths:
   /auth/sign-out:
     post:
       operationId: authSignOutCreate
-      description: An endpoint that takes no access token.
       tags:
       - auth
       requestBody:
@@ -463,7 +406,6 @@ paths:
   /auth/verify:
     post:
       operationId: authVerifyCreate
-      description: An endpoint that takes no access token.
       tags:
       - auth
       requestBody:
@@ -1231,10 +1173,6 @@ paths:
   /contacts/export:
     get:
       operationId: contactsExportRetrieve
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1294,16 +1232,6 @@ paths:
   /conversations:
     get:
       operationId: conversationsList
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1395,16 +1323,6 @@ paths:
   /conversations/{id}:
     get:
       operationId: conversationsRetrieve
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1438,10 +1356,6 @@ paths:
   /conversations/{id}/chat-link:
     get:
       operationId: conversationsChatLinkRetrieve
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1475,10 +1389,6 @@ paths:
   /conversations/{id}/chat-link/reset:
     post:
       operationId: conversationsChatLinkResetCreate
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1512,16 +1422,6 @@ paths:
   /conversations/{id}/device-sms:
     post:
       operationId: conversationsDeviceSmsCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1635,16 +1535,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     post:
       operationId: conversationsMessagesCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1684,16 +1574,6 @@ paths:
   /conversations/{id}/read:
     post:
       operationId: conversationsReadCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1728,16 +1608,6 @@ paths:
   /conversations/unread:
     get:
       operationId: conversationsUnreadRetrieve
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -1995,10 +1865,6 @@ paths:
   /dashboard:
     get:
       operationId: dashboardRetrieve
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2026,16 +1892,6 @@ paths:
   /funnels:
     get:
       operationId: funnelsList
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2073,16 +1929,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     post:
       operationId: funnelsCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2116,16 +1962,6 @@ paths:
   /funnels/{id}:
     get:
       operationId: funnelsRetrieve
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2158,16 +1994,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     patch:
       operationId: funnelsPartialUpdate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2205,16 +2031,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     delete:
       operationId: funnelsDestroy
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2244,16 +2060,6 @@ paths:
   /funnels/{id}/board:
     get:
       operationId: funnelsBoardRetrieve
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2308,16 +2114,6 @@ paths:
   /funnels/{id}/reorder-stages:
     post:
       operationId: funnelsReorderStagesCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2357,7 +2153,6 @@ paths:
   /health:
     get:
       operationId: healthRetrieve
-      description: An endpoint that takes no access token.
       tags:
       - health
       security:
@@ -2378,7 +2173,6 @@ paths:
   /invitations/{id}/accept:
     post:
       operationId: invitationsAcceptCreate
-      description: An endpoint for a signed-in user, outside any workspace.
       parameters:
       - in: path
         name: id
@@ -2411,7 +2205,6 @@ paths:
   /invitations/{id}/decline:
     post:
       operationId: invitationsDeclineCreate
-      description: An endpoint for a signed-in user, outside any workspace.
       parameters:
       - in: path
         name: id
@@ -2435,7 +2228,6 @@ paths:
   /me:
     get:
       operationId: meRetrieve
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - me
       security:
@@ -2455,7 +2247,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     patch:
       operationId: mePartialUpdate
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - me
       requestBody:
@@ -2481,7 +2272,6 @@ paths:
   /me/delete:
     post:
       operationId: meDeleteCreate
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - me
       requestBody:
@@ -2503,7 +2293,6 @@ paths:
   /me/deletion-preview:
     get:
       operationId: meDeletionPreviewRetrieve
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - me
       security:
@@ -2524,10 +2313,6 @@ paths:
   /me/membership:
     patch:
       operationId: meMembershipPartialUpdate
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -2560,7 +2345,6 @@ paths:
   /me/passkeys:
     get:
       operationId: mePasskeysList
-      description: An endpoint for a signed-in user, outside any workspace.
       parameters:
       - name: cursor
         in: query
@@ -2593,7 +2377,6 @@ paths:
   /me/passkeys/{id}:
     delete:
       operationId: mePasskeysDestroy
-      description: An endpoint for a signed-in user, outside any workspace.
       parameters:
       - in: path
         name: id
@@ -3084,16 +2867,6 @@ paths:
   /notes/{id}:
     patch:
       operationId: notesPartialUpdate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -3131,16 +2904,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     delete:
       operationId: notesDestroy
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -3170,10 +2933,6 @@ paths:
   /notification-preferences:
     get:
       operationId: notificationPreferencesRetrieve
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -3200,10 +2959,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     patch:
       operationId: notificationPreferencesPartialUpdate
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -4280,7 +4035,6 @@ paths:
   /regional-options:
     get:
       operationId: regionalOptionsRetrieve
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - regional-options
       security:
@@ -4647,16 +4401,6 @@ paths:
   /stages:
     post:
       operationId: stagesCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -4690,16 +4434,6 @@ paths:
   /stages/{id}:
     patch:
       operationId: stagesPartialUpdate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -4737,16 +4471,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     delete:
       operationId: stagesDestroy
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5255,16 +4979,6 @@ paths:
   /workflow-runs/{id}/retry:
     post:
       operationId: workflowRunsRetryCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5298,16 +5012,6 @@ paths:
   /workflow-runs/{id}/stop:
     post:
       operationId: workflowRunsStopCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5341,16 +5045,6 @@ paths:
   /workflows:
     get:
       operationId: workflowsList
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5388,16 +5082,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     post:
       operationId: workflowsCreate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5431,16 +5115,6 @@ paths:
   /workflows/{id}:
     get:
       operationId: workflowsRetrieve
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5473,16 +5147,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     patch:
       operationId: workflowsPartialUpdate
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5520,16 +5184,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     delete:
       operationId: workflowsDestroy
-      description: |-
-        This is the magic.
-
-        Overrides `.as_view()` so that it takes an `actions` keyword that performs
-        the binding of HTTP methods to actions on the Resource.
-
-        For example, to create a concrete view binding the 'GET' and 'POST' methods
-        to the 'list' and 'create' actions...
-
-        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5559,10 +5213,6 @@ paths:
   /workspace:
     get:
       operationId: workspaceRetrieve
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5589,10 +5239,6 @@ paths:
                 $ref: '#/components/schemas/ErrorEnvelope'
     patch:
       operationId: workspacePartialUpdate
-      description: |-
-        Resolves `self.member` and refuses every handler that `required_access` does not list.
-
-        The keys of `required_access` are action names on a viewset and lowercase methods otherwise.
       parameters:
       - in: header
         name: X-Workspace-Id
@@ -5625,7 +5271,6 @@ paths:
   /workspaces:
     post:
       operationId: workspacesCreate
-      description: An endpoint for a signed-in user, outside any workspace.
       tags:
       - workspaces
       requestBody:

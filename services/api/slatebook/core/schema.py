@@ -1,5 +1,6 @@
 """OpenAPI generation: the error envelope, the workspace header and exact response types."""
 
+from inspect import cleandoc
 from typing import Any
 from uuid import UUID
 
@@ -32,6 +33,11 @@ class ApiSchema(AutoSchema):
         if not hasattr(self.view, "required_access"):
             return []
         return [OpenApiParameter(WORKSPACE_HEADER, UUID, OpenApiParameter.HEADER, True)]
+
+    def get_description(self) -> str:
+        """Use only the handler's or its view's own docstring, since a base class describes code."""
+        handler = getattr(self.view, getattr(self.view, "action", self.method.lower()))
+        return cleandoc(handler.__doc__ or type(self.view).__doc__ or "")
 
     def _map_serializer_field(self, field: Any, direction: Any, *args: Any, **kwargs: Any) -> Any:
         """Declare the length limits that drf-spectacular does not read from validators."""

@@ -63,12 +63,10 @@ class PageView(ChatView):
     renderer_classes = [StaticHTMLRenderer]
 
     def get(self, request: Request, token: str) -> Any:
-        business_name = self.link.conversation.workspace.name
         context = {
             "link": self.link,
             "token": token,
-            "business_name": business_name,
-            "initials": "".join(word[0] for word in business_name.split()[:2]).upper(),
+            "business_name": self.link.conversation.workspace.name,
             "notice_channel": get_notice_channel(self.link.conversation.contact),
             "max_reply_length": serializers.MAX_REPLY_LENGTH,
         }

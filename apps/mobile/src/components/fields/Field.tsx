@@ -1,8 +1,9 @@
 import { colors, radii, sizes, spacing, tones, typography } from '@slatebook/design-tokens';
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../AppText';
+import { ReportInvalidFieldContext } from '../layout/FormScrollView';
 
 export interface FieldProps {
   label: string;
@@ -19,8 +20,14 @@ export function Field({
   containerStyle,
   children,
 }: FieldProps & { children: ReactNode }) {
+  const viewRef = useRef<View>(null);
+  const reportInvalidField = useContext(ReportInvalidFieldContext);
+  useEffect(() => {
+    if (error) reportInvalidField(viewRef.current);
+  }, [error, reportInvalidField]);
+
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View ref={viewRef} collapsable={false} style={[styles.field, containerStyle]}>
       <AppText variant="caption">{label}</AppText>
       {children}
       {error ? (

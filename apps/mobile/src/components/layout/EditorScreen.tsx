@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { colors, radii, shadows, sizes, spacing } from '@slatebook/design-tokens';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,6 +35,7 @@ export function EditorScreen({
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const isOnline = useIsOnline();
+  const [submitCount, setSubmitCount] = useState(0);
   const pane = useMemo<Pane>(
     () => ({ backControl: isWide ? 'close' : 'back', hasTabBar: false, goBack }),
     [isWide, goBack],
@@ -48,14 +49,23 @@ export function EditorScreen({
         <PageBackground />
         <PaneContext value={pane}>
           <ScreenHeader {...headerProps} />
-          <FormScrollView>{children}</FormScrollView>
+          <FormScrollView submitCount={submitCount}>{children}</FormScrollView>
         </PaneContext>
         <View style={styles.footer}>
           {!isOnline && (
             <Notice tone="amber" icon={WifiOff} message={t('common.offline.editing')} />
           )}
           {isOnline && errorMessage ? <Notice tone="red" message={errorMessage} /> : null}
-          {submit && <Button requiresNetwork {...submit} />}
+          {submit && (
+            <Button
+              requiresNetwork
+              {...submit}
+              onPress={(event) => {
+                setSubmitCount(submitCount + 1);
+                submit.onPress?.(event);
+              }}
+            />
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>

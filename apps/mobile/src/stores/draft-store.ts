@@ -2,8 +2,12 @@ import type { SendMessageRequest } from '@slatebook/contracts';
 
 import { createIdempotencyKey } from '../utils/idempotency';
 import { usePreference, usePreferenceStore } from './preference-store';
+import { useSessionStore } from './session-store';
+
+export const DRAFT_KEY_PREFIX = 'draft:';
 
 export interface Draft {
+  workspaceId: string | null;
   channel: NonNullable<SendMessageRequest['channel']>;
   body: string;
   subject: string;
@@ -12,7 +16,7 @@ export interface Draft {
 }
 
 function getDraftKey(conversationId: string): string {
-  return `draft:${conversationId}`;
+  return DRAFT_KEY_PREFIX + conversationId;
 }
 
 export function getDraft(conversationId: string): Draft | undefined {
@@ -28,6 +32,7 @@ export function updateDraft(
   changes: Pick<Draft, 'channel'> & Partial<Pick<Draft, 'body' | 'subject'>>,
 ): void {
   const draft: Draft = {
+    workspaceId: useSessionStore.getState().workspaceId,
     body: '',
     subject: '',
     ...getDraft(conversationId),

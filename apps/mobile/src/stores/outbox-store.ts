@@ -8,12 +8,14 @@ export interface OutboxMessage extends Pick<
   Message,
   'body' | 'subject' | 'templateName' | 'media' | 'createdAt'
 > {
+  workspaceId: string;
   channel: NonNullable<Message['channel']>;
   request: SendMessageRequest;
   /** Why the server rejected the last attempt. Undefined when no response arrived. */
   rejectionReason?: string;
 }
 
+export const OUTBOX_KEY_PREFIX = 'outbox:';
 const EMPTY_OUTBOX: OutboxMessage[] = [];
 
 /** The idempotency keys of the requests in flight. Not persisted: a restart ends every request. */
@@ -40,7 +42,7 @@ export async function runExclusively(
 }
 
 function getOutboxKey(conversationId: string): string {
-  return `outbox:${conversationId}`;
+  return OUTBOX_KEY_PREFIX + conversationId;
 }
 
 /** Oldest first. */

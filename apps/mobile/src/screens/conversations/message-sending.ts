@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { hasStatus } from '../../api/api-error';
 import { getErrorMessage } from '../../api/error-messages';
 import { useRecordDeviceSms, useSendMessage } from '../../api/messages-api';
+import { useMembership } from '../../hooks/useMembership';
 import { usePlatformServices } from '../../services/platform-services';
 import {
   addToOutbox,
@@ -15,15 +16,16 @@ import {
 import { showErrorToast } from '../../stores/toast-store';
 import { isDeviceSms } from './channels';
 
-export type OutgoingMessage = Omit<OutboxMessage, 'createdAt' | 'rejectionReason'>;
+export type OutgoingMessage = Omit<OutboxMessage, 'workspaceId' | 'createdAt' | 'rejectionReason'>;
 
 /** Posts a message through the outbox, where it stays until the server acknowledges it. */
 export function useSubmitMessage(conversationId: string): (outgoing: OutgoingMessage) => void {
+  const { workspaceId } = useMembership();
   const { mutateAsync: sendMessage } = useSendMessage(conversationId);
   return (outgoing) =>
     void runExclusively(outgoing.request.idempotencyKey, async () => {
       const createdAt = new Date().toISOString();
-      const message = { ...outgoing, createdAt, rejectionReason: undefined };
+      const message = { ...outgoing, workspaceId, createdAt, rejectionReason: undefined };
       addToOutbox(conversationId, message);
       try {
         await sendMessage(message.request);

@@ -16,6 +16,7 @@ from slatebook.messaging.addresses import assign_address
 from slatebook.messaging.conversations import append_message, lock_conversation, mark_answered
 from slatebook.messaging.models import Message
 from slatebook.messaging.unread import increment_unread_counts
+from slatebook.notifications.receivers import notify_of_message
 from slatebook.projects.models import Project
 from slatebook.workflows.models import Workflow
 
@@ -91,7 +92,7 @@ def create_message(
     is_inbound = state in ("in", "unread")
     if subject := EMAIL_SUBJECTS.get(contact.first_name):
         fields["subject"] = f"Re: {subject}" if is_inbound else subject.capitalize()
-    append_message(
+    message = append_message(
         conversation,
         channel=channel,
         direction=Message.Direction.IN if is_inbound else Message.Direction.OUT,
@@ -103,6 +104,7 @@ def create_message(
     )
     if state == "unread":
         increment_unread_counts(conversation)
+        notify_of_message(message=message)
     if not is_inbound:
         mark_answered(conversation=conversation)
 

@@ -57,7 +57,7 @@ def create_demo_workflows(studio: DemoStudio) -> None:
     )
     create_workflow(
         actor=studio.owner,
-        name="After a booking",
+        name="Tag booked clients",
         trigger=Workflow.Trigger.APPOINTMENT_BOOKED,
         steps=[{"type": "add_tag", "tag": "booked"}],
     )

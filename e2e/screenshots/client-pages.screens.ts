@@ -13,6 +13,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { waitForEmail } from '../support/inbox';
 import { LONG_BUSINESS_NAME, UNBROKEN_TEXT } from '../support/long-text';
+import { expectVideoToPlay } from '../support/videos';
 
 test('chat page', async ({ page, owner }) => {
   const conversationId = await createConversation(owner, (await createContact(owner)).id);
@@ -51,6 +52,8 @@ test('video page', async ({ page }) => {
   const contact = await createContact(owner);
   await sendVideoTemplate(owner, await createConversation(owner, contact.id), 'email');
   await page.goto(/http\S+\/v\/\S+/.exec((await waitForEmail(contact.email)).text)![0]);
+  await page.locator('video').press('Space');
+  await expectVideoToPlay(page);
   await captureScreen(page, 'client-video-page');
 });
 

@@ -73,6 +73,7 @@ test('empty and failing conversations', async ({ page, owner }) => {
   });
   const conversationId = await createConversation(owner, contact.id);
   await openThread(page, owner, conversationId);
+  await selectChannel(page, 'Chat');
   await captureScreen(page, 'thread-empty');
   await getButton(page, 'Choose a template').click();
   await captureScreen(page, 'thread-no-templates');

@@ -8,15 +8,24 @@ import { useMutation } from '@tanstack/react-query';
 
 import { apiClient } from './client';
 import { useListQuery, useRecordQuery } from './queries';
+import { useAllPagesQuery } from './useAllPagesQuery';
 
 export type TemplateFilters = NonNullable<operations['templatesList']['parameters']['query']>;
 
-export function useTemplates(filters: TemplateFilters = {}) {
+export function useTemplates(filters: TemplateFilters) {
   return useListQuery<Template>({
     path: '/templates',
     params: filters,
     refetchOn: ['template:changed'],
     keepsPreviousData: true,
+  });
+}
+
+export function useAllTemplates(enabled: boolean) {
+  return useAllPagesQuery<Template>({
+    path: '/templates',
+    refetchOn: ['template:changed'],
+    enabled,
   });
 }
 

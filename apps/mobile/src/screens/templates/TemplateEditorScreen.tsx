@@ -119,8 +119,10 @@ function TemplateEditor({ template, channel, options }: TemplateEditorProps) {
         onSubmitEditing={() => form.setFocus('body')}
       />
       <View style={isWide ? styles.columns : styles.stack}>
-        <View style={[styles.stack, isWide && styles.bodyColumn]}>
+        <View style={isWide && styles.column}>
           <TemplateBodyField form={form} options={options} />
+        </View>
+        <View style={[styles.stack, isWide && styles.column]}>
           <Controller
             control={control}
             name="mediaAssetId"
@@ -134,10 +136,10 @@ function TemplateEditor({ template, channel, options }: TemplateEditorProps) {
               />
             )}
           />
+          <Field label={t('templates.preview.title')}>
+            <TemplatePreview channel={values.channel} body={values.body} media={media} />
+          </Field>
         </View>
-        <Field label={t('templates.preview.title')} containerStyle={isWide && styles.previewColumn}>
-          <TemplatePreview channel={values.channel} body={values.body} media={media} />
-        </Field>
       </View>
       {needsApproval && isOwner && (
         <RowGroup>
@@ -184,6 +186,5 @@ export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>) {
 const styles = StyleSheet.create({
   stack: { gap: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.gutter },
-  bodyColumn: { flex: 4 },
-  previewColumn: { flex: 3 },
+  column: { flex: 1 },
 });

@@ -3,11 +3,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChatLink, useResetChatLink } from '../../../api/conversations-api';
 import { AppText, Button, CardSkeleton, Notice, QueryView, Sheet } from '../../../components';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { usePlatformServices } from '../../../services/platform-services';
 import { requestConfirmation } from '../../../stores/overlay-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
@@ -42,15 +42,13 @@ export function ChatLinkSheet({ conversation, isVisible, onClose }: ChatLinkShee
   const { sharing } = usePlatformServices();
   const query = useChatLink(conversation.id, isVisible);
   const resetLink = useResetChatLink(conversation.id);
-  const urlToShareRef = useRef<string | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const name = getShortName(conversation);
   // A cached link may have been revoked since.
   const isLinkStale = query.isFetching || resetLink.isPending;
 
-  function shareChosenUrl(): void {
-    const url = urlToShareRef.current;
-    urlToShareRef.current = null;
-    if (url) sharing.shareText(url).catch(() => showErrorToast(t('contacts.details.shareFailed')));
+  function shareUrl(url: string): void {
+    sharing.shareText(url).catch(() => showErrorToast(t('contacts.details.shareFailed')));
   }
 
   async function confirmReset(): Promise<void> {
@@ -71,7 +69,7 @@ export function ChatLinkSheet({ conversation, isVisible, onClose }: ChatLinkShee
       title={t('conversations.header.chatLink')}
       isVisible={isVisible}
       onClose={onClose}
-      onHidden={shareChosenUrl}
+      onHidden={runDeferredAction}
     >
       <AppText variant="secondary">{t('conversations.chatLink.explanation', { name })}</AppText>
       <QueryView query={query} skeleton={<CardSkeleton />}>
@@ -83,7 +81,7 @@ export function ChatLinkSheet({ conversation, isVisible, onClose }: ChatLinkShee
               icon={Share}
               disabled={isLinkStale}
               onPress={() => {
-                urlToShareRef.current = link.url;
+                deferAction(() => shareUrl(link.url));
                 onClose();
               }}
             />

@@ -73,10 +73,15 @@ export function MessageBubble({ message, status, senderName, children }: Message
         </View>
       </View>
       <View style={styles.statusLine}>
-        <AppText variant="caption" style={[styles.statusText, isOutbound && styles.rightAligned]}>
+        {templateName !== '' && (
+          <AppText variant="caption" numberOfLines={1} style={styles.templateName}>
+            {templateName}
+          </AppText>
+        )}
+        <AppText variant="caption">
+          {templateName !== '' && '· '}
           {joinDetails(
             senderName,
-            templateName,
             channel && channel !== 'chat' && t(`templates.channel.${channel}`),
             formatTime(createdAt),
             status && t(`conversations.status.${status}`),
@@ -110,6 +115,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  statusText: { flexShrink: 1 },
-  rightAligned: { textAlign: 'right' },
+  templateName: { flexShrink: 1 },
 });

@@ -38,6 +38,6 @@ export function MessageFailure({ reason, isRetrying, onRetry, children }: Messag
 }
 
 const styles = StyleSheet.create({
-  reason: { maxWidth: '82%', textAlign: 'right' },
+  reason: { maxWidth: '90%', paddingHorizontal: spacing.xs, textAlign: 'right' },
   actions: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs },
 });

@@ -27,7 +27,7 @@ export function TemplateCard({
       {template.media && <VideoPlayer asset={template.media} label={template.name} />}
       <View style={styles.details}>
         <View style={styles.titleLine}>
-          <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          <AppText role="heading" variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {template.name}
           </AppText>
           <TemplateApprovalPill approval={template.approval} />
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   details: { gap: spacing.sm, padding: spacing.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
   filled: { color: colors.primary },
   missing: { color: tones.amber.text, backgroundColor: tones.amber.tint },
 });

@@ -22,6 +22,9 @@ import {
 import { TemplateCard } from './TemplateCard';
 import { TemplateInputFields } from './TemplateInputFields';
 
+/** A longer name would wrap the Send button's label on a small phone. */
+const MAX_LABEL_NAME_LENGTH = 14;
+
 interface TemplateFormProps {
   conversation: ConversationDetail;
   /** The selected template as the list previewed it, before any choice of record. */
@@ -62,15 +65,21 @@ export function TemplateForm({ conversation, listedPreview, onSent, children }: 
     return t('conversations.picker.missing', { names: joinVariableLabels(unfilledNames) });
   }
 
+  function getSendLabel(): string {
+    if (isDeviceSms(conversation, template.channel))
+      return t('conversations.composer.openComposer');
+    const name = getShortName(conversation);
+    return name.length > MAX_LABEL_NAME_LENGTH
+      ? t('conversations.picker.sendTemplate')
+      : t('conversations.picker.send', { name });
+  }
+
   function changeInputs(nextInputs: TemplateInputs): void {
     setInputs(nextInputs);
     setInputsKey(createIdempotencyKey());
   }
 
   const blockingReason = getBlockingReason();
-  const sendLabel = isDeviceSms(conversation, template.channel)
-    ? t('conversations.composer.openComposer')
-    : t('conversations.picker.send', { name: getShortName(conversation) });
 
   return (
     <>
@@ -104,7 +113,7 @@ export function TemplateForm({ conversation, listedPreview, onSent, children }: 
           </AppText>
         ) : null}
         <Button
-          label={sendLabel}
+          label={getSendLabel()}
           icon={Send}
           disabled={Boolean(blockingReason) || !currentPreview}
           isLoading={isPending || query.isLoading}

@@ -116,7 +116,7 @@ export function TemplatePicker({
 const styles = StyleSheet.create({
   // A fixed height keeps the search field still while the matches change.
   picker: { flexShrink: 1, height: 620 },
-  columns: { flexDirection: 'row', height: 520 },
+  columns: { flexDirection: 'row', height: 480 },
   // Each column has its own gutters, and the two that meet overlap.
   listColumn: { flex: 1, marginRight: -spacing.gutter },
   formColumn: { flex: 1 },

@@ -1,7 +1,7 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../../components';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { TemplatePicker, type TemplatePickerProps } from './TemplatePicker';
 
@@ -19,13 +19,7 @@ export function TemplatePickerSheet({
 }: TemplatePickerSheetProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const opensEditorRef = useRef(false);
-
-  function openEditorIfRequested(): void {
-    if (opensEditorRef.current)
-      navigation.navigate('TemplateEditor', { channel: pickerProps.channel });
-    opensEditorRef.current = false;
-  }
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   return (
     <Sheet
@@ -34,13 +28,15 @@ export function TemplatePickerSheet({
       hasOwnScroll
       isVisible={isVisible}
       onClose={onClose}
-      onHidden={openEditorIfRequested}
+      onHidden={runDeferredAction}
     >
       <TemplatePicker
         {...pickerProps}
         onSent={onClose}
         onCreate={() => {
-          opensEditorRef.current = true;
+          deferAction(() =>
+            navigation.navigate('TemplateEditor', { channel: pickerProps.channel }),
+          );
           onClose();
         }}
       />

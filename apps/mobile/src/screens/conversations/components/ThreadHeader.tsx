@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionSheet, AppText, Avatar, Icon, IconButton, Touchable } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAccess } from '../../../hooks/useMembership';
 import { usePane } from '../../../hooks/usePane';
@@ -20,7 +21,7 @@ import { joinDetails } from '../../../utils/text';
 import { useStartCall } from '../../calls/useStartCall';
 import { getShortName } from '../contact-name';
 
-/** In a narrower window, Book moves into the menu to leave the contact's name its width. */
+/** Below this window width times the font scale, Book is in the menu, so the name fits. */
 const MIN_WIDTH_FOR_BOOK_BUTTON = 360;
 
 interface ThreadHeaderProps {
@@ -32,7 +33,7 @@ function useBookAction({ conversation: { contactId }, projectId }: ThreadHeaderP
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canBook = useAccess('calendar');
-  const hasButton = useWindowDimensions().width >= MIN_WIDTH_FOR_BOOK_BUTTON;
+  const hasButton = useWindowDimensions().width >= MIN_WIDTH_FOR_BOOK_BUTTON * useFontScale();
   const action = canBook && {
     label: t('conversations.header.book'),
     icon: CalendarPlus,

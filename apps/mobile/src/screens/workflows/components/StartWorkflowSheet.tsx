@@ -3,12 +3,13 @@ import { colors, spacing } from '@slatebook/design-tokens';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import WorkflowIcon from 'lucide-react-native/icons/workflow';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStartWorkflowRun, useWorkflows } from '../../../api/workflows-api';
 import { Button, EmptyState, Icon, ListRow, QueryView, RowGroup, Sheet } from '../../../components';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { showToast } from '../../../stores/toast-store';
@@ -80,7 +81,7 @@ export function StartWorkflowSheet({
   const query = useWorkflows();
   const startRun = useStartWorkflowRun(contactId);
   const [selectedId, setSelectedId] = useState<string>();
-  const opensEditorRef = useRef(false);
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const workflows = query.data?.filter(({ trigger }) => trigger === 'manual') ?? [];
 
   function startSelectedWorkflow(): void {
@@ -95,8 +96,7 @@ export function StartWorkflowSheet({
 
   function handleHidden(): void {
     setSelectedId(undefined);
-    if (opensEditorRef.current) navigation.navigate('WorkflowEditor');
-    opensEditorRef.current = false;
+    runDeferredAction();
   }
 
   const emptyState = (
@@ -110,7 +110,7 @@ export function StartWorkflowSheet({
           label={t('workflows.list.add')}
           requiresNetwork
           onPress={() => {
-            opensEditorRef.current = true;
+            deferAction(() => navigation.navigate('WorkflowEditor'));
             sheetProps.onClose();
           }}
         />

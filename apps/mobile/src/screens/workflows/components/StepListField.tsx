@@ -1,7 +1,5 @@
 import type { WorkflowStep } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import {
   ActionMenu,
   ActionSheet,
+  buildMoveActions,
   Button,
   Card,
   Field,
@@ -58,18 +57,22 @@ export function StepListField({ form }: StepListFieldProps) {
     return step.type === 'notify_member' ? step.note : undefined;
   }
 
-  function buildStepActions(step: WorkflowStep, index: number): (SheetAction | false)[] {
-    const buildAction = (
-      name: 'edit' | 'moveUp' | 'moveDown' | 'remove',
-      icon: SheetAction['icon'],
-      onPress: () => void,
-    ) => ({ label: t(`common.actions.${name}`), icon, worksOffline: true, onPress });
-    return [
-      buildAction('edit', Pencil, () => setOpenStep({ type: step.type, index, step })),
-      index > 0 && buildAction('moveUp', ArrowUp, () => move(index, index - 1)),
-      index < lastIndex && buildAction('moveDown', ArrowDown, () => move(index, index + 1)),
-      { ...buildAction('remove', Trash, () => remove(index)), isDestructive: true },
+  function buildStepActions(step: WorkflowStep, index: number): SheetAction[] {
+    const actions: SheetAction[] = [
+      {
+        label: t('common.actions.edit'),
+        icon: Pencil,
+        onPress: () => setOpenStep({ type: step.type, index, step }),
+      },
+      ...buildMoveActions(index, steps.length, (toIndex) => move(index, toIndex)),
+      {
+        label: t('common.actions.remove'),
+        icon: Trash,
+        isDestructive: true,
+        onPress: () => remove(index),
+      },
     ];
+    return actions.map((action) => ({ ...action, worksOffline: true }));
   }
 
   const typeActions = STEP_TYPES.filter((type) => type !== 'assign_owner' || canAssignOwner).map(

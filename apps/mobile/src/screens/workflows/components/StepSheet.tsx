@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { WorkflowStep } from '@slatebook/contracts';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveMembers } from '../../../api/members-api';
-import { useTemplates } from '../../../api/templates-api';
-import { Button, fetchNextPageIfIdle, Sheet } from '../../../components';
+import { useAllTemplates } from '../../../api/templates-api';
+import { Button, Sheet } from '../../../components';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import { buildStep, createStepSchema, getStepFormValues, type StepType } from '../step-form';
 import { DelayFields, MemberField, NoteField, TagField, TemplateField } from './StepFields';
@@ -24,17 +24,12 @@ export function StepSheet({ type, step, onSubmit, onHidden }: StepSheetProps) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(true);
   const members = useActiveMembers();
-  const templatesQuery = useTemplates();
+  const templatesQuery = useAllTemplates(type === 'send_template');
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createStepSchema(type)),
     defaultValues: getStepFormValues(type, step),
   });
   const { isDirty } = formState;
-
-  // The template field searches locally, so it needs every page.
-  useEffect(() => {
-    if (type === 'send_template' && !templatesQuery.isError) fetchNextPageIfIdle(templatesQuery);
-  }, [type, templatesQuery]);
 
   const submitStep = handleSubmit((values) => {
     onSubmit(buildStep(type, values, { members, templates: templatesQuery.data ?? [] }));

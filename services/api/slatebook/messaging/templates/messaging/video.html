@@ -9,7 +9,7 @@
       <span dir="auto">{{ business_name }}</span>
     </header>
     <h1>A video for you</h1>
-    <video src="{{ playback_url }}" poster="{{ poster_url }}" preload="none" controls playsinline></video>
+    <video src="{{ playback_url }}" poster="{{ poster_url }}" preload="metadata" controls playsinline></video>
     <p class="secondary">To answer, reply to the e-mail or text that brought you here.</p>
   </main>
 {% endblock %}

@@ -34,7 +34,7 @@ class ApiSchema(AutoSchema):
             return []
         return [OpenApiParameter(WORKSPACE_HEADER, UUID, OpenApiParameter.HEADER, True)]
 
-    def get_description(self) -> str:
+    def get_description(self) -> str:  # type: ignore[override]
         """Use only the handler's or its view's own docstring, since a base class describes code."""
         handler = getattr(self.view, getattr(self.view, "action", self.method.lower()))
         return cleandoc(handler.__doc__ or type(self.view).__doc__ or "")

@@ -58,8 +58,12 @@ def mirror_activity(*, activity: Activity, **kwargs: Any) -> None:
 
 
 def mark_answered(*, conversation: Conversation) -> None:
-    awaiting = Conversation.objects.filter_awaiting_reply().filter(id=conversation.id)
-    if awaiting.update(is_awaiting_reply=False):
+    set_awaiting_reply(conversation, is_awaiting=False)
+
+
+def set_awaiting_reply(conversation: Conversation, *, is_awaiting: bool) -> None:
+    stale = Conversation.objects.filter(id=conversation.id, is_awaiting_reply=not is_awaiting)
+    if stale.update(is_awaiting_reply=is_awaiting):
         publish_event(
             "conversation:changed",
             workspace_id=conversation.workspace_id,

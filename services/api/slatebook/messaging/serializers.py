@@ -151,9 +151,10 @@ class ConversationDetailSerializer(ConversationSerializer):
 
     @extend_schema_field(serializers.ChoiceField(Message.Channel.choices))
     def get_default_channel(self, row: ConversationRow) -> str:
-        if row.last_message and row.last_message.channel in self.get_available_channels(row):
+        channels = self.get_available_channels(row)
+        if row.last_message and row.last_message.channel in channels:
             return row.last_message.channel
-        return Message.Channel.CHAT
+        return Message.Channel.CHAT if Message.Channel.EMAIL in channels else Message.Channel.SMS
 
     @extend_schema_field(serializers.ChoiceField(["gateway", "device"]))
     def get_sms_mode(self, row: ConversationRow) -> str:

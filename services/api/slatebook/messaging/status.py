@@ -1,6 +1,6 @@
 from django.db import transaction
 
-from slatebook.messaging.conversations import mark_answered
+from slatebook.messaging.conversations import set_awaiting_reply
 from slatebook.messaging.models import Conversation, Message
 from slatebook.realtime.events import publish_event
 
@@ -26,17 +26,25 @@ def advance_message_status(*, message: Message, status: str, error: str = "") ->
     if not is_advanced:
         return False
     message.status, message.error = status, error
-    if status != Message.Status.FAILED and is_pending_answer(conversation, message):
-        mark_answered(conversation=conversation)
+    if is_answer(conversation, message):
+        is_unanswered = status == Message.Status.FAILED and not has_sent_answer(conversation)
+        set_awaiting_reply(conversation, is_awaiting=is_unanswered)
     publish_event("message:status", workspace_id=message.workspace_id, record_id=message.id)
     return True
 
 
-def is_pending_answer(conversation: Conversation, message: Message) -> bool:
-    """Whether a member wrote `message` after the inbound message that awaits a reply."""
+def is_answer(conversation: Conversation, message: Message) -> bool:
+    """Whether a member wrote `message` after the contact's newest message."""
     return (
-        conversation.is_awaiting_reply
-        and message.sender_id is not None
+        message.sender_id is not None
         and conversation.last_inbound_at is not None
         and message.created_at >= conversation.last_inbound_at
     )
+
+
+def has_sent_answer(conversation: Conversation) -> bool:
+    return conversation.messages.filter(
+        sender__isnull=False,
+        created_at__gte=conversation.last_inbound_at,
+        status__in=[Message.Status.SENT, Message.Status.DELIVERED, Message.Status.READ],
+    ).exists()

@@ -141,6 +141,17 @@ def test_detail_defaults_to_the_channel_of_the_last_message(owner_client, conver
     assert get_detail(owner_client, conversation)["defaultChannel"] == "sms"
 
 
+@pytest.mark.parametrize(
+    ("addresses", "expected"),
+    [({"email": "kim@example.com"}, "chat"), ({"email": "", "phone": "+447700900123"}, "sms")],
+)
+def test_first_message_defaults_to_chat_unless_the_contact_has_only_a_phone(
+    owner, owner_client, addresses, expected
+):
+    conversation = create_owned_conversation(owner, **addresses)
+    assert get_detail(owner_client, conversation)["defaultChannel"] == expected
+
+
 def test_detail_reports_the_end_of_the_chat_window(conversation, owner, time_machine):
     time_machine.move_to("2027-06-14T09:00:00Z", tick=False)
     create_inbound_message(conversation.contact)

@@ -105,6 +105,18 @@ def test_only_a_sent_message_from_a_member_is_a_reply(
     assert len(list_awaiting_ids(owner_client)) == expected_count
 
 
+@pytest.mark.parametrize(("answer_count", "expected_count"), [(1, 1), (2, 0)])
+def test_conversation_awaits_a_reply_again_if_its_only_answer_fails(
+    owner, owner_client, contact, answer_count, expected_count
+):
+    create_inbound_message(contact)
+    for _ in range(answer_count):
+        answer = create_outbound_message(contact, channel="sms", status="queued", sender=owner)
+        advance_message_status(message=answer, status="sent")
+    advance_message_status(message=answer, status="failed", error="undeliverable")
+    assert len(list_awaiting_ids(owner_client)) == expected_count
+
+
 def test_receipt_of_an_earlier_message_is_not_a_reply(owner, owner_client, conversation, contact):
     earlier = create_outbound_message(contact, sender=owner)
     create_inbound_message(contact)

@@ -6,8 +6,8 @@ import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { getFontScale, scaleTexts } from './font-scale';
 
 const ANIMATION_SETTLE_MS = 500;
-// These are about a hardware keyboard's tab order in a browser, which a phone does not have.
-const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
+// React Navigation marks an inactive tab or card `aria-hidden`, but leaves it in the tab order.
+const DISABLED_AXE_RULES = ['aria-hidden-focus'];
 
 /** Writes screenshots/<project>/<name>.png. At 390 and 1180 wide it also runs axe. */
 export async function captureScreen(
@@ -29,7 +29,7 @@ export async function captureScreen(
 
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
-    .disableRules(WEB_ONLY_RULES)
+    .disableRules(DISABLED_AXE_RULES)
     .analyze();
   const problems = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

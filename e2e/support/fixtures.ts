@@ -6,8 +6,8 @@ import { createOwner, signIn, type Account } from './accounts';
 const IGNORED_CONSOLE_MESSAGES = [
   // Chromium logs every refused request, which tests cause on purpose.
   /Failed to load resource|WebSocket connection to|WebSocket is closed before/,
-  // react-native-web logs these for props that are right on a phone.
-  /props\.pointerEvents is deprecated|"shadow\*" style props|`useNativeDriver` is not supported|BackHandler is not supported/,
+  // react-native-web has no native animation driver. Sheets ask for it, as they should on a phone.
+  /`useNativeDriver` is not supported/,
 ];
 
 interface Fixtures {

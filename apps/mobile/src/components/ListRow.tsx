@@ -28,7 +28,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   hasChevron?: boolean;
   /** The row's record is open in the detail pane. */
   isSelected?: boolean;
-  /** A quiet title with no padding, for use outside a card. */
+  /** A `secondary` title and no padding, for use outside a card. */
   isCompact?: boolean;
   /** More lines under the subtitle. */
   children?: ReactNode;

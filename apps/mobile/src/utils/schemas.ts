@@ -2,7 +2,7 @@ import { z } from 'zod/mini';
 
 import { i18n } from '../i18n';
 
-/** Looser than the server's rule, which has the last word. */
+/** Less strict than the server's validation, which is authoritative. */
 export function isEmailAddress(text: string): boolean {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text);
 }

@@ -31,7 +31,7 @@ test('an event refetches the queries that name it', async () => {
   expect(fetchProjects).toHaveBeenCalledTimes(1);
 });
 
-test('an event leaves other queries alone', async () => {
+test('an event refetches no other query', async () => {
   emitServerEvent('message:new');
   await jest.advanceTimersByTimeAsync(1000);
   expect(fetchProjects).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import '../../../i18n';
 
 import { act, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { rootController } from '../../../__tests__/support/TestModal';
 import { pressButton } from '../../../__tests__/support/user-actions';
@@ -41,7 +42,10 @@ function getShownTitles() {
 }
 
 beforeEach(() => void render(<Sheets visibleTitles={[]} />));
-afterEach(() => act(() => resolveConfirmation(false)));
+afterEach(() => {
+  jest.restoreAllMocks();
+  act(() => resolveConfirmation(false));
+});
 
 test('of two sibling sheets that open together, one is shown', async () => {
   await showSheets(['First', 'Second']);
@@ -73,6 +77,14 @@ test('onHidden runs once, when the root controller can present a system sheet', 
   expect(getPresentedController.mock.results).toEqual([{ type: 'return', value: null }]);
 });
 
+test('on Android, onHidden runs after the exit animation', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const handleHidden = jest.fn();
+  await showSheets(['First']);
+  await showSheets([], handleHidden);
+  expect(handleHidden).toHaveBeenCalledTimes(1);
+});
+
 test('a sheet that is reopened during its dismissal is shown again', async () => {
   await showSheets(['First']);
   screen.rerender(<Sheets visibleTitles={[]} />);
@@ -88,7 +100,7 @@ test('a sheet that was refused under a system sheet opens after it', async () =>
   expect(getShownTitles()).toEqual(['First']);
 });
 
-test('a confirmation outlasts the sheet that it was shown over', async () => {
+test('a confirmation is shown again after the sheet under it closes', async () => {
   await showSheets(['First']);
   act(() => void requestConfirmation(CONFIRMATION));
   await advanceFrames();

@@ -1,4 +1,5 @@
 import { downloadFile } from '@dr.pogodin/react-native-fs';
+import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
 
 import { sharing } from '../sharing';
@@ -7,7 +8,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),
 }));
-jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const download = {
@@ -18,6 +19,19 @@ const download = {
 };
 
 beforeEach(() => jest.clearAllMocks());
+
+test('copies text to the clipboard', () => {
+  sharing.copyText('https://api.test/chat');
+  expect(Clipboard.setString).toHaveBeenCalledWith('https://api.test/chat');
+});
+
+test('shares text without failing on a cancellation', async () => {
+  await sharing.shareText('https://api.test/chat');
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'https://api.test/chat',
+    failOnCancel: false,
+  });
+});
 
 test('shares a download from the cache directory under a safe name', async () => {
   downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 200 }) });

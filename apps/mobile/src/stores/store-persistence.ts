@@ -3,6 +3,7 @@ import type { PlatformServices } from '../services/platform-services';
 import type { KeyValueStorage } from '../services/storage';
 import { usePreferenceStore } from './preference-store';
 import { useSessionStore, type SessionState } from './session-store';
+import { discardInaccessibleMessages } from './unsent-messages';
 
 type Storages = Pick<PlatformServices, 'storage' | 'secureStorage'>;
 
@@ -41,6 +42,7 @@ export function persistStores({ storage, secureStorage }: Storages): () => void 
     if (selectCacheScope(state) !== selectCacheScope(previous)) {
       void storage.removeItem(QUERY_CACHE_KEY);
     }
+    if (me && me !== previous.me) discardInaccessibleMessages(me);
     if (!tokens) usePreferenceStore.setState({}, true);
   });
   const unsubscribePreferences = usePreferenceStore.subscribe((preferences) => {

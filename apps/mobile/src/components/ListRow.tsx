@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -52,6 +53,7 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps) {
+  const flexBasis = MIN_TEXTS_WIDTH * useFontScale();
   const contentStyle = [
     styles.content,
     !isCompact && styles.padded,
@@ -61,7 +63,7 @@ export function ListRow({
     <>
       {leading}
       <View style={[styles.body, wrapsTrailing && styles.wrappingBody]}>
-        <View style={wrapsTrailing ? styles.wrappingTexts : styles.fill}>
+        <View style={wrapsTrailing ? [styles.wrappingTexts, { flexBasis }] : styles.fill}>
           <View style={styles.titleLine}>
             <AppText
               variant={isCompact ? 'secondary' : 'bodyStrong'}
@@ -115,7 +117,7 @@ const styles = StyleSheet.create({
   besideActions: { paddingRight: spacing.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
-  wrappingTexts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH },
+  wrappingTexts: { flexGrow: 1, flexShrink: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   actions: {

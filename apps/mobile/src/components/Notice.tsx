@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -22,6 +23,7 @@ interface NoticeProps {
 /** A tinted inline message. A red one is announced as an alert. */
 export function Notice({ message, title, tone = 'blue', icon, action }: NoticeProps) {
   const { text, tint } = tones[tone];
+  const flexBasis = MIN_TEXTS_WIDTH * useFontScale();
   const isError = tone === 'red';
   return (
     <View
@@ -31,7 +33,7 @@ export function Notice({ message, title, tone = 'blue', icon, action }: NoticePr
     >
       <Icon icon={icon ?? (isError ? TriangleAlert : Info)} size={18} color={text} />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis }]}>
           {title ? (
             <AppText variant="secondaryStrong" color={text}>
               {title}
@@ -63,5 +65,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

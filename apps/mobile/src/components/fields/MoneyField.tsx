@@ -10,13 +10,16 @@ const EXAMPLE_MINOR = 125050;
 
 /** Parses the field's text to minor units. An empty field is zero. */
 export function createMoneySchema(format: MoneyFormat) {
-  const example = formatMoneyInput(EXAMPLE_MINOR, format);
+  const message =
+    format.digits === 0
+      ? i18n.t('common.errors.invalid_whole_money')
+      : i18n.t('common.errors.invalid_money', { example: formatMoneyInput(EXAMPLE_MINOR, format) });
   return z.pipe(
     z.pipe(
       z.string(),
       z.transform((text) => (text.trim() ? parseMoney(text, format) : 0)),
     ),
-    z.number(i18n.t('common.errors.invalid_money', { example })),
+    z.number(message),
   );
 }
 

@@ -1,9 +1,10 @@
 import { tones, type Tone } from '@slatebook/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { RowGroup } from '../Card';
 import { IconTile } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -31,15 +32,9 @@ interface ActionSheetProps {
 }
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
-  const chosenRef = useRef<SheetAction | null>(null);
-
-  function runChosenAction(): void {
-    chosenRef.current?.onPress();
-    chosenRef.current = null;
-  }
-
+  const { deferAction, runDeferredAction } = useDeferredAction();
   return (
-    <Sheet onHidden={runChosenAction} {...sheetProps}>
+    <Sheet onHidden={runDeferredAction} {...sheetProps}>
       <RowGroup>
         {actions
           .filter((action) => action !== false)
@@ -58,7 +53,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
               }
               requiresNetwork={!action.worksOffline}
               onPress={() => {
-                chosenRef.current = action;
+                deferAction(action.onPress);
                 sheetProps.onClose();
               }}
             />

@@ -102,6 +102,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": f"{REDIS_NAMESPACE}:",
     # Applies to the connection that publishes a task, not to a worker's.
     "max_retries": 0,
+    # Periodic tasks enqueue lost work again. With the emulation, a worker that holds a prefetched
+    # task exits when Redis goes down (kombu 5.7).
+    "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True

@@ -40,6 +40,21 @@ def test_work_queued_while_redis_is_down_is_done_once(deployment, device):
     assert_work_is_done_once(deployment, device, work)
 
 
+def test_workers_with_prefetched_tasks_resume_after_redis_restarts(deployment, device):
+    deployment.smtp.may_acknowledge.clear()
+    contact = device.create_contact()
+    # Twice as many sends as worker processes, so the rest wait unacknowledged in the workers.
+    messages = [device.send_message(contact, channel="email", body="Hello") for _ in range(8)]
+    wait_until(lambda: len(deployment.smtp.list_messages(contact["email"])) == 4)
+    deployment.redis.kill()
+    deployment.start()
+    messages.append(device.send_message(contact, channel="email", body="After the fault"))
+    wait_until(
+        lambda: all(device.get(f"/messages/{item['id']}")["status"] == "sent" for item in messages)
+    )
+    assert all(worker.is_ready() for worker in deployment.workers)
+
+
 def test_write_succeeds_while_redis_does_not_respond(deployment, device):
     contact = device.create_contact()
     device.send_message(contact, channel="email", body="Before the fault")

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppointment } from '../../api/appointments-api';
 import {
-  AppText,
   Avatar,
-  Card,
   CardSkeleton,
   IconButton,
   IconTile,
   ListRow,
+  NotesSection,
   Notice,
   QueryView,
   RowGroup,
@@ -78,13 +77,7 @@ function AppointmentDetails({ appointment }: AppointmentDetailsProps) {
           </RowGroup>
         </Section>
       )}
-      {notes ? (
-        <Section title={t('calendar.editor.notes')}>
-          <Card>
-            <AppText selectable>{notes}</AppText>
-          </Card>
-        </Section>
-      ) : null}
+      <NotesSection title={t('calendar.editor.notes')} notes={notes} />
     </>
   );
 }

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useAppointment } from '../../api/appointments-api';
 import { useMembers } from '../../api/members-api';
 import { useResources, useServices } from '../../api/services-api';
-import { CardSkeleton, EditorScreen, QueryFallback, ToggleRow } from '../../components';
+import { AppText, CardSkeleton, EditorScreen, QueryFallback, ToggleRow } from '../../components';
 import type { ScreenProps } from '../../navigation/route-types';
 import { formatTimezone } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { ContactPickerField } from '../contacts/components/ContactPickerField';
 import { applyService } from './editor/appointment-form';
-import { BookedChoiceFields } from './editor/BookedChoiceFields';
+import { AllocationFields } from './editor/AllocationFields';
 import { DetailFields } from './editor/DetailFields';
 import { ScheduleFields } from './editor/ScheduleFields';
 import { ServiceField } from './editor/ServiceField';
@@ -56,7 +57,11 @@ function AppointmentEditor({ title, resources, ...options }: AppointmentEditorPr
         onPress: () => editor.submitForm(),
       }}
     >
-      {!params.isRescheduling && (
+      {params.isRescheduling ? (
+        <AppText variant="bodyStrong">
+          {joinDetails(appointment?.serviceName, appointment?.contactName)}
+        </AppText>
+      ) : (
         <>
           <ServiceField
             services={services}
@@ -78,7 +83,7 @@ function AppointmentEditor({ title, resources, ...options }: AppointmentEditorPr
           />
         </>
       )}
-      <BookedChoiceFields
+      <AllocationFields
         form={form}
         resources={resources}
         clashes={availabilityQuery?.data?.clashes ?? []}

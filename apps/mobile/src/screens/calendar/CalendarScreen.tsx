@@ -4,10 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMembersById } from '../../api/members-api';
 import { Screen } from '../../components';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation } from '../../navigation/navigation-actions';
 import type { ScreenProps } from '../../navigation/route-types';
 import { getFirstName, joinDetails } from '../../utils/text';
+import { getCalendarLayout } from './calendar-layout';
 import { CalendarActions } from './components/CalendarActions';
 import { CalendarControls } from './components/CalendarControls';
 import { TodayButton } from './components/TodayButton';
@@ -20,8 +22,8 @@ import { AgendaView } from './views/AgendaView';
 import { ResourceView } from './views/ResourceView';
 import { TimeGridView } from './views/TimeGridView';
 
-const MIN_REGULAR_WIDTH = 700;
-const MAX_NARROW_WIDTH = 359;
+/** A longer month title, such as one with a year, wraps beside a phone's header buttons. */
+const MAX_LARGE_TITLE_LENGTH = 10;
 
 export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
   const { t } = useTranslation();
@@ -30,14 +32,15 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
   const calendar = useCalendarState(route.params);
   const { date, today, view, timezone, memberId } = calendar;
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const isCompact = width < MIN_REGULAR_WIDTH;
-  const isNarrow = width <= MAX_NARROW_WIDTH;
+  const layout = getCalendarLayout(width, useFontScale());
+  const { isCompact, isNarrow } = layout;
   const openEditor = () => navigation.navigate('AppointmentEditor', { date, memberId });
   const onBook = useCanBook() ? openEditor : undefined;
 
   const shownDates = view === 'week' ? getWeekDates(date) : [date];
   const regularTitle =
     view === 'week' ? formatWeek(date, formatters) : formatters.formatDate(date, 'long');
+  const title = isCompact ? formatters.formatDate(date, 'month') : regularTitle;
   const todayEntries = useDaysQuery({ firstDate: today, timezone, memberId }).data;
   const todayCount = todayEntries?.filter(({ visibility }) => visibility === 'full').length;
   const timezoneText = formatDatesTimezone(shownDates, timezone);
@@ -53,17 +56,22 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
     <View
       style={styles.fill}
       // A hidden tab measures 0.
-      onLayout={({ nativeEvent: { layout } }) => setWidth((current) => layout.width || current)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <Screen
-        title={isCompact ? formatters.formatDate(date, 'month') : regularTitle}
+        title={title}
         subtitle={joinDetails(filteredMember && getFirstName(filteredMember.name), summary)}
-        isTitleCompact={isNarrow}
-        actions={<CalendarActions calendar={calendar} isCompact={isCompact} onBook={onBook} />}
+        isTitleCompact={isNarrow || (isCompact && title.length > MAX_LARGE_TITLE_LENGTH)}
+        actions={<CalendarActions calendar={calendar} layout={layout} onBook={onBook} />}
       >
-        <CalendarControls calendar={calendar} isCompact={isCompact} isNarrow={isNarrow} />
+        <CalendarControls calendar={calendar} layout={layout} />
         {view === 'list' && (
-          <AgendaView key={`${date}/${memberId}`} calendar={calendar} onBook={onBook} />
+          <AgendaView
+            key={`${date}/${memberId}`}
+            calendar={calendar}
+            isCompact={isCompact}
+            onBook={onBook}
+          />
         )}
         {view === 'resources' && <ResourceView calendar={calendar} isCompact={isCompact} />}
         {(view === 'day' || view === 'week') && <TimeGridView calendar={calendar} width={width} />}

@@ -25,6 +25,17 @@ export function formatDuration(totalMinutes: number): string {
     .join(' ');
 }
 
+/** Whether the locale's times have a day period, such as AM or PM. */
+export function has12HourClock({ formatTime }: Formatters): boolean {
+  return formatTime(0, 'UTC').length > 'HH:mm'.length;
+}
+
+/** A full hour, for example `09:00` or `9 AM`. */
+export function formatHour(instant: number, timezone: string, formatters: Formatters): string {
+  const text = formatters.formatTime(instant, timezone);
+  return has12HourClock(formatters) ? text.replace(/:00(?=\s)/, '') : text;
+}
+
 export function getDurationMin({ startUtc, endUtc }: Slot): number {
   return Math.ceil((Date.parse(endUtc) - Date.parse(startUtc)) / MINUTE_MS);
 }

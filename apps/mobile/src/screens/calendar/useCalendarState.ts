@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { usePreference } from '../../stores/preference-store';
-import type { DateKey } from '../../utils/dates';
+import { addDaysToKey, type DateKey } from '../../utils/dates';
 import type { CalendarParams } from './routes';
 import { useCalendarTimezone } from './useCalendarTimezone';
 import { useNow } from './useNow';
@@ -9,6 +9,10 @@ import { convertToWallClock } from './wall-clock';
 
 export const CALENDAR_VIEWS = ['day', 'week', 'list', 'resources'] as const;
 type CalendarView = (typeof CALENDAR_VIEWS)[number];
+
+const STEP_DAY_COUNTS = { day: 1, week: 7 };
+
+export type StepUnit = keyof typeof STEP_DAY_COUNTS;
 
 interface Selection {
   /** Undefined follows today. */
@@ -42,16 +46,22 @@ export function useCalendarState(params: CalendarParams['Calendar']) {
     setSelection((current) => ({ ...current, highlightedId: undefined, ...changes }));
   }
 
+  const date = selection.date ?? today;
+  const setDate = (nextDate: DateKey) =>
+    changeSelection({ date: nextDate === today ? undefined : nextDate });
+
   return {
     timezone,
     today,
-    date: selection.date ?? today,
+    date,
     view: selection.view ?? savedView,
     memberId: selection.memberId,
     highlightedId: selection.highlightedId,
     showsCancelled,
     setShowsCancelled,
-    setDate: (date: DateKey) => changeSelection({ date: date === today ? undefined : date }),
+    setDate,
+    stepDate: (unit: StepUnit, stepCount: number) =>
+      setDate(addDaysToKey(date, stepCount * STEP_DAY_COUNTS[unit])),
     setMemberId: (memberId: string | undefined) => changeSelection({ memberId }),
     setView: (view: CalendarView) => {
       saveView(view);

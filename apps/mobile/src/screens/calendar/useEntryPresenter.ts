@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembersById } from '../../api/members-api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppNavigation, useOpenDetail } from '../../navigation/navigation-actions';
+import { countMissingMembers } from './member-count';
 import { formatSlot } from './time-text';
 import { useCalendarTimezone } from './useCalendarTimezone';
 
@@ -23,6 +24,7 @@ export function useEntryPresenter(entry: CalendarEntry) {
     appointment?.contactName,
     formatSlot(entry, timezone, useFormatters()),
     appointment && t(`calendar.status.${appointment.status}`),
+    appointment && countMissingMembers(appointment) > 0 && t('calendar.list.understaffed'),
     ...memberNames,
   ];
   return {

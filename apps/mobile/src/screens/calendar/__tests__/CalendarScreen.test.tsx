@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
   advanceTime,
@@ -91,6 +93,12 @@ test('shows a busy entry that cannot be opened', async () => {
   expect(screen.queryByRole('button', { name: /^Busy/ })).toBeNull();
 });
 
+test('announces that an appointment is short of people', async () => {
+  entries = [{ ...entries[0], requiredMembers: 2 }];
+  await showCalendar();
+  expect(screen.getByLabelText(/^Studio interview.*Short of people/)).toBeOnTheScreen();
+});
+
 test('draws the current time on today only', async () => {
   await showCalendar();
   fireEvent.press(screen.getByRole('tab', { name: 'Day' }));
@@ -144,6 +152,16 @@ test('shows times in the 12-hour clock of the locale', async () => {
   await showCalendar();
 
   expect(screen.getByText(/^3:00\sPM$/)).toBeOnTheScreen();
+});
+
+test('a swipe on the week strip selects the next week', async () => {
+  await showCalendar();
+  fireGestureHandler(getByGestureTestId('week-swipe'), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.END, translationX: -120 },
+  ]);
+  expect(await screen.findByRole('button', { name: /27 March/, selected: true })).toBeOnTheScreen();
 });
 
 describe('offline', () => {

@@ -5,7 +5,7 @@ import { IconTile, ListRow } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { getEntryTone } from '../appearance';
-import { formatSlot } from '../time-text';
+import { formatSlot, formatTimeRange } from '../time-text';
 import { useCalendarTimezone } from '../useCalendarTimezone';
 import { StatusPill } from './StatusPill';
 
@@ -13,20 +13,25 @@ interface AppointmentRowProps {
   appointment: Appointment;
   /** Set where the screen already names the contact. */
   hidesContact?: boolean;
+  /** Set in a list of one day. A multi-day appointment still shows its dates. */
+  hidesDate?: boolean;
 }
 
 /** A row for a `RowGroup`. It opens the appointment's details. */
-export function AppointmentRow({ appointment, hidesContact }: AppointmentRowProps) {
+export function AppointmentRow({ appointment, hidesContact, hidesDate }: AppointmentRowProps) {
   const navigation = useAppNavigation();
   const { timezone } = useCalendarTimezone();
-  const slotText = formatSlot(appointment, timezone, useFormatters());
+  const formatTimes = hidesDate ? formatTimeRange : formatSlot;
+  const slotText = formatTimes(appointment, timezone, useFormatters());
   return (
     <ListRow
       title={appointment.serviceName}
       subtitle={hidesContact ? slotText : `${slotText}\n${appointment.contactName}`}
-      subtitleLineCount={3}
+      subtitleLineCount={4}
       leading={<IconTile icon={CalendarDays} tone={getEntryTone(appointment)} />}
-      trailing={appointment.status !== 'scheduled' && <StatusPill status={appointment.status} />}
+      titleTrailing={
+        appointment.status !== 'scheduled' && <StatusPill status={appointment.status} />
+      }
       onPress={() => navigation.navigate('AppointmentDetails', { appointmentId: appointment.id })}
     />
   );

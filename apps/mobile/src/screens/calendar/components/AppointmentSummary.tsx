@@ -27,6 +27,9 @@ export function AppointmentSummary({ appointment }: AppointmentSummaryProps) {
   const { timezone, timezones } = useCalendarTimezone();
   const otherTimezone = Object.values(timezones).find((other) => other !== timezone);
   const { id: appointmentId, bufferMin } = appointment;
+  const startDate = getDateKey(appointment.startUtc, timezone);
+  // The time range of a multi-day appointment includes its dates.
+  const isSingleDay = startDate === getDateKey(appointment.endUtc, timezone);
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
@@ -36,10 +39,10 @@ export function AppointmentSummary({ appointment }: AppointmentSummaryProps) {
         </AppText>
       </View>
       <View style={styles.times}>
-        <AppText variant="bodyStrong">
-          {formatters.formatDate(getDateKey(appointment.startUtc, timezone), 'long')}
-        </AppText>
-        <AppText>
+        {isSingleDay && (
+          <AppText variant="bodyStrong">{formatters.formatDate(startDate, 'long')}</AppText>
+        )}
+        <AppText variant={isSingleDay ? 'body' : 'bodyStrong'}>
           {joinDetails(
             formatTimeRange(appointment, timezone, formatters),
             getTimezoneCity(timezone),

@@ -7,9 +7,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '../../../components';
 import { useIsOnline } from '../../../stores/connection-store';
+import type { CalendarLayout } from '../calendar-layout';
 import { useCalendarRefresh } from '../useCalendarRefresh';
 import type { CalendarState } from '../useCalendarState';
-import { GoToDateButton, StepButton } from './DateNavigation';
+import { DateStepper } from './DateStepper';
+import { GoToDateButton } from './GoToDateButton';
 
 function RefreshButton() {
   const { t } = useTranslation();
@@ -40,14 +42,14 @@ function RefreshButton() {
 
 interface CalendarActionsProps {
   calendar: CalendarState;
-  isCompact: boolean;
+  layout: CalendarLayout;
   onBook: (() => void) | undefined;
 }
 
-/** The header's buttons. A compact calendar steps through dates in its `WeekStrip` instead. */
-export function CalendarActions({ calendar, isCompact, onBook }: CalendarActionsProps) {
+/** The header's buttons. */
+export function CalendarActions({ calendar, layout, onBook }: CalendarActionsProps) {
   const { t } = useTranslation();
-  const unit = calendar.view === 'week' ? 'week' : 'day';
+  const { isCompact, hasHeaderStepper } = layout;
   const bookProps = {
     icon: Plus,
     label: t('calendar.book'),
@@ -56,18 +58,7 @@ export function CalendarActions({ calendar, isCompact, onBook }: CalendarActions
   };
   return (
     <>
-      {!isCompact && (
-        <>
-          <StepButton calendar={calendar} direction="previous" unit={unit} />
-          <Button
-            label={t('common.dates.today')}
-            variant="secondary"
-            size="header"
-            onPress={() => calendar.setDate(calendar.today)}
-          />
-          <StepButton calendar={calendar} direction="next" unit={unit} />
-        </>
-      )}
+      {hasHeaderStepper && <DateStepper calendar={calendar} />}
       <GoToDateButton calendar={calendar} />
       <RefreshButton />
       {onBook && isCompact && <IconButton variant="primary" {...bookProps} />}

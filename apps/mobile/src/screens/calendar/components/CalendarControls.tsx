@@ -3,19 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup, ChipRow, SegmentedControl } from '../../../components';
+import type { CalendarLayout } from '../calendar-layout';
 import { CALENDAR_VIEWS, type CalendarState } from '../useCalendarState';
-import { WeekStrip } from './DateNavigation';
+import { DateStepper } from './DateStepper';
 import { MemberFilter } from './MemberFilter';
 import { TimezoneChips } from './TimezoneChips';
+import { WeekStrip } from './WeekStrip';
 
 interface CalendarControlsProps {
   calendar: CalendarState;
-  isCompact: boolean;
-  isNarrow: boolean;
+  layout: CalendarLayout;
 }
 
-export function CalendarControls({ calendar, isCompact, isNarrow }: CalendarControlsProps) {
+export function CalendarControls({ calendar, layout }: CalendarControlsProps) {
   const { t } = useTranslation();
+  const { isCompact, isNarrow, hasHeaderStepper, hasStripArrows } = layout;
   const viewControl = (
     <SegmentedControl
       label={t('calendar.viewLabel')}
@@ -30,7 +32,7 @@ export function CalendarControls({ calendar, isCompact, isNarrow }: CalendarCont
         <View style={styles.compactViewControl}>{viewControl}</View>
         <MemberFilter calendar={calendar} isCompact />
       </View>
-      <WeekStrip calendar={calendar} />
+      <WeekStrip calendar={calendar} hasArrows={hasStripArrows} />
       <ChipRow>
         <TimezoneChips hidesIcons={isNarrow} />
       </ChipRow>
@@ -38,6 +40,7 @@ export function CalendarControls({ calendar, isCompact, isNarrow }: CalendarCont
   ) : (
     <View style={styles.inlineControls}>
       <View style={styles.regularViewControl}>{viewControl}</View>
+      {!hasHeaderStepper && <DateStepper calendar={calendar} />}
       <ChipGroup>
         <TimezoneChips />
         <MemberFilter calendar={calendar} />

@@ -22,6 +22,7 @@ export function StatusControl({ appointment }: StatusControlProps) {
   const { timezone } = useCalendarTimezone();
   const [isCancelOpen, setIsCancelOpen] = useState(false);
   const { mutate: saveChanges, error, isPending } = useSaveAppointment(appointment.id);
+  const hasEnded = Date.parse(appointment.endUtc) <= Date.now();
   const availability = getClashDetails(error);
 
   function selectStatus(status: Appointment['status']): void {
@@ -57,7 +58,7 @@ export function StatusControl({ appointment }: StatusControlProps) {
         isVisible={isCancelOpen}
         onClose={() => setIsCancelOpen(false)}
         actions={[
-          Date.parse(appointment.endUtc) > Date.now() && {
+          !hasEnded && {
             label: t('calendar.details.cancelAndNotify', { name: appointment.contactName }),
             description: t('calendar.details.cancelAndNotifyHint'),
             icon: CalendarX,
@@ -65,8 +66,8 @@ export function StatusControl({ appointment }: StatusControlProps) {
             onPress: () => saveChanges({ status: 'cancelled' }),
           },
           {
-            label: t('calendar.details.cancelSilently'),
-            icon: MailX,
+            label: t(hasEnded ? 'calendar.details.cancelEnded' : 'calendar.details.cancelSilently'),
+            icon: hasEnded ? CalendarX : MailX,
             isDestructive: true,
             onPress: () => saveChanges({ status: 'cancelled', notifyContact: false }),
           },

@@ -13,7 +13,7 @@ interface TodayButtonProps {
   onPress(): void;
 }
 
-/** Floats over a narrow calendar while today is not shown. */
+/** Floats over the times of a compact calendar while today is not shown. */
 export function TodayButton({ onPress }: TodayButtonProps) {
   const { t } = useTranslation();
   const bottom = useBottomInset() + spacing.gutter;
@@ -33,6 +33,6 @@ export function TodayButtonSpacer() {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', alignSelf: 'center', boxShadow: shadows.floating },
+  button: { position: 'absolute', left: spacing.md, boxShadow: shadows.floating },
   spacer: { height: TODAY_BUTTON_CLEARANCE - spacing.gutter },
 });

@@ -3,11 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Chip, ChipGroup, DateField, Field, TimeField } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { formatUtcOffset } from '../../../utils/dates';
+import { formatUtcOffset, isInCurrentYear } from '../../../utils/dates';
 import { acceptPickedDate } from '../supported-dates';
+import { useTimeTextWidth } from '../useTimeTextWidth';
 import { findInstants, type WallClock } from '../wall-clock';
 import { parseTimeInput, type TimeInput } from './schedule';
+
+/** The icon, padding and border around the text of a field. */
+const FIELD_INSET = 58;
+const DATE_TEXT_WIDTHS = { currentYear: 86, otherYear: 126 };
 
 interface TimeInputFieldsProps {
   name: 'start' | 'end';
@@ -34,6 +40,9 @@ export function TimeInputFields({
 }: TimeInputFieldsProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const dateWidth =
+    DATE_TEXT_WIDTHS[isInCurrentYear(value.date) ? 'currentYear' : 'otherYear'] * useFontScale();
+  const timeWidth = useTimeTextWidth();
   const instants = findInstants(value, timezone);
   const changeWallClock = (changes: Partial<WallClock>) =>
     onChange(parseTimeInput({ ...value, ...changes }, timezone, after));
@@ -45,14 +54,14 @@ export function TimeInputFields({
           label={t(`calendar.editor.${name}.date`)}
           value={value.date}
           onChange={(date) => acceptPickedDate(date, () => changeWallClock({ date }))}
-          containerStyle={styles.date}
+          containerStyle={[styles.date, { flexBasis: dateWidth + FIELD_INSET }]}
         />
         <TimeField
           label={t(`calendar.editor.${name}.time`)}
           value={value.time}
           isInvalid={Boolean(error) || hasClash}
           onChange={(time) => changeWallClock({ time })}
-          containerStyle={styles.time}
+          containerStyle={[styles.time, { flexBasis: timeWidth + FIELD_INSET }]}
         />
       </View>
       {error ? (
@@ -84,7 +93,7 @@ export function TimeInputFields({
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  date: { flexGrow: 4, flexBasis: 145 },
-  time: { flexGrow: 1, flexBasis: 126 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  date: { flexGrow: 4 },
+  time: { flexGrow: 1 },
 });

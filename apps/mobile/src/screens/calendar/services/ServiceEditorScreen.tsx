@@ -86,17 +86,19 @@ function ServiceEditor({ title, service, isForBooking }: ServiceEditorProps) {
         <FormTextField name="hours" label={t('services.services.hours')} {...numberProps} />
         <FormTextField name="minutes" label={t('services.services.minutes')} {...numberProps} />
       </FieldRow>
-      <FormTextField
-        name="bufferMin"
-        label={t('services.services.buffer')}
-        hint={t('services.services.bufferHint')}
-        {...numberProps}
-      />
-      <FormTextField
-        name="requiredMembers"
-        label={t('services.services.requiredMembers')}
-        {...numberProps}
-      />
+      <FieldRow minFieldWidth={200}>
+        <FormTextField
+          name="bufferMin"
+          label={t('services.services.buffer')}
+          hint={t('services.services.bufferHint')}
+          {...numberProps}
+        />
+        <FormTextField
+          name="requiredMembers"
+          label={t('services.services.requiredMembers')}
+          {...numberProps}
+        />
+      </FieldRow>
       {resourceOptions.length > 0 && (
         <MultiChoiceField
           label={t('services.services.resources')}

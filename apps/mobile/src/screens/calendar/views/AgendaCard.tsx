@@ -1,11 +1,14 @@
 import type { CalendarEntry } from '@slatebook/contracts';
 import { colors, spacing } from '@slatebook/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, AvatarStack, cardStyle, Icon, Pill, ToneDot } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../utils/text';
 import type { EntryRow } from '../agenda-rows';
@@ -13,8 +16,11 @@ import { getEntryTone } from '../appearance';
 import { StatusPill } from '../components/StatusPill';
 import { countMissingMembers } from '../member-count';
 import { useEntryPresenter } from '../useEntryPresenter';
+import { useTimeTextWidth } from '../useTimeTextWidth';
 import { EntryFrame } from './EntryFrame';
-import { useTimeColumnWidth } from './useTimeColumnWidth';
+
+/** The badge wraps below a title that would be narrower. */
+const MIN_TITLE_WIDTH = 120;
 
 interface EntryBadgeProps {
   entry: CalendarEntry;
@@ -32,23 +38,46 @@ function EntryBadge({ entry, isHighlighted }: EntryBadgeProps) {
   return <ToneDot tone={getEntryTone(entry)} />;
 }
 
+interface DetailLabelProps {
+  icon: LucideIcon;
+  text: string;
+}
+
+function DetailLabel({ icon, text }: DetailLabelProps) {
+  return (
+    <View style={[styles.line, styles.fill]}>
+      <Icon icon={icon} size={15} color={colors.textSecondary} />
+      <AppText variant="secondary" numberOfLines={1} style={styles.fill}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 interface AgendaCardProps {
   row: EntryRow;
   isHighlighted: boolean;
+  showsAddress: boolean;
 }
 
-export const AgendaCard = memo(function AgendaCard({ row, isHighlighted }: AgendaCardProps) {
+export const AgendaCard = memo(function AgendaCard({
+  row,
+  isHighlighted,
+  showsAddress,
+}: AgendaCardProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { entry, dayIndex, dayCount } = row;
   const presenter = useEntryPresenter(entry);
   const { appointment, memberNames, timezone } = presenter;
-  const timeColumnWidth = useTimeColumnWidth() * useWindowDimensions().fontScale;
+  const timeColumnWidth = useTimeTextWidth() + spacing.xs;
+  const minTitleWidth = MIN_TITLE_WIDTH * useFontScale();
   const isLastDay = dayIndex === dayCount - 1;
   const continuationText = t(isLastDay ? 'calendar.list.until' : 'calendar.list.allDay');
   const dayText =
     dayCount > 1 && t('calendar.list.dayOf', { index: dayIndex + 1, total: dayCount });
   const resourceText = appointment?.resources.map(({ name }) => name).join(', ');
+  const address = showsAddress && appointment?.address;
   const isCancelled = appointment?.status === 'cancelled';
 
   return (
@@ -75,7 +104,7 @@ export const AgendaCard = memo(function AgendaCard({ row, isHighlighted }: Agend
         ]}
       >
         <View style={[styles.line, styles.wrapping]}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis: minTitleWidth }]}>
             <AppText variant="bodyStrong" numberOfLines={2} style={isCancelled && styles.struck}>
               {presenter.title}
             </AppText>
@@ -87,11 +116,11 @@ export const AgendaCard = memo(function AgendaCard({ row, isHighlighted }: Agend
         </View>
         {appointment && (
           <View style={styles.line}>
-            <Icon icon={Camera} size={15} color={colors.textSecondary} />
-            <AppText variant="secondary" numberOfLines={1} style={styles.fill}>
-              {resourceText || t('calendar.list.noResources')}
-            </AppText>
-            <AvatarStack names={memberNames} />
+            <DetailLabel icon={Camera} text={resourceText || t('calendar.list.noResources')} />
+            <View style={[styles.line, Boolean(address) && styles.addressColumn]}>
+              {address ? <DetailLabel icon={MapPin} text={address} /> : null}
+              <AvatarStack names={memberNames} />
+            </View>
           </View>
         )}
       </EntryFrame>
@@ -117,7 +146,8 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   wrapping: { flexWrap: 'wrap' },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  addressColumn: { flex: 2 },
   fill: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

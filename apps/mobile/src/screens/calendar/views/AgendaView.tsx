@@ -55,11 +55,12 @@ function DateHeader({ date, timezone, isEmpty }: DateHeaderProps) {
 
 interface AgendaViewProps {
   calendar: CalendarState;
+  isCompact: boolean;
   onBook: (() => void) | undefined;
 }
 
 /** The list from the selected date on. Give it a new `key` to return to the top. */
-export function AgendaView({ calendar, onBook }: AgendaViewProps) {
+export function AgendaView({ calendar, isCompact, onBook }: AgendaViewProps) {
   const { t } = useTranslation();
   const { date, timezone, memberId, highlightedId, showsCancelled } = calendar;
   const listRef = useRef<FlashListRef<AgendaRow>>(null);
@@ -129,7 +130,11 @@ export function AgendaView({ calendar, onBook }: AgendaViewProps) {
         row.kind === 'header' ? (
           <DateHeader date={row.date} timezone={timezone} isEmpty={row.isEmpty} />
         ) : (
-          <AgendaCard row={row} isHighlighted={row.entry.id === highlightedId} />
+          <AgendaCard
+            row={row}
+            isHighlighted={row.entry.id === highlightedId}
+            showsAddress={!isCompact}
+          />
         )
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}

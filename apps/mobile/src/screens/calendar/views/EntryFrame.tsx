@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { Touchable } from '../../../components';
 
-interface EntryFrameProps extends Pick<ViewProps, 'style' | 'children' | 'testID'> {
+interface EntryFrameProps extends Pick<ViewProps, 'style' | 'children' | 'hitSlop' | 'testID'> {
   label: string;
   onPress: (() => void) | undefined;
 }

@@ -1,11 +1,13 @@
+import { colors } from '@slatebook/design-tokens';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatUtcOffset } from '../../../utils/dates';
 import type { HourMark } from '../day-geometry';
+import { formatHour } from '../time-text';
 
-const MAX_FONT_SCALE = 1.15;
+const MAX_LABEL_SCALE = 1.1;
 
 interface HourLabelProps {
   mark: HourMark;
@@ -16,18 +18,23 @@ interface HourLabelProps {
 
 /** An hour on the axis. A repeated hour also shows its offset. */
 export function HourLabel({ mark, marks, timezone, style }: HourLabelProps) {
-  const { formatTime } = useFormatters();
+  const hourText = formatHour(mark.instant, timezone, useFormatters());
   const isRepeated = marks.some((other) => other !== mark && other.time === mark.time);
+  const lines = isRepeated ? [hourText, formatUtcOffset(timezone, mark.instant)] : [hourText];
   return (
     <View style={[styles.label, style]}>
-      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatTime(mark.instant, timezone)}
-      </AppText>
-      {isRepeated && (
-        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatUtcOffset(timezone, mark.instant)}
+      {lines.map((line) => (
+        <AppText
+          key={line}
+          variant="tabLabel"
+          color={colors.textCaption}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {line}
         </AppText>
-      )}
+      ))}
     </View>
   );
 }

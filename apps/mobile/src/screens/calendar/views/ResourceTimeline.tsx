@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText, cardStyle, IconTile } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RESOURCE_ICONS } from '../appearance';
 import { buildTimeAxis, getDay, getLength, listHourMarks } from '../day-geometry';
@@ -21,7 +22,7 @@ import { useInitialScroll } from './useInitialScroll';
 const HOUR_WIDTH = 76;
 const HEADER_HEIGHT = 44;
 const REGULAR_METRICS = { nameWidth: 176, laneHeight: 76 };
-const COMPACT_METRICS = { nameWidth: 96, laneHeight: 62 };
+const COMPACT_METRICS = { nameWidth: 100, laneHeight: 62 };
 const LANE_GAP = 6;
 
 function convertToWidth(lengthMs: number): number {
@@ -45,7 +46,10 @@ export function ResourceTimeline({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { date, timezone, memberId } = calendar;
-  const { nameWidth, laneHeight } = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
+  const fontScale = useFontScale();
+  const metrics = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
+  const nameWidth = metrics.nameWidth * fontScale;
+  const laneHeight = metrics.laneHeight * fontScale;
   const { day, axis, marks } = useMemo(() => {
     const day = getDay(date, timezone);
     const axis = buildTimeAxis([day], timezone);

@@ -7,14 +7,14 @@ import { MultiChoiceField } from '../../../components';
 import { getFirstName } from '../../../utils/text';
 import type { AppointmentForm } from './appointment-form';
 
-interface BookedChoiceFieldsProps {
+interface AllocationFieldsProps {
   form: AppointmentForm;
   resources: Resource[];
   clashes: Clash[];
 }
 
 /** The members and resources to book. Those in `clashes` are marked. */
-export function BookedChoiceFields({ form, resources, clashes }: BookedChoiceFieldsProps) {
+export function AllocationFields({ form, resources, clashes }: AllocationFieldsProps) {
   const { t } = useTranslation();
   const members = useActiveMembers();
   const hasClash = (id: string) => clashes.some((clash) => clash.id === id);

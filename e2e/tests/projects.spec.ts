@@ -26,6 +26,14 @@ async function fetchTitles(account: Account, status: string): Promise<string[]> 
   return results.map(({ title }) => title);
 }
 
+/** Opens the editor, and fills in the title and the client. */
+async function startProject(page: Page, title: string): Promise<void> {
+  await getButton(page, 'New project').click();
+  await getTextField(page, 'Title').fill(title);
+  await getButton(page, /^Client:/).click();
+  await getButton(page.getByRole('dialog'), /Amara Nwosu/).click();
+}
+
 function getColumn(page: Page, status: string) {
   return page.getByTestId(`column-${status}`);
 }
@@ -165,16 +173,22 @@ test('a shoot date stays the same in Los Angeles and Auckland', async ({ browser
   }
 });
 
+test('the board moves to the column of a new project', async ({ page, owner }) => {
+  await createProjects(owner, [{ title: 'Birch', status: 'editing' }]);
+  await openBoard(page, owner);
+  await expect(getCard(page, 'Birch')).toBeInViewport();
+  await startProject(page, 'Atlas');
+  await getButton(page, 'Save project').click();
+  await expect(getCard(page, 'Atlas')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a new project gets a checklist that is ticked and dragged in place', async ({
   page,
   owner,
 }) => {
   await createContact(owner);
   await openBoard(page, owner);
-  await getButton(page, 'New project').click();
-  await getTextField(page, 'Title').fill('Atlas');
-  await getButton(page, /^Client:/).click();
-  await getButton(page.getByRole('dialog'), /Amara Nwosu/).click();
+  await startProject(page, 'Atlas');
   await pickDateOrTime(page, 'Shoot date', '2027-06-12');
   await getTextField(page, 'Value').fill('4,800');
   await page.getByRole('switch', { name: 'Start with a checklist' }).click();
@@ -196,4 +210,15 @@ test('a new project gets a checklist that is ticked and dragged in place', async
       { text: 'Highlight film', done: true },
       { text: '60-second teaser', done: false },
     ]);
+});
+
+test('the dashboard’s overdue list opens the projects that it counts', async ({ page, owner }) => {
+  await createProjects(owner, [
+    { title: 'Overdue film', dueDate: '2020-01-01' },
+    { title: 'Undated film' },
+  ]);
+  await openApp(page, owner);
+  await getButton(page, 'Overdue projects: See all').click();
+  await expect(page.getByRole('heading', { name: 'Overdue projects' })).toBeHidden();
+  await expect(getButton(page, /^(Overdue|Undated) film/)).toHaveText([/Overdue film/]);
 });

@@ -7,7 +7,7 @@ import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import { usePendingMoves } from '../../api/board-api';
 import { useProject } from '../../api/projects-api';
-import { AppText, Card, CardSkeleton, QueryView, Screen, Section } from '../../components';
+import { CardSkeleton, NotesSection, QueryView, Screen, Section } from '../../components';
 import { useAccess } from '../../hooks/useMembership';
 import { useBottomInset } from '../../hooks/usePane';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -33,13 +33,7 @@ function ProjectSections({ project, onChangeStatus }: ProjectSectionsProps) {
       <ProjectSummary project={project} onChangeStatus={onChangeStatus} />
       <ProjectPeople project={project} />
       <Deliverables project={project} />
-      {project.notes ? (
-        <Section title={t('projects.details.notes')}>
-          <Card>
-            <AppText selectable>{project.notes}</AppText>
-          </Card>
-        </Section>
-      ) : null}
+      <NotesSection title={t('projects.details.notes')} notes={project.notes} />
       {showsAppointments && (
         <Section title={t('projects.details.appointments')}>
           <RelatedAppointments contactId={project.contactId} projectId={project.id} />

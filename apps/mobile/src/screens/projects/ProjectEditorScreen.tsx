@@ -8,7 +8,7 @@ import { useProject, useSaveProject } from '../../api/projects-api';
 import { CardSkeleton, EditorScreen, QueryFallback, RowGroup, ToggleRow } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
-import { openDetail } from '../../navigation/navigation-actions';
+import { openDetail, openSection } from '../../navigation/navigation-actions';
 import type { ScreenProps } from '../../navigation/route-types';
 import { showToast } from '../../stores/toast-store';
 import { applyServerErrors, pickChangedFields } from '../../utils/forms';
@@ -20,9 +20,10 @@ interface ProjectEditorProps {
   project: Project | undefined;
   /** The initial fields of a new project. */
   defaults: Partial<Project>;
+  revealsOnBoard: boolean | undefined;
 }
 
-function ProjectEditor({ project, defaults }: ProjectEditorProps) {
+function ProjectEditor({ project, defaults, revealsOnBoard }: ProjectEditorProps) {
   const { t } = useTranslation();
   const { moneyFormat } = useFormatters();
   const [initialFields] = useState(() => getProjectFields(project ?? defaults));
@@ -30,13 +31,14 @@ function ProjectEditor({ project, defaults }: ProjectEditorProps) {
     resolver: zodResolver(createProjectSchema(moneyFormat)),
     defaultValues: getFormInput(initialFields, moneyFormat),
   });
-  const [hasStarter, setHasStarter] = useState(false);
+  const [hasStarterChecklist, setHasStarterChecklist] = useState(false);
   const starterTexts = getStarterChecklist(useWatch({ control: form.control, name: 'type' }));
   const closeEditor = useDiscardGuard(form.formState.isDirty);
   const saveProject = useSaveProject(project?.id);
 
-  function finishEditing({ id, title }: Project): void {
+  function finishEditing({ id, title, status }: Project): void {
     closeEditor();
+    if (revealsOnBoard) openSection('Projects', { status });
     const openAction = {
       label: t('projects.editor.open'),
       onPress: () => openDetail('Projects', 'ProjectDetails', { projectId: id }),
@@ -48,7 +50,7 @@ function ProjectEditor({ project, defaults }: ProjectEditorProps) {
   }
 
   const submitForm = form.handleSubmit((fields) => {
-    const deliverables = hasStarter ? starterTexts.map((text) => ({ text })) : [];
+    const deliverables = hasStarterChecklist ? starterTexts.map((text) => ({ text })) : [];
     saveProject.mutate(
       project ? pickChangedFields(initialFields, fields) : { ...fields, deliverables },
       {
@@ -77,8 +79,8 @@ function ProjectEditor({ project, defaults }: ProjectEditorProps) {
           <ToggleRow
             label={t('projects.editor.starter')}
             description={starterTexts.join(' · ')}
-            value={hasStarter}
-            onChange={setHasStarter}
+            value={hasStarterChecklist}
+            onChange={setHasStarterChecklist}
           />
         </RowGroup>
       )}
@@ -88,9 +90,12 @@ function ProjectEditor({ project, defaults }: ProjectEditorProps) {
 
 export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>) {
   const { t } = useTranslation();
-  const { projectId, ...defaults } = route.params ?? {};
+  const { projectId, revealsOnBoard, ...defaults } = route.params ?? {};
   const query = useProject(projectId);
-  if (!projectId || query.data) return <ProjectEditor project={query.data} defaults={defaults} />;
+  if (!projectId || query.data)
+    return (
+      <ProjectEditor project={query.data} defaults={defaults} revealsOnBoard={revealsOnBoard} />
+    );
   return (
     <EditorScreen title={t('projects.editor.editTitle')}>
       <QueryFallback query={query} skeleton={<CardSkeleton lineCount={8} />} />

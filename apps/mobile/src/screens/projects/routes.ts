@@ -11,6 +11,8 @@ export type ProjectParams = {
   ProjectEditor:
     | {
         projectId?: string;
+        /** After saving, opens the unfiltered board at the project's column. */
+        revealsOnBoard?: boolean;
         contactId?: string;
         title?: string;
         valueMinor?: number;

@@ -50,3 +50,5 @@ export function useProjectsView(params: { status?: ProjectStatus; overdue?: bool
     setOrdering,
   };
 }
+
+export type ProjectsView = ReturnType<typeof useProjectsView>;

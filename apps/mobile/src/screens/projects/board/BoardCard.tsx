@@ -13,7 +13,7 @@ interface BoardCardProps {
   card: ProjectCard;
   height: number;
   isSelected: boolean;
-  /** `DraggedCard` stands in for it. */
+  /** Hides the card while `DraggedCard` renders it. */
   isLifted: boolean;
   onOpenMenu(card: ProjectCard): void;
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, AvatarStack, Icon, Pill, ProgressBar } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { isInCurrentYear } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
 interface DateLabelProps {
@@ -19,7 +20,7 @@ function DateLabel({ icon, text }: DateLabelProps) {
   return (
     <View style={styles.date}>
       <Icon icon={icon} size={15} color={colors.textSecondary} />
-      <AppText variant="secondary" numberOfLines={1} style={styles.shrinking}>
+      <AppText variant="secondary" numberOfLines={1} style={styles.dateText}>
         {text}
       </AppText>
     </View>
@@ -36,13 +37,11 @@ export function CardContent({ card }: CardContentProps) {
   const { formatDate, formatMoney } = useFormatters();
   const { shootDate, dueDate, daysOverdue, deliverableCount, doneDeliverableCount } = card;
 
-  /** A date of another year includes the year, which leaves no room for "Due". */
-  function describeDueDate(date: string): string {
-    const text = formatDate(date);
-    return date.startsWith(String(new Date().getFullYear()))
-      ? t('projects.dueOn', { date: text })
-      : text;
-  }
+  // A date of another year includes the year, which leaves room only for shorter labels.
+  const hasLongDate = [shootDate, dueDate].some((date) => date && !isInCurrentYear(date));
+  const overdueKey = hasLongDate ? 'projects.daysLate' : 'projects.daysOverdue';
+  const describeDueDate = (date: string) =>
+    hasLongDate ? formatDate(date) : t('projects.dueOn', { date: formatDate(date) });
 
   return (
     <View style={styles.content}>
@@ -56,9 +55,7 @@ export function CardContent({ card }: CardContentProps) {
       </View>
       <View style={[styles.row, styles.dates]}>
         <DateLabel icon={Video} text={shootDate ? formatDate(shootDate) : t('projects.noDate')} />
-        {daysOverdue > 0 && (
-          <Pill tone="red" label={t('projects.daysOverdue', { count: daysOverdue })} />
-        )}
+        {daysOverdue > 0 && <Pill tone="red" label={t(overdueKey, { count: daysOverdue })} />}
         {daysOverdue === 0 && dueDate && <DateLabel icon={Flag} text={describeDueDate(dueDate)} />}
       </View>
       {deliverableCount === 0 ? (
@@ -76,10 +73,12 @@ export function CardContent({ card }: CardContentProps) {
         </View>
       )}
       <View style={[styles.row, styles.footer]}>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
+        <AppText variant="bodyStrong" style={styles.value}>
           {formatMoney(card.valueMinor)}
         </AppText>
-        <AvatarStack names={card.assignees.map(({ name }) => name)} />
+        <View style={styles.assignees}>
+          <AvatarStack names={card.assignees.map(({ name }) => name)} />
+        </View>
       </View>
     </View>
   );
@@ -102,7 +101,9 @@ const styles = StyleSheet.create({
   },
   dates: { minHeight: 22 },
   date: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  shrinking: { flexShrink: 1 },
+  dateText: { flexShrink: 1 },
+  value: { flexShrink: 0 },
+  assignees: { flexShrink: 1, overflow: 'hidden' },
   progress: { flex: 1 },
   footer: { minHeight: 30 },
 });

@@ -1,14 +1,12 @@
 import type { Board, ProjectCard } from '@slatebook/contracts';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAfterId } from '../../../api/board-updates';
-import { ActionSheet } from '../../../components';
+import { ActionSheet, buildMoveActions } from '../../../components';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { StatusSheet } from '../components/StatusSheet';
 import { useMoveProject } from '../useMoveProject';
@@ -51,17 +49,7 @@ export function CardMenu({ board, card, onClose }: CardMenuProps) {
             icon: ArrowUpToLine,
             onPress: () => moveToIndex(0),
           },
-          index > 0 && {
-            label: t('common.actions.moveUp'),
-            icon: ArrowUp,
-            onPress: () => moveToIndex(index - 1),
-          },
-          index >= 0 &&
-            index < cards.length - 1 && {
-              label: t('common.actions.moveDown'),
-              icon: ArrowDown,
-              onPress: () => moveToIndex(index + 1),
-            },
+          ...buildMoveActions(index, cards.length, moveToIndex),
           {
             label: t('projects.details.edit'),
             icon: Pencil,

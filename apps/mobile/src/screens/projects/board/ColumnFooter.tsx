@@ -7,6 +7,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../components';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
+import { useCanCreateProject } from '../useCanCreateProject';
 
 export const COLUMN_FOOTER_HEIGHT = sizes.touchTarget + spacing.sm;
 
@@ -23,6 +24,7 @@ export function ColumnFooter({
 }: ColumnFooterProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const canCreateProject = useCanCreateProject();
   if (isLoading)
     return (
       <ActivityIndicator
@@ -38,6 +40,7 @@ export function ColumnFooter({
         <AppText variant="secondary">{t('projects.showMore')}</AppText>
       </Touchable>
     );
+  if (!canCreateProject) return null;
   return (
     <Touchable
       aria-label={t('projects.board.addTo', { status: t(`projects.status.${status}`) })}

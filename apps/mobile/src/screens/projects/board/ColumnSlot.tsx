@@ -53,7 +53,7 @@ interface DropGapProps {
   origin: Slot;
 }
 
-/** The outline of where the dragged card will land. */
+/** The outline of the slot that a drop would fill. */
 export function DropGap({ origin }: DropGapProps) {
   const { columnIndex, geometry, target } = useColumnLayout();
   const { cardStride, cardHeight } = geometry;

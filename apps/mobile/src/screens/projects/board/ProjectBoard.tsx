@@ -1,8 +1,8 @@
 import { spacing } from '@slatebook/design-tokens';
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useIsWide } from '../../../hooks/useLayout';
 import { useBottomInset } from '../../../hooks/usePane';
 import { computeGeometry } from './board-geometry';
@@ -11,7 +11,7 @@ import { BoardColumns, type BoardColumnsProps } from './BoardColumns';
 /** Fills the rest of the screen, and lays the columns out for that size. */
 export function ProjectBoard(props: BoardColumnsProps) {
   const isPaged = !useIsWide();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const marginBottom = useBottomInset() + (isPaged ? spacing.sm : spacing.gutter);
   const [layout, setLayout] = useState<LayoutRectangle>();
   const geometry = useMemo(

@@ -1,18 +1,15 @@
 import type { BoardColumn, ProjectCard } from '@slatebook/contracts';
-import { colors, radii, spacing } from '@slatebook/design-tokens';
+import { colors, radii } from '@slatebook/design-tokens';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useLoadColumnPage, type BoardFilters } from '../../../api/board-api';
-import { AppText, ToneDot } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { PROJECT_STATUS_TONES } from '../project-status';
-import { COLUMN_HEADER_HEIGHT, isSameSlot } from './board-geometry';
+import { isSameSlot } from './board-geometry';
 import { BoardCard } from './BoardCard';
 import { COLUMN_FOOTER_HEIGHT, ColumnFooter } from './ColumnFooter';
+import { ColumnHeader } from './ColumnHeader';
 import { ColumnLayoutContext, ColumnSlot, DropGap, type ColumnLayout } from './ColumnSlot';
 import { DRAG_TIMING } from './drag-state';
 import type { BoardScroll } from './useBoardScroll';
@@ -42,10 +39,8 @@ export function StatusColumn({
   onOpenMenu,
   onRefresh,
 }: StatusColumnProps) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
   const { status, results: cards } = column;
-  const { columnWidth, columnHeight, cardHeight, cardStride } = geometry;
+  const { columnWidth, columnHeight, headerHeight, cardHeight, cardStride } = geometry;
   const { listRef, handleScroll } = useColumnScroll(columnIndex, scroll);
   const nextPage = useLoadColumnPage(filters, status);
   const layout = useMemo(
@@ -67,18 +62,7 @@ export function StatusColumn({
       style={[styles.column, { width: columnWidth, height: columnHeight }]}
     >
       <Animated.View style={[styles.highlight, highlightStyle]} />
-      <View accessible role="heading" style={styles.header}>
-        <ToneDot tone={PROJECT_STATUS_TONES[status]} />
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {t(`projects.status.${status}`)}
-        </AppText>
-        <AppText variant="secondary" testID={`column-count-${status}`}>
-          {column.count}
-        </AppText>
-        <AppText variant="secondary" numberOfLines={1} style={styles.total}>
-          {formatMoney(column.totalValueMinor)}
-        </AppText>
-      </View>
+      <ColumnHeader column={column} height={headerHeight} />
       <ColumnLayoutContext value={layout}>
         <AnimatedCardList
           ref={listRef}
@@ -137,13 +121,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.column,
   },
   highlight: { ...StyleSheet.absoluteFill, backgroundColor: colors.columnActive },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    height: COLUMN_HEADER_HEIGHT,
-    paddingHorizontal: spacing.lg,
-  },
-  total: { flex: 1, textAlign: 'right' },
   footerLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
 });

@@ -41,11 +41,11 @@ function StatusCell({ status, target }: StatusCellProps) {
   return (
     <Animated.View
       testID={`drop-${status}`}
-      style={[styles.face, styles.cell, { backgroundColor: tint }, outlineStyle]}
+      style={[styles.labelBox, styles.cell, { backgroundColor: tint }, outlineStyle]}
     >
       {renderLabel(text)}
       <Animated.View
-        style={[styles.face, styles.activeFace, { backgroundColor: text }, activeStyle]}
+        style={[styles.labelBox, styles.activeOverlay, { backgroundColor: text }, activeStyle]}
       >
         {renderLabel(colors.onPrimary)}
       </Animated.View>
@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   row: { flex: 1, flexDirection: 'row', gap: spacing.xs },
-  face: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  labelBox: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
   cell: { flex: 1, borderWidth: 2 },
   // Larger than the cell, so that it shows around the thumb.
-  activeFace: { position: 'absolute', top: -5, right: -5, bottom: -5, left: -5 },
+  activeOverlay: { position: 'absolute', top: -5, right: -5, bottom: -5, left: -5 },
 });

@@ -4,7 +4,7 @@ export const COLUMN_COUNT = 7;
 export const BOARD_GUTTER = spacing.gutter;
 export const COLUMN_GAP = spacing.md;
 export const COLUMN_PADDING = 10;
-export const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
+const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
 const CARD_GAP = 10;
 export const STATUS_CHIPS_HEIGHT = 52;
 export const STATUS_GRID_INSET = spacing.md;
@@ -16,7 +16,8 @@ export const STATUS_GRID_ROWS = [
 
 const WIDE_COLUMN_WIDTH = 256;
 const MAX_PAGED_COLUMN_WIDTH = 380;
-const NEXT_COLUMN_PEEK = 46;
+/** The width beside a paged column, in which the start of the next one shows. */
+const PAGED_COLUMN_MARGIN = 40;
 const CARD_HEIGHT = 154;
 /** The part of `CARD_HEIGHT` that is text, and so grows with the font scale. */
 const CARD_TEXT_HEIGHT = 100;
@@ -37,6 +38,7 @@ export interface BoardGeometry {
   columnWidth: number;
   columnHeight: number;
   columnStride: number;
+  headerHeight: number;
   cardHeight: number;
   cardStride: number;
   /** The y of each column's first card. The status grid covers everything above it. */
@@ -64,12 +66,12 @@ export function computeGeometry(
   isPaged: boolean,
   fontScale: number,
 ): BoardGeometry {
-  const textScale = Math.max(1, fontScale);
   const columnWidth = isPaged
-    ? Math.min(MAX_PAGED_COLUMN_WIDTH, width - BOARD_GUTTER - NEXT_COLUMN_PEEK)
-    : Math.round(WIDE_COLUMN_WIDTH * textScale);
+    ? Math.min(MAX_PAGED_COLUMN_WIDTH, width - BOARD_GUTTER - PAGED_COLUMN_MARGIN)
+    : Math.round(WIDE_COLUMN_WIDTH * fontScale);
   const columnTop = isPaged ? STATUS_CHIPS_HEIGHT : 0;
-  const cardHeight = Math.round(CARD_HEIGHT + CARD_TEXT_HEIGHT * (textScale - 1));
+  const headerHeight = Math.round(COLUMN_HEADER_HEIGHT * fontScale);
+  const cardHeight = Math.round(CARD_HEIGHT + CARD_TEXT_HEIGHT * (fontScale - 1));
   return {
     width,
     height,
@@ -77,9 +79,10 @@ export function computeGeometry(
     columnWidth,
     columnHeight: height - columnTop,
     columnStride: columnWidth + COLUMN_GAP,
+    headerHeight,
     cardHeight,
     cardStride: cardHeight + CARD_GAP,
-    listTop: columnTop + COLUMN_HEADER_HEIGHT,
+    listTop: columnTop + headerHeight,
   };
 }
 

@@ -22,7 +22,7 @@ export function useAutoScroll(
 ): void {
   const pageDelayMs = useSharedValue(FIRST_PAGE_DELAY_MS);
 
-  function turnPageAfterDelay(direction: number, elapsedMs: number): void {
+  function changePageAfterDelay(direction: number, elapsedMs: number): void {
     'worklet';
     pageDelayMs.set(pageDelayMs.get() - elapsedMs);
     if (pageDelayMs.get() > 0) return;
@@ -45,7 +45,7 @@ export function useAutoScroll(
     const zoneSize = geometry.isPaged ? HORIZONTAL_ZONE.paged : HORIZONTAL_ZONE.continuous;
     const xFactor = getEdgeFactor(pointer.x, 0, geometry.width, zoneSize);
     if (xFactor === 0) pageDelayMs.set(FIRST_PAGE_DELAY_MS);
-    else if (geometry.isPaged) turnPageAfterDelay(Math.sign(xFactor), elapsedMs);
+    else if (geometry.isPaged) changePageAfterDelay(Math.sign(xFactor), elapsedMs);
     else scrollTo(scrollRef, Math.max(0, horizontal + xFactor * maxStep), 0, false);
 
     const yFactor = getEdgeFactor(pointer.y, geometry.listTop, geometry.height, VERTICAL_ZONE);

@@ -82,7 +82,7 @@ export function useDragGesture({
     updateTarget();
   }
 
-  /** On a phone, also turns to the page of `slot`. */
+  /** On a phone, also scrolls to the page of `slot`. */
   function animateToSlot(slot: Slot): void {
     'worklet';
     const { horizontal, vertical } = offsets.get();
@@ -106,7 +106,7 @@ export function useDragGesture({
     releaseProgress.set(withTiming(1, DRAG_TIMING, () => scheduleOnRN(onFinish)));
   }
 
-  // Auto-scroll changes the target under a pointer that is still.
+  // Auto-scroll changes the target under a stationary pointer.
   useAnimatedReaction(() => offsets.get(), updateTarget);
 
   // The pan fails if the pointer moves before the delay, which leaves the touch to a scroll view.

@@ -30,7 +30,7 @@ export function ContactProjects({ contactId }: ContactProjectsProps) {
         <View style={styles.container}>
           <RowGroup>
             {projects.map((project) => (
-              <ProjectRow key={project.id} project={project} />
+              <ProjectRow key={project.id} project={project} hidesContact />
             ))}
           </RowGroup>
           {query.hasNextPage && (

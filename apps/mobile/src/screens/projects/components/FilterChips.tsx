@@ -1,8 +1,9 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
 import type { BoardFilters } from '../../../api/board-api';
 import { useActiveMembers } from '../../../api/members-api';
-import { Avatar, Chip, ChipRow } from '../../../components';
+import { Avatar, Chip, ChipRow, IconTile } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import { getTypeOptions } from '../project-types';
 import { SelectChip } from './SelectChip';
@@ -19,7 +20,7 @@ export function FilterChips({ filters, overdueCount, onChange }: FilterChipsProp
   const isMine = filters.assigneeId === memberId;
   const colleagueOptions = useActiveMembers()
     .filter(({ id }) => id !== memberId)
-    .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={32} /> }));
+    .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={36} /> }));
   return (
     <ChipRow>
       <Chip
@@ -35,7 +36,7 @@ export function FilterChips({ filters, overdueCount, onChange }: FilterChipsProp
       />
       <SelectChip
         title={t('projects.filters.type')}
-        anyLabel={t('projects.filters.anyType')}
+        anyOption={{ label: t('projects.filters.anyType') }}
         options={getTypeOptions()}
         value={filters.type}
         onChange={(type) => onChange({ type })}
@@ -43,7 +44,10 @@ export function FilterChips({ filters, overdueCount, onChange }: FilterChipsProp
       {colleagueOptions.length > 0 && (
         <SelectChip
           title={t('projects.filters.assignee')}
-          anyLabel={t('projects.filters.everyone')}
+          anyOption={{
+            label: t('projects.filters.everyone'),
+            leading: <IconTile icon={UsersRound} />,
+          }}
           options={colleagueOptions}
           value={filters.assigneeId}
           onChange={(assigneeId) => onChange({ assigneeId })}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../../components';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
+import { useCanCreateProject } from '../useCanCreateProject';
 
 interface NoProjectsStateProps {
   /** The client of the project that the button creates. */
@@ -13,18 +14,21 @@ interface NoProjectsStateProps {
 export function NoProjectsState({ contactId }: NoProjectsStateProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const canCreateProject = useCanCreateProject();
   return (
     <EmptyState
       icon={SquareKanban}
       title={t('projects.empty.title')}
-      message={t('projects.empty.message')}
+      message={t(canCreateProject ? 'projects.empty.message' : 'projects.empty.assignedMessage')}
     >
-      <Button
-        label={t('projects.add')}
-        icon={Plus}
-        requiresNetwork
-        onPress={() => navigation.navigate('ProjectEditor', { contactId })}
-      />
+      {canCreateProject && (
+        <Button
+          label={t('projects.add')}
+          icon={Plus}
+          requiresNetwork
+          onPress={() => navigation.navigate('ProjectEditor', { contactId })}
+        />
+      )}
     </EmptyState>
   );
 }

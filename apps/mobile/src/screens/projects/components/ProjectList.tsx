@@ -1,10 +1,13 @@
 import type { ProjectCard } from '@slatebook/contracts';
+import { breakpoints } from '@slatebook/design-tokens';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { BoardFilters } from '../../../api/board-api';
 import { useProjects } from '../../../api/projects-api';
 import { Chip, ChipRow, PagedList } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import type { ProjectStatus } from '../project-status';
 import { ProjectRow } from './ProjectRow';
 import { SelectChip } from './SelectChip';
@@ -35,14 +38,20 @@ export function ProjectList({
   onChangeOrdering,
 }: ProjectListProps) {
   const { t } = useTranslation();
+  const isTabular = useWindowDimensions().width / useFontScale() >= breakpoints.rail;
   const [status, setStatus] = useState<StatusFilter | undefined>(OPEN);
   const statusParams = status === OPEN ? { openOnly: true } : { status };
   const query = useProjects({ ...filters, ...statusParams, ordering });
   const renderRow = useCallback(
     (project: ProjectCard) => (
-      <ProjectRow project={project} dateField={ordering} isSelected={project.id === selectedId} />
+      <ProjectRow
+        project={project}
+        dateField={ordering}
+        isTabular={isTabular}
+        isSelected={project.id === selectedId}
+      />
     ),
-    [ordering, selectedId],
+    [ordering, isTabular, selectedId],
   );
   const openOption = {
     value: OPEN,
@@ -63,7 +72,7 @@ export function ProjectList({
         ))}
         <SelectChip<StatusFilter>
           title={t('projects.editor.status')}
-          anyLabel={t('projects.filters.anyStatus')}
+          anyOption={{ label: t('projects.filters.anyStatus') }}
           options={[openOption, ...getStatusOptions()]}
           value={status}
           onChange={setStatus}

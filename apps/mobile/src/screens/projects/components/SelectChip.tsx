@@ -8,7 +8,7 @@ const ANY = 'any';
 interface SelectChipProps<Value extends string> {
   title: string;
   /** The option that clears the filter. */
-  anyLabel: string;
+  anyOption: Omit<Option, 'value'>;
   options: Option<Value>[];
   value: Value | undefined;
   onChange(value: Value | undefined): void;
@@ -16,7 +16,7 @@ interface SelectChipProps<Value extends string> {
 
 export function SelectChip<Value extends string>({
   title,
-  anyLabel,
+  anyOption,
   options,
   value,
   onChange,
@@ -28,7 +28,7 @@ export function SelectChip<Value extends string>({
       <Chip
         role="button"
         aria-checked={undefined}
-        aria-label={`${title}: ${selectedOption?.label ?? anyLabel}`}
+        aria-label={`${title}: ${selectedOption?.label ?? anyOption.label}`}
         label={selectedOption?.label ?? title}
         trailingIcon={ChevronDown}
         isSelected={selectedOption !== undefined}
@@ -36,7 +36,7 @@ export function SelectChip<Value extends string>({
       />
       <OptionSheet<Value | typeof ANY>
         title={title}
-        options={[{ value: ANY, label: anyLabel }, ...options]}
+        options={[{ value: ANY, ...anyOption }, ...options]}
         value={selectedOption?.value ?? ANY}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}

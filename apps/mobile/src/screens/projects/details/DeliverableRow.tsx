@@ -1,7 +1,5 @@
 import type { Deliverable } from '@slatebook/contracts';
 import { colors, sizes, spacing, tones } from '@slatebook/design-tokens';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { DeliverableChange } from '../../../api/deliverables-api';
-import { ActionMenu, AppText, Icon, Touchable } from '../../../components';
+import { ActionMenu, AppText, buildMoveActions, Icon, Touchable } from '../../../components';
 import { usePlatformServices } from '../../../services/platform-services';
 import { requestConfirmation } from '../../../stores/overlay-store';
 import { DeliverableInput } from './DeliverableInput';
@@ -21,19 +19,19 @@ export const DRAG_DELAY_MS = 350;
 
 interface DeliverableRowProps {
   deliverable: Deliverable;
-  isFirst: boolean;
-  isLast: boolean;
+  index: number;
+  itemCount: number;
   /** Resolves with whether the change was saved. */
   onChange(change: DeliverableChange): Promise<boolean>;
-  onMoveBy(step: number): void;
+  onMove(toIndex: number): void;
 }
 
 export function DeliverableRow({
   deliverable: { id, text, done },
-  isFirst,
-  isLast,
+  index,
+  itemCount,
   onChange,
-  onMoveBy,
+  onMove,
 }: DeliverableRowProps) {
   const { t } = useTranslation();
   const { haptics } = usePlatformServices();
@@ -100,16 +98,7 @@ export function DeliverableRow({
         variant="plain"
         actions={[
           { label: t('common.actions.rename'), icon: Pencil, onPress: () => setDraft(text) },
-          !isFirst && {
-            label: t('common.actions.moveUp'),
-            icon: ArrowUp,
-            onPress: () => onMoveBy(-1),
-          },
-          !isLast && {
-            label: t('common.actions.moveDown'),
-            icon: ArrowDown,
-            onPress: () => onMoveBy(1),
-          },
+          ...buildMoveActions(index, itemCount, onMove),
           {
             label: t('common.actions.remove'),
             icon: Trash,

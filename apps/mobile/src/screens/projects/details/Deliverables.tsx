@@ -30,8 +30,8 @@ export function Deliverables({ project }: DeliverablesProps) {
   const [newText, setNewText] = useState('');
   // Without the delay, the pan would take pull to refresh and the back swipe.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
-  const total = deliverables.length;
-  const done = deliverables.filter((item) => item.done).length;
+  const itemCount = deliverables.length;
+  const doneCount = deliverables.filter((item) => item.done).length;
   const starterTexts = getStarterChecklist(project.type);
 
   function moveDeliverable(fromIndex: number, toIndex: number): void {
@@ -53,7 +53,9 @@ export function Deliverables({ project }: DeliverablesProps) {
   return (
     <Section
       title={t('projects.deliverables.title')}
-      trailing={total > 0 && t('projects.deliverables.progress', { done, total })}
+      trailing={
+        itemCount > 0 && t('projects.deliverables.progress', { done: doneCount, total: itemCount })
+      }
     >
       <View style={[cardStyle, styles.card]}>
         <NestedReorderableList
@@ -68,16 +70,16 @@ export function Deliverables({ project }: DeliverablesProps) {
             <>
               <DeliverableRow
                 deliverable={item}
-                isFirst={index === 0}
-                isLast={index === total - 1}
+                index={index}
+                itemCount={itemCount}
                 onChange={changeDeliverable}
-                onMoveBy={(step) => moveDeliverable(index, index + step)}
+                onMove={(toIndex) => moveDeliverable(index, toIndex)}
               />
               <Divider />
             </>
           )}
         />
-        {total === 0 && (
+        {itemCount === 0 && (
           <>
             <ListRow
               title={t('projects.deliverables.useStarter')}

@@ -1,6 +1,4 @@
 import type { Project } from '@slatebook/contracts';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
@@ -19,58 +17,21 @@ import {
   RowGroup,
   Sheet,
 } from '../../../components';
-import { useAccess } from '../../../hooks/useMembership';
-import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { joinDetails } from '../../../utils/text';
-import { useStartCall } from '../../calls/useStartCall';
-import { useOpenThread } from '../../conversations/useOpenThread';
+import { ClientRow } from '../components/ClientRow';
 
 interface ProjectPeopleProps {
   project: Project;
 }
 
-function ClientRow({ project }: ProjectPeopleProps) {
+function ProjectClient({ project }: ProjectPeopleProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const startCall = useStartCall();
-  const openThread = useOpenThread();
-  const canMessage = useAccess('conversations');
-  const { contactId, contactName: name, visibleContact } = project;
-  const rowProps = {
-    title: name,
-    subtitle: joinDetails(t('projects.details.client'), visibleContact?.company),
-    leading: <Avatar name={name} />,
-  };
-  if (!visibleContact) return <ListRow {...rowProps} />;
-  return (
-    <ListRow
-      {...rowProps}
-      onPress={() => navigation.navigate('ContactDetails', { contactId }, { pop: true })}
-      actions={
-        <>
-          {visibleContact.phone ? (
-            <IconButton
-              icon={Phone}
-              label={t('projects.details.call', { name })}
-              variant="tinted"
-              onPress={() =>
-                startCall({ id: contactId, fullName: name, phone: visibleContact.phone })
-              }
-            />
-          ) : null}
-          {canMessage && (
-            <IconButton
-              icon={MessageCircle}
-              label={t('projects.details.message', { name })}
-              variant="tinted"
-              requiresNetwork
-              onPress={() => openThread(contactId, project.id)}
-            />
-          )}
-        </>
-      }
-    />
-  );
+  const { contactId: id, contactName: fullName, visibleContact } = project;
+  const subtitle = joinDetails(t('projects.details.client'), visibleContact?.company);
+  if (!visibleContact)
+    return <ListRow title={fullName} subtitle={subtitle} leading={<Avatar name={fullName} />} />;
+  const contact = { id, fullName, phone: visibleContact.phone };
+  return <ClientRow contact={contact} subtitle={subtitle} projectId={project.id} />;
 }
 
 function AssigneesButton({ project }: ProjectPeopleProps) {
@@ -121,7 +82,7 @@ export function ProjectPeople({ project }: ProjectPeopleProps) {
   const subtitle = t('projects.details.assignee');
   return (
     <RowGroup>
-      <ClientRow project={project} />
+      <ProjectClient project={project} />
       <ListRow
         title={firstAssignee?.name ?? t('projects.details.unassigned')}
         subtitle={firstAssignee && subtitle}

@@ -4,8 +4,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, ChipGroup, Pill, ProgressCard, Touchable } from '../../../components';
+import { ChipGroup, Pill, ProgressCard, RecordTitle, Touchable } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { isInCurrentYear } from '../../../utils/dates';
 import { PROJECT_STATUS_TONES, PROJECT_STATUSES } from '../project-status';
 
 const PROGRESS_STATUSES = PROJECT_STATUSES.filter((status) => status !== 'archived');
@@ -21,13 +22,14 @@ export function ProjectSummary({ project, onChangeStatus }: ProjectSummaryProps)
   const { status, daysOverdue } = project;
   const statusName = t(`projects.status.${status}`);
   const reachedIndex = PROGRESS_STATUSES.findIndex((other) => other === status);
+  // The year takes the weekday's room, so that the three facts fit on one line.
   const describeDate = (date: string | null) =>
-    date ? formatDate(date, 'medium') : t('projects.details.notSet');
+    date
+      ? formatDate(date, isInCurrentYear(date) ? 'medium' : 'short')
+      : t('projects.details.notSet');
   return (
     <>
-      <AppText role="heading" variant="title">
-        {project.title}
-      </AppText>
+      <RecordTitle title={project.title} />
       <ChipGroup>
         <Touchable
           aria-label={t('projects.details.changeStatus', { status: statusName })}

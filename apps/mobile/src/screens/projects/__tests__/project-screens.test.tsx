@@ -8,6 +8,7 @@ import {
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { pressButton } from '../../../__tests__/support/user-actions';
+import { showBoard } from './board-actions';
 import { buildBoard, buildProject } from './project-fixtures';
 
 const PATH = '/projects/Atlas';
@@ -101,6 +102,13 @@ describe('details', () => {
     await pressButton('Delete');
     expect(await screen.findByText('“Atlas” deleted')).toBeOnTheScreen();
   });
+});
+
+test('a member without a contacts permission is offered no new project', async () => {
+  await launchWithProject({}, buildMembership({ role: 'member', permissions: ['projects'] }));
+  await showBoard();
+  expect(screen.getByText('Atlas')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /^(New|Add) project/ })).toEqual([]);
 });
 
 describe('deliverables', () => {

@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteOpportunity, useOpportunity } from '../../api/opportunities-api';
 import {
   ActionMenu,
-  AppText,
-  Card,
   CardSkeleton,
   IconButton,
+  NotesSection,
   QueryView,
   Screen,
   ScreenScrollView,
-  Section,
 } from '../../components';
 import { usePane } from '../../hooks/usePane';
 import { useAppNavigation } from '../../navigation/navigation-actions';
@@ -87,13 +85,7 @@ export function OpportunityDetailsScreen({ route }: ScreenProps<'OpportunityDeta
               <OpportunitySummary opportunity={opportunity} />
               <OpportunityContactCard opportunity={opportunity} />
               <OpportunityOutcome opportunity={opportunity} />
-              {opportunity.notes !== '' && (
-                <Section title={t('funnels.opportunity.notes')}>
-                  <Card>
-                    <AppText selectable>{opportunity.notes}</AppText>
-                  </Card>
-                </Section>
-              )}
+              <NotesSection title={t('funnels.opportunity.notes')} notes={opportunity.notes} />
             </>
           )}
         </QueryView>

@@ -11,6 +11,7 @@ import { emitServerEvent } from '../../../__tests__/support/test-socket';
 import { pressButton } from '../../../__tests__/support/user-actions';
 import { navigationRef } from '../../../navigation/navigation-actions';
 import { buildContact } from '../../contacts/__tests__/contact-fixtures';
+import { buildCard } from '../../projects/__tests__/project-fixtures';
 
 const STAGES = [
   { id: 'new', name: 'New enquiry', order: 0 },
@@ -215,6 +216,15 @@ describe('an opportunity', () => {
     await screen.findByText('Rename stage');
     const options = { name: 'Add opportunity', includeHiddenElements: true };
     expect(screen.queryAllByRole('button', options)).toEqual([]);
+  });
+
+  test('links to the client’s project once won, instead of offering a first one', async () => {
+    await launchWithFunnel();
+    server.onGet('/opportunities/rosa').reply(200, { ...OPPORTUNITY, status: 'won' });
+    server.onGet('/projects').reply(200, buildPage([buildCard('Rosa’s wedding')]));
+    await showDetail('Funnels', 'OpportunityDetails', { opportunityId: 'rosa' });
+    expect(await screen.findByRole('button', { name: /^Rosa’s wedding/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Create project')).toBeNull();
   });
 
   test('offers no project to a member without the projects permission', async () => {

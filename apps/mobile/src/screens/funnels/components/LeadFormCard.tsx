@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, Button, IconButton, IconTile, ListRow, RowGroup } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { usePlatformServices } from '../../../services/platform-services';
 import { showToast } from '../../../stores/toast-store';
 import { useLeadFormActions } from '../useLeadFormActions';
@@ -19,7 +20,8 @@ export function LeadFormCard({ funnel }: LeadFormCardProps) {
   const { t } = useTranslation();
   const { sharing } = usePlatformServices();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [isNarrow, setIsNarrow] = useState(false);
+  const [width, setWidth] = useState(Infinity);
+  const isNarrow = width / useFontScale() < MIN_LABELLED_BUTTON_WIDTH;
   const actions = useLeadFormActions(funnel.formUrl);
   const copyButtonProps = {
     label: t('funnels.form.copy'),
@@ -32,11 +34,7 @@ export function LeadFormCard({ funnel }: LeadFormCardProps) {
 
   return (
     <>
-      <RowGroup
-        onLayout={(event) =>
-          setIsNarrow(event.nativeEvent.layout.width < MIN_LABELLED_BUTTON_WIDTH)
-        }
-      >
+      <RowGroup onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         <ListRow
           title={t('funnels.form.title')}
           subtitle={t('funnels.form.leadCount', { count: funnel.formLeadsThisMonth })}

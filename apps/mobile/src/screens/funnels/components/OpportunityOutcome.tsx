@@ -1,24 +1,28 @@
 import type { Opportunity } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useChangeOpportunityStatus } from '../../../api/opportunities-api';
-import { Button, FieldRow, Notice } from '../../../components';
+import { useProjects } from '../../../api/projects-api';
+import { Button, Notice, RowGroup, Section } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { usePlatformServices } from '../../../services/platform-services';
 import { requestConfirmation } from '../../../stores/overlay-store';
+import { ProjectRow } from '../../projects/components/ProjectRow';
 import { OPPORTUNITY_STATUS_TONES } from '../opportunity-text';
 
 interface OpportunityOutcomeProps {
   opportunity: Opportunity;
 }
 
-/** Win and lose for an open opportunity; reopen and the prefilled project for a closed one. */
+/** Win and lose for an open opportunity; reopen and the client's projects for a closed one. */
 export function OpportunityOutcome({ opportunity }: OpportunityOutcomeProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -26,10 +30,14 @@ export function OpportunityOutcome({ opportunity }: OpportunityOutcomeProps) {
   const { formatDateTime } = useFormatters();
   const canCreateProject = useAccess('projects');
   const changeStatus = useChangeOpportunityStatus(opportunity.id);
-  const { status, contactName } = opportunity;
+  const { status, contactId, contactName } = opportunity;
+  const showsProjects = status === 'won' && canCreateProject;
+  const projectQuery = useProjects({ contactId, openOnly: true }, { enabled: showsProjects });
+  const projects = (showsProjects && projectQuery.data) || [];
+  const hasProjects = projects.length > 0;
 
   function openProjectEditor(): void {
-    const { contactId, contactCompany, funnelName, valueMinor, eventDate, notes } = opportunity;
+    const { contactCompany, funnelName, valueMinor, eventDate, notes } = opportunity;
     navigation.navigate('ProjectEditor', {
       contactId,
       title: t('funnels.opportunity.projectTitle', {
@@ -61,16 +69,17 @@ export function OpportunityOutcome({ opportunity }: OpportunityOutcomeProps) {
       isLoading: changeStatus.isPending && changeStatus.variables === action,
       disabled: changeStatus.isPending,
       requiresNetwork: true,
+      style: styles.button,
       onPress: () => changeStatus.mutate(action, { onSuccess }),
     };
   }
 
   if (status === 'open') {
     return (
-      <FieldRow>
+      <View style={styles.buttons}>
         <Button icon={Trophy} {...getButtonProps('win', offerProject)} />
         <Button icon={CircleX} variant="secondary" {...getButtonProps('lose')} />
-      </FieldRow>
+      </View>
     );
   }
   return (
@@ -83,17 +92,35 @@ export function OpportunityOutcome({ opportunity }: OpportunityOutcomeProps) {
         })}
         message={t('funnels.opportunity.closedMessage')}
       />
-      <FieldRow>
-        {status === 'won' && canCreateProject && (
+      {hasProjects && (
+        <Section title={t('funnels.opportunity.openProjects')}>
+          <RowGroup>
+            {projects.map((project) => (
+              <ProjectRow key={project.id} project={project} hidesContact />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <View style={styles.buttons}>
+        {showsProjects && (
           <Button
-            label={t('funnels.opportunity.createProject')}
+            label={t(
+              `funnels.opportunity.${hasProjects ? 'createAnotherProject' : 'createProject'}`,
+            )}
+            variant={hasProjects ? 'secondary' : 'primary'}
             icon={Plus}
             requiresNetwork
             onPress={openProjectEditor}
+            style={styles.button}
           />
         )}
         <Button icon={RotateCcw} variant="secondary" {...getButtonProps('reopen')} />
-      </FieldRow>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1 },
+});

@@ -28,6 +28,7 @@ export const OpportunityRow = memo(function OpportunityRow({
   const { id, contactName, funnelName, stageName, status, updatedAt, valueMinor } = opportunity;
   const valueText = valueMinor > 0 ? formatMoney(valueMinor) : '';
   const isValueLong = valueText.length > MAX_TRAILING_VALUE_LENGTH;
+  const value = valueText !== '' && <AppText variant="bodyStrong">{valueText}</AppText>;
   const closedText =
     status !== 'open' &&
     t(`funnels.opportunity.closed.${status}`, { date: formatDateTime(updatedAt) });
@@ -41,7 +42,8 @@ export const OpportunityRow = memo(function OpportunityRow({
   return (
     <ListRow
       title={context === 'contact' ? funnelName : contactName}
-      subtitle={isValueLong ? `${valueText}\n${getSubtitle()}` : getSubtitle()}
+      titleTrailing={!isValueLong && value}
+      subtitle={getSubtitle()}
       subtitleLineCount={2}
       leading={
         context === 'contact' ? (
@@ -50,10 +52,9 @@ export const OpportunityRow = memo(function OpportunityRow({
           <Avatar name={contactName} size={36} />
         )
       }
-      trailing={
-        valueText !== '' && !isValueLong && <AppText variant="bodyStrong">{valueText}</AppText>
-      }
       onPress={() => navigation.navigate('OpportunityDetails', { opportunityId: id })}
-    />
+    >
+      {isValueLong && value}
+    </ListRow>
   );
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api/error-messages';
 import { useFunnel } from '../../../api/funnels-api';
 import { useSaveOpportunity } from '../../../api/opportunities-api';
-import { AppText, ChipGroup, Pill, SelectField } from '../../../components';
+import { ChipGroup, Pill, RecordTitle, SelectField } from '../../../components';
 import { ProgressCard } from '../../../components/ProgressCard';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useMembership } from '../../../hooks/useMembership';
@@ -55,9 +55,7 @@ export function OpportunitySummary({ opportunity }: OpportunitySummaryProps) {
 
   return (
     <>
-      <AppText role="heading" variant="title" numberOfLines={3}>
-        {opportunity.contactName}
-      </AppText>
+      <RecordTitle title={opportunity.contactName} />
       <ChipGroup>
         <Pill label={t(`funnels.status.${status}`)} tone={OPPORTUNITY_STATUS_TONES[status]} />
         <Pill label={opportunity.funnelName} tone="violet" />

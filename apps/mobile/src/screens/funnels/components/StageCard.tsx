@@ -67,11 +67,19 @@ export function StageCard({ funnelId, stage, status, valueFraction, onOpenMenu }
             <AppText role="heading" variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {name}
             </AppText>
-            <AppText variant="secondary">
-              {joinDetails(String(count), formatMoney(totalMinor))}
-            </AppText>
+            {count > 0 && (
+              <AppText variant="secondary">
+                {joinDetails(String(count), formatMoney(totalMinor))}
+              </AppText>
+            )}
           </View>
-          <ProgressBar fraction={valueFraction} />
+          {count > 0 ? (
+            <View style={styles.bar}>
+              <ProgressBar fraction={valueFraction} />
+            </View>
+          ) : (
+            <AppText variant="secondary">{t(`funnels.stage.empty.${status}`)}</AppText>
+          )}
         </View>
         <IconButton
           icon={Ellipsis}
@@ -83,11 +91,6 @@ export function StageCard({ funnelId, stage, status, valueFraction, onOpenMenu }
       {opportunities.map((opportunity) => (
         <OpportunityRow key={opportunity.id} opportunity={opportunity} context="stage" />
       ))}
-      {count === 0 && (
-        <AppText variant="secondary" isCentered style={styles.emptyText}>
-          {t(`funnels.stage.empty.${status}`)}
-        </AppText>
-      )}
       {nextCursor !== null && (
         <Button
           label={t('funnels.stage.showAll', { count })}
@@ -114,7 +117,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  summary: { flex: 1, gap: spacing.sm, paddingVertical: 14 },
+  summary: { flex: 1, paddingVertical: 14 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -123,5 +126,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
-  emptyText: { padding: spacing.lg },
+  bar: { marginTop: spacing.sm },
 });

@@ -1,6 +1,4 @@
 import type { FunnelBoardStage } from '@slatebook/contracts';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -9,7 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { hasCode } from '../../../api/api-error';
 import { getErrorMessage } from '../../../api/error-messages';
 import { useDeleteStage, useRenameStage } from '../../../api/funnels-api';
-import { ActionSheet, Notice, OptionSheet, TextPromptSheet } from '../../../components';
+import {
+  ActionSheet,
+  buildMoveActions,
+  Notice,
+  OptionSheet,
+  TextPromptSheet,
+} from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { requestConfirmation } from '../../../stores/overlay-store';
@@ -84,17 +88,7 @@ export function StageSheets({
             icon: Pencil,
             onPress: () => onChangeSheet('rename'),
           },
-          index > 0 && {
-            label: t('common.actions.moveUp'),
-            icon: ArrowUp,
-            onPress: () => onMove(index, index - 1),
-          },
-          index >= 0 &&
-            index < stages.length - 1 && {
-              label: t('common.actions.moveDown'),
-              icon: ArrowDown,
-              onPress: () => onMove(index, index + 1),
-            },
+          ...buildMoveActions(index, stages.length, (toIndex) => onMove(index, toIndex)),
           otherStages.length > 0 && {
             label: t('funnels.stage.remove'),
             icon: Trash2,

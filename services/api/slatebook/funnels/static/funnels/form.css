@@ -2,36 +2,6 @@
   max-width: 640px;
   padding-top: 24px;
 }
-.icon {
-  flex: none;
-  width: 24px;
-  height: 24px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.9;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
-
-.brand {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  margin-bottom: 24px;
-  font-size: 17px;
-  font-weight: 600;
-  line-height: 22px;
-}
-.brand-mark {
-  display: grid;
-  flex: none;
-  place-items: center;
-  width: 44px;
-  height: 44px;
-  border-radius: var(--radius-control);
-  background: var(--color-primary);
-  color: var(--color-on-primary);
-}
 .intro {
   margin: 8px 0 20px;
 }
@@ -108,10 +78,6 @@ textarea.input {
   background: var(--red-tint);
   color: var(--red-text);
 }
-.alert .icon {
-  width: 20px;
-  height: 20px;
-}
 .honeypot {
   position: absolute;
   width: 1px;
@@ -120,34 +86,9 @@ textarea.input {
   clip-path: inset(50%);
 }
 
-.result {
-  display: grid;
-  justify-items: center;
-  padding: 40px 24px;
-  text-align: center;
-}
-.result p {
-  max-width: 340px;
-  margin: 8px 0 0;
-  text-wrap: balance;
-}
-.result-icon {
-  display: grid;
-  place-items: center;
-  width: 68px;
-  height: 68px;
-  margin-bottom: 20px;
-  border-radius: var(--radius-bar);
-  background: var(--slate-tint);
-  color: var(--slate-text);
-}
 .result-icon.is-success {
   background: var(--green-tint);
   color: var(--green-text);
-}
-.result-icon .icon {
-  width: 32px;
-  height: 32px;
 }
 .outline-button {
   margin-top: 24px;

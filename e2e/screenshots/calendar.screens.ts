@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createContact, createMember } from '../support/accounts';
-import { getButton, openSection, pickDateOrTime } from '../support/app';
+import { getButton, openApp, openSection, pickDateOrTime } from '../support/app';
 import {
   arrangeBooking,
   getLondonInstant,
@@ -13,6 +13,7 @@ import {
   SUMMER_DATE,
 } from '../support/calendar';
 import { captureScreen } from '../support/capture';
+import { captureSheet } from '../support/capture-sheet';
 import { test } from '../support/fixtures';
 
 const LONG_NAME = 'Full-day documentary wedding coverage with a second shooter and a drone';
@@ -27,13 +28,14 @@ async function captureViews(page: Page, prefix: string): Promise<void> {
 test('calendar', async ({ page, demoOwner }) => {
   await openCalendar(page, demoOwner);
   await captureViews(page, 'calendar');
-  await getButton(page, /^Team filter/).click();
-  await captureScreen(page, 'calendar-filter');
-  await getButton(page, 'Close').click();
+  await captureSheet(page, /^Team filter/, 'calendar-filter');
   await page.getByTestId('appointment-list').getByRole('button').first().click();
   await captureScreen(page, 'calendar-details');
   await page.getByRole('radio', { name: 'Cancelled' }).click();
   await captureScreen(page, 'calendar-cancel');
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await getButton(page, 'Reschedule').click();
+  await captureScreen(page, 'calendar-reschedule');
 });
 
 test.describe('with a 12-hour clock', () => {
@@ -45,6 +47,7 @@ test.describe('with a 12-hour clock', () => {
     await getButton(page, 'Book').click();
     await pickDateOrTime(page, 'Start time', '10:30');
     await captureScreen(page, 'calendar-12-hour-editor');
+    await captureSheet(page, /^Service:/, 'calendar-service-sheet');
   });
 });
 
@@ -90,6 +93,31 @@ test('calendar booking', async ({ page, owner }) => {
   await captureScreen(page, 'calendar-offline');
 });
 
+test('calendar of a member who sees only their own appointments', async ({ page, owner }) => {
+  const member = await createMember(owner, 'Dev Kapoor', ['calendar']);
+  const bookAppointment = await arrangeBooking(owner);
+  await bookAppointment(getLondonInstant('09:00'));
+  await bookAppointment(getLondonInstant('09:30'), { memberIds: [member.memberId] });
+  await openCalendar(page, member);
+  await goToDate(page, SUMMER_DATE);
+  await captureScreen(page, 'calendar-busy-list');
+  await selectView(page, 'Day');
+  await captureScreen(page, 'calendar-busy-day');
+});
+
+test('a cancelled appointment whose slot is taken', async ({ page, owner }) => {
+  const bookAppointment = await arrangeBooking(owner);
+  const { id } = await bookAppointment(getLondonInstant('10:00'), { notes: 'Park at the back.' });
+  await owner.patch(`/appointments/${id}`, { status: 'cancelled' });
+  await bookAppointment(getLondonInstant('10:00'));
+  await openApp(page, owner, `slatebook://appointments/${id}`);
+  await page.getByRole('radio', { name: 'Confirmed' }).click();
+  await page
+    .getByText('That time has been taken')
+    .evaluate((text) => text.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'calendar-details-clash');
+});
+
 test('calendar across a DST transition', async ({ page, owner }) => {
   const bookAppointment = await arrangeBooking(owner, { durationMin: 300 });
   await bookAppointment('2027-10-30T22:00:00+01:00');
@@ -127,3 +155,27 @@ for (const name of ['Services', 'Resources']) {
     await captureScreen(page, `calendar-settings-${name.toLowerCase()}-editor`);
   });
 }
+
+test('empty and archived services', async ({ page, owner }) => {
+  const bookAppointment = await arrangeBooking(owner, { name: LONG_NAME });
+  await bookAppointment(getLondonInstant('10:00'));
+  await openApp(page, owner);
+  await openSection(page, 'Settings');
+  await getButton(page, /^Services/).click();
+  await getButton(page, `Actions for ${LONG_NAME}`).click();
+  await captureScreen(page, 'calendar-settings-services-menu');
+  await getButton(page, 'Archive').click();
+  await getButton(page, 'Cancel').waitFor();
+  await captureScreen(page, 'calendar-settings-services-archive');
+  await getButton(page, 'Archive').click();
+  await page.getByText('No services yet').waitFor();
+  await captureScreen(page, 'calendar-settings-services-archived');
+});
+
+test('a calendar that is loading', async ({ page, owner }) => {
+  await page.route('**/appointments?*', () => undefined);
+  await openCalendar(page, owner);
+  await captureScreen(page, 'calendar-loading-list', { isLoading: true });
+  await selectView(page, 'Week');
+  await captureScreen(page, 'calendar-loading-week', { isLoading: true });
+});

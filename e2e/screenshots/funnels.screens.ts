@@ -1,5 +1,6 @@
 import { getButton, getTextField, openApp, openSection } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { captureSheet } from '../support/capture-sheet';
 import { expect, test } from '../support/fixtures';
 import { createFunnel, createOpportunity, openFunnel } from '../support/funnels';
 
@@ -9,9 +10,8 @@ test('funnels', async ({ page, demoOwner }) => {
   await captureScreen(page, 'funnels-list');
   await getButton(page, /^Weddings.* open · /).click();
   await captureScreen(page, 'funnels-stages');
-  await getButton(page, 'Funnel actions').click();
-  await captureScreen(page, 'funnels-menu');
-  await getButton(page, 'Close').click();
+  await captureSheet(page, 'Funnel actions', 'funnels-menu');
+  await captureSheet(page, /^Enquiry form/, 'funnels-form-sheet');
   await getButton(page, 'Actions for Call booked').click();
   await captureScreen(page, 'funnels-stage-menu');
   await getButton(page, 'Remove stage').click();
@@ -20,6 +20,37 @@ test('funnels', async ({ page, demoOwner }) => {
   await getButton(page, 'Close').click();
   await getButton(page, /^Rosa Castillo/).click();
   await captureScreen(page, 'funnels-opportunity');
+  await captureSheet(page, /^Stage:/, 'funnels-opportunity-stage-sheet');
+  await getButton(page, 'Edit opportunity').click();
+  await captureScreen(page, 'funnels-opportunity-editor');
+});
+
+test('closed opportunities', async ({ page, demoOwner }) => {
+  await openApp(page, demoOwner);
+  await getButton(page, /^Open value:/).click();
+  await captureScreen(page, 'funnels-opportunities-open');
+  await openFunnel(page, 'Weddings');
+  await page.getByRole('checkbox', { name: 'Won' }).click();
+  await getButton(page, /^Isla/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'funnels-stages-won');
+  await page.getByRole('checkbox', { name: 'Lost' }).click();
+  await getButton(page, /^Callum/).click();
+  await captureScreen(page, 'funnels-opportunity-lost');
+  await getButton(page.getByTestId('detail-pane'), 'Back').last().click();
+  await page.getByRole('checkbox', { name: 'Won' }).click();
+  await getButton(page, /^Amara Nwosu/).click();
+  await getButton(page, 'Create another project').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'funnels-opportunity-won');
+});
+
+test('a funnel that fails to load', async ({ page, owner }) => {
+  await createFunnel(owner);
+  await page.route('**/funnels/*/board*', (route) => route.fulfill({ status: 500, json: {} }));
+  await openApp(page, owner);
+  await getButton(page, /^Won this month:/).click();
+  await captureScreen(page, 'funnels-opportunities-empty');
+  await openFunnel(page, 'Weddings');
+  await captureScreen(page, 'funnels-error');
 });
 
 test('funnels in a new workspace', async ({ page, owner }) => {
@@ -33,6 +64,7 @@ test('funnels in a new workspace', async ({ page, owner }) => {
   await getButton(page, 'Create funnel').click();
   await getButton(page, /^Weddings.* open · /).click();
   await captureScreen(page, 'funnels-stages-empty');
+  await captureSheet(page, 'Add stage', 'funnels-stage-name-sheet');
   await getButton(page, 'Add opportunity').click();
   await getTextField(page, 'Value').fill('12.345');
   await getButton(page, 'Save opportunity').click();
@@ -52,7 +84,9 @@ test('long names and large amounts', async ({ page, owner }) => {
   await openApp(page, owner);
   await expect(getButton(page, /^Open value:/)).toBeVisible();
   await captureScreen(page, 'dashboard-long');
-  await openFunnel(page, 'Destination');
+  await openSection(page, 'Funnels');
+  await captureScreen(page, 'funnels-list-long');
+  await getButton(page, /^Destination.* open · /).click();
   await captureScreen(page, 'funnels-stages-long');
   await getButton(page, /^Maximiliana/).click();
   await getButton(page, 'Mark as won').click();

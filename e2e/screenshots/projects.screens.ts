@@ -1,5 +1,7 @@
+import { createContact, createMember } from '../support/accounts';
 import { getButton, isPhone, openApp, openSection, pickDateOrTime } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { captureSheet } from '../support/capture-sheet';
 import { expect, test } from '../support/fixtures';
 import { createProjects, getCard, liftCard } from '../support/projects';
 import { getCenter } from '../support/touch';
@@ -53,23 +55,67 @@ test('projects in a new workspace', async ({ page, owner }) => {
   await pickDateOrTime(page, 'Due date', '2027-06-01');
   await getButton(page, 'Save project').click();
   await captureScreen(page, 'projects-editor-errors');
+});
 
+test('project sheets', async ({ page, demoOwner }) => {
+  await openApp(page, demoOwner);
+  await openSection(page, 'Projects');
+  await getCard(page, 'Chloe & Ravi wedding').click();
+  await captureSheet(page, /^Status:/, 'projects-status-sheet');
+  await captureSheet(page, 'Change assignees', 'projects-assignees-sheet');
+  await captureSheet(page, 'Actions for Ceremony, full length', 'projects-deliverable-menu');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'projects-details-menu');
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Cancel').waitFor();
+  await captureScreen(page, 'projects-delete');
+});
+
+test('filtered and offline projects', async ({ page, demoOwner }) => {
+  await openApp(page, demoOwner);
+  await openSection(page, 'Projects');
+  await getCard(page, 'Chloe & Ravi wedding').waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'projects-offline');
+  await page.context().setOffline(false);
+  if (isPhone(page)) await getButton(page, 'Search and filter').click();
+  await captureSheet(page, /^Assignee:/, 'projects-filter-sheet');
+  await page.getByRole('searchbox', { name: 'Search projects' }).fill('Zeppelin');
+  await expect(page.getByTestId('project-board')).toBeHidden();
+  await captureScreen(page, 'projects-no-results');
+});
+
+test('projects with long names and large amounts', async ({ page, owner }) => {
+  const colleague = await createMember(owner, 'Bartholomew Montgomery-Wolfeschlegelstein', [
+    'projects',
+  ]);
+  const { id: contactId } = await createContact(owner, {
+    firstName: 'Maximiliana-Josephine',
+    lastName: 'Featherstonehaugh-Cholmondeley',
+    phone: '+447700900124',
+  });
   const dates = { shootDate: '2024-11-28', dueDate: '2024-12-28' };
   await createProjects(owner, [
     {
       title: LONG_TITLE,
       status: 'pre_production',
       valueMinor: 99_999_999_999,
-      assigneeIds: [owner.memberId],
+      contactId,
+      assigneeIds: [owner.memberId, colleague.memberId],
       ...dates,
     },
     { title: 'Teaser', status: 'pre_production', shootDate: '2030-11-28', dueDate: '2030-12-28' },
   ]);
-  await page.reload();
+  await openApp(page, owner);
   await openSection(page, 'Projects');
   await captureScreen(page, 'projects-long-board');
-  await getCard(page, LONG_TITLE).click();
+  if (isPhone(page)) await getButton(page, 'Search and filter').click();
+  await getButton(page, 'Show as a list').click();
+  await captureScreen(page, 'projects-long-list');
+  await page.getByTestId('project-list').getByText(LONG_TITLE).click();
   await captureScreen(page, 'projects-long-details');
+  await page.getByText('Deliverables', { exact: true }).evaluate((title) => title.scrollIntoView());
+  await captureScreen(page, 'projects-details-empty-sections');
 });
 
 test('projects that fail to load', async ({ page, owner }) => {

@@ -177,7 +177,7 @@ describe('editor', () => {
     await showProjectEditor({}, buildMembershipWithCurrency('JPY', 0));
     fireEvent.changeText(screen.getByLabelText('Value'), '10.5');
     await pressButton('Save project');
-    expect(await screen.findByText(/^Enter an amount like/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Enter a whole amount/)).toBeOnTheScreen();
     expect(server.history.patch).toEqual([]);
   });
 

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
 
 import { useBottomInset } from '../hooks/usePane';
+import { useIsOnline } from '../stores/connection-store';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -44,12 +45,19 @@ interface FabProps {
 /** The floating create button. */
 export function Fab({ label, onPress }: FabProps) {
   const bottom = useBottomInset() + spacing.lg;
+  const isOnline = useIsOnline();
   return (
     <Touchable
       aria-label={label}
       requiresNetwork
       onPress={onPress}
-      style={[styles.button, styles.primary, styles.fab, { bottom }]}
+      style={[
+        styles.button,
+        styles.primary,
+        styles.fab,
+        !isOnline && styles.offlineFab,
+        { bottom },
+      ]}
     >
       <Icon icon={Plus} size={24} color={colors.onPrimary} />
     </Touchable>
@@ -76,4 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },
+  // Opaque, so that the rows under it do not show through.
+  offlineFab: { opacity: 1, backgroundColor: colors.controlOutline },
 });

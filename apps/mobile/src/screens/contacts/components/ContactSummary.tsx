@@ -6,15 +6,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Avatar, Button, Pill } from '../../../components';
+import { AppText, Avatar, Button, Pill, RecordTitle } from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { useStartCall } from '../../calls/useStartCall';
 import { useOpenThread } from '../../conversations/useOpenThread';
 import { ContactTypePill } from './ContactTypePill';
-
-/** A longer name gets the smaller heading style, so that it shows in full. */
-const MAX_TITLE_LENGTH = 32;
 
 interface ContactSummaryProps {
   contact: Contact;
@@ -33,13 +30,7 @@ export function ContactSummary({ contact }: ContactSummaryProps) {
       <View style={styles.identity}>
         <Avatar name={contact.fullName} size={76} />
         <View style={styles.names}>
-          <AppText
-            role="heading"
-            variant={contact.fullName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-            isCentered
-          >
-            {contact.fullName}
-          </AppText>
+          <RecordTitle title={contact.fullName} isCentered />
           {contact.company ? (
             <AppText variant="secondary" isCentered>
               {contact.company}

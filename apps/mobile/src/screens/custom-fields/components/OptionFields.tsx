@@ -3,9 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, FormTextField, IconButton, MAX_FONT_SCALE, Section } from '../../../components';
+import { Button, FormTextField, IconButton, Section } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { EMPTY_OPTION, MAX_OPTION_COUNT, type FieldFormValues } from '../field-form';
 
 interface OptionFieldsProps {
@@ -16,7 +17,7 @@ export function OptionFields({ control }: OptionFieldsProps) {
   const { t } = useTranslation();
   const { fields: rows, append, remove } = useFieldArray({ control, name: 'optionRows' });
   // Offsets the button by the field's label, whose height follows the font scale.
-  const marginTop = spacing.xl * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const marginTop = spacing.xl * useFontScale();
   return (
     <Section title={t('customFields.editor.options')}>
       {rows.map((row, index) => (

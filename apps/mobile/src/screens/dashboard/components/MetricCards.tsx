@@ -4,9 +4,8 @@ import FunnelIcon from 'lucide-react-native/icons/funnel';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../../components';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAccess } from '../../../hooks/useMembership';
 import { openSection, useAppNavigation } from '../../../navigation/navigation-actions';
@@ -29,7 +28,7 @@ export function MetricCards({ dashboard, gridWidth, maxColumnCount }: MetricCard
   const { formatMoney, formatTime, moneyFormat } = useFormatters();
   const { timezone } = useCalendarTimezone();
   const canSeeContacts = useAccess('contacts');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { openValueMinor, wonThisMonthMinor, appointmentsToday } = dashboard;
   const openValue = formatMoney(openValueMinor ?? 0);
   const wonValue = formatMoney(wonThisMonthMinor ?? 0);
@@ -37,7 +36,7 @@ export function MetricCards({ dashboard, gridWidth, maxColumnCount }: MetricCard
     gridWidth,
     maxColumnCount,
     valueLength: Math.max(openValue.length, wonValue.length),
-    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    fontScale,
   });
 
   function describeNextAppointment(): string {

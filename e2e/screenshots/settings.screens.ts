@@ -72,3 +72,10 @@ test('settings of a member with long names', async ({ page, owner }) => {
   await switchSetting(page, 'Delete account');
   await captureScreen(page, 'settings-delete-account-member');
 });
+
+test('plan without a subscription', async ({ page, owner }) => {
+  await page.addInitScript(() => localStorage.setItem('preview:restore', 'required'));
+  await openApp(page, owner);
+  await openSetting(page, 'Plan');
+  await captureScreen(page, 'settings-plan-none');
+});

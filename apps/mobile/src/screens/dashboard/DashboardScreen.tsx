@@ -1,5 +1,5 @@
 import type { Dashboard } from '@slatebook/contracts';
-import { spacing } from '@slatebook/design-tokens';
+import { sizes, spacing } from '@slatebook/design-tokens';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +20,10 @@ import { LeadsChartCard } from './components/LeadsChartCard';
 import { MetricCards } from './components/MetricCards';
 import { ProjectStatusCard } from './components/ProjectStatusCard';
 import { getDayPeriod } from './day-period';
+import { formatGreeting } from './greeting';
 
 const MIN_PANEL_WIDTH = 310;
-/** Below this window width, in points at font scale 1, the time-of-day greeting wraps. */
-const MIN_GREETING_WIDTH = 380;
+const HEADER_ACTION_WIDTH = sizes.touchTarget + spacing.md;
 const METRIC_COUNT = 4;
 const METRICS_PER_PANEL = 2;
 
@@ -107,14 +107,19 @@ export function DashboardScreen() {
   const width = measuredWidth ?? windowWidth - 2 * spacing.gutter;
   const panelCount = width >= 2 * MIN_PANEL_WIDTH + spacing.md ? 2 : 1;
   const isFirstUse = useAccess('contacts') && query.data?.hasContacts === false;
-  const greeting =
-    windowWidth / fontScale < MIN_GREETING_WIDTH ? 'short' : getDayPeriod(Date.now(), timezone);
-  const titleKey = isFirstUse ? 'dashboard.welcome' : (`dashboard.greeting.${greeting}` as const);
+  const firstName = getFirstName(name);
+  const title = isFirstUse
+    ? t('dashboard.welcome', { name: firstName })
+    : formatGreeting(
+        firstName,
+        getDayPeriod(Date.now(), timezone),
+        (width - HEADER_ACTION_WIDTH) / fontScale,
+      );
   const today = getDateKey(Date.now(), workspace.timezone);
 
   return (
     <Screen
-      title={t(titleKey, { name: getFirstName(name) })}
+      title={title}
       subtitle={joinDetails(workspace.name, formatDate(today, 'medium'))}
       actions={<NotificationsButton />}
     >

@@ -18,7 +18,7 @@ import { AppointmentRow } from '../calendar/components/AppointmentRow';
 import { useCanBook } from '../calendar/useCanBook';
 
 function renderRow(appointment: Appointment) {
-  return <AppointmentRow appointment={appointment} />;
+  return <AppointmentRow appointment={appointment} hidesDate />;
 }
 
 interface TodayAppointmentsProps {

@@ -23,12 +23,7 @@ import { MemberPill } from './components/MemberPill';
 import { MemberView } from './components/MemberView';
 import { PersonHeader } from './components/PersonHeader';
 import { describeAccess } from './member-access';
-import {
-  getDisplayName,
-  getInvitationStatus,
-  INVITATION_TONES,
-  isOnlyOwner,
-} from './member-status';
+import { getInvitationStatus, INVITATION_TONES, isOnlyOwner } from './member-status';
 
 interface DetailsFrameProps {
   title: string;
@@ -37,7 +32,7 @@ interface DetailsFrameProps {
 
 function DetailsFrame({ title, children }: DetailsFrameProps) {
   return (
-    <Screen title={title}>
+    <Screen title={title} isTitleCompact>
       <ScreenScrollView>{children}</ScreenScrollView>
     </Screen>
   );
@@ -104,7 +99,7 @@ function MemberDetails({ member, isLastOwner }: MemberDetailsProps) {
 
   return (
     <DetailsFrame title={t(isInvited ? 'team.details.invitationTitle' : 'team.details.title')}>
-      <PersonHeader name={getDisplayName(member)} email={isInvited ? undefined : member.email}>
+      <PersonHeader name={isInvited ? undefined : member.name} email={member.email}>
         <MemberPill member={member} />
       </PersonHeader>
       {isInvited && <InvitationNotice member={member} />}

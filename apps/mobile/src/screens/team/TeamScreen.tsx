@@ -1,16 +1,12 @@
 import type { Member } from '@slatebook/contracts';
-import Mail from 'lucide-react-native/icons/mail';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveMembers, useMembers } from '../../api/members-api';
 import {
-  Avatar,
   Button,
   EmptyState,
-  IconTile,
-  ListRow,
   QueryView,
   RowGroup,
   Screen,
@@ -18,18 +14,9 @@ import {
   Section,
   UnavailableState,
 } from '../../components';
-import { useAccess, useMembership } from '../../hooks/useMembership';
-import { useAppNavigation, useOpenDetail } from '../../navigation/navigation-actions';
-import { MemberPill } from './components/MemberPill';
-import { summarizeAccess } from './member-access';
-import { getDisplayName, getInvitationStatus } from './member-status';
-
-/** The default role and a pending invitation are implied by the row's section. */
-function hasPill(member: Member): boolean {
-  return member.status === 'invited'
-    ? getInvitationStatus(member) !== 'pending'
-    : member.role === 'owner';
-}
+import { useAccess } from '../../hooks/useMembership';
+import { useAppNavigation } from '../../navigation/navigation-actions';
+import { MemberRow } from './components/MemberRow';
 
 interface MemberSectionProps {
   title: string;
@@ -37,34 +24,12 @@ interface MemberSectionProps {
 }
 
 function MemberSection({ title, members }: MemberSectionProps) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const ownId = useMembership().id;
-  const openMemberId = useOpenDetail()?.params?.memberId;
   if (members.length === 0) return null;
   return (
     <Section title={title}>
       <RowGroup>
         {members.map((member) => (
-          <ListRow
-            key={member.id}
-            title={
-              member.id === ownId ? t('team.you', { name: member.name }) : getDisplayName(member)
-            }
-            subtitle={summarizeAccess(member)}
-            subtitleLineCount={3}
-            leading={
-              member.status === 'invited' ? (
-                <IconTile icon={Mail} tone="slate" size={40} />
-              ) : (
-                <Avatar name={member.name} />
-              )
-            }
-            trailing={hasPill(member) && <MemberPill member={member} />}
-            wrapsTrailing={member.status === 'invited'}
-            isSelected={member.id === openMemberId}
-            onPress={() => navigation.navigate('MemberDetails', { memberId: member.id })}
-          />
+          <MemberRow key={member.id} member={member} />
         ))}
       </RowGroup>
     </Section>
@@ -89,7 +54,7 @@ function TeamList() {
       subtitle={query.data && t('team.peopleCount', { count: members.length })}
       actions={<Button label={t('team.invite')} size="header" {...inviteProps} />}
     >
-      <ScreenScrollView isFullWidth onRefresh={query.refetch}>
+      <ScreenScrollView onRefresh={query.refetch}>
         <QueryView query={query}>
           {() => (
             <>

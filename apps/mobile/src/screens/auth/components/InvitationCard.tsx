@@ -30,21 +30,23 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Avatar name={name} size={48} />
-        <View style={styles.fill}>
-          <AppText variant="heading">{name}</AppText>
-          <AppText variant="secondary">
-            {t(`auth.invitations.from.${role}`, { name: inviterName })}
-          </AppText>
+      <View style={styles.summary}>
+        <View style={styles.row}>
+          <Avatar name={name} size={48} />
+          <View style={styles.fill}>
+            <AppText variant="heading">{name}</AppText>
+            <AppText variant="secondary">
+              {t(`auth.invitations.from.${role}`, { name: inviterName })}
+            </AppText>
+          </View>
         </View>
+        {role === 'member' && (
+          <AppText variant="secondary">
+            {t('auth.invitations.access', { summary: summarizeAccess(invitation) })}
+          </AppText>
+        )}
       </View>
-      {role === 'member' && (
-        <AppText variant="secondary">
-          {t('auth.invitations.access', { summary: summarizeAccess(invitation) })}
-        </AppText>
-      )}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.buttons]}>
         <Button
           label={t('auth.invitations.decline')}
           aria-label={t('auth.invitations.declineWorkspace', { name })}
@@ -68,7 +70,10 @@ export function InvitationCard({ invitation }: InvitationCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  // In a wide card the buttons are beside the summary; otherwise they wrap below it.
+  summary: { flexGrow: 8, flexShrink: 1, flexBasis: 320, gap: spacing.md },
+  buttons: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });

@@ -80,7 +80,7 @@ export function ActionLists({ dashboard, columnCount }: ActionListsProps) {
       emptyText={t('dashboard.appointments.none')}
       totalCount={appointmentsToday}
       rows={pickUpcomingAppointments(dashboard.todayAppointments, Date.now()).map((appointment) => (
-        <AppointmentRow key={appointment.id} appointment={appointment} />
+        <AppointmentRow key={appointment.id} appointment={appointment} hidesDate />
       ))}
       onSeeAll={() => navigation.navigate('TodayAppointments')}
     />

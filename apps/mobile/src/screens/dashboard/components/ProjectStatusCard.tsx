@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.gutter,
+    columnGap: '9%',
     marginTop: spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -21,7 +21,7 @@ export function NameSetting({ value, onSave, ...fieldProps }: NameSettingProps) 
     <>
       <PickerField
         valueText={value}
-        icon={Pencil}
+        icon={fieldProps.disabled ? undefined : Pencil}
         onPress={() => setIsEditing(true)}
         {...fieldProps}
       />

@@ -2,27 +2,24 @@ import { spacing } from '@slatebook/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Avatar } from '../../../components';
+import { AppText, Avatar, RecordTitle } from '../../../components';
 
 interface PersonHeaderProps {
-  name: string;
-  email?: string;
+  /** Omitted for an invitee, who is known only by `email`. */
+  name?: string;
+  email: string;
   children?: ReactNode;
 }
 
 export function PersonHeader({ name, email, children }: PersonHeaderProps) {
   return (
     <View style={styles.header}>
-      <Avatar name={name} size={72} />
+      <Avatar name={name || email} size={72} />
       <View style={styles.texts}>
-        <AppText variant="heading" isCentered>
-          {name}
+        {name ? <RecordTitle title={name} isCentered /> : null}
+        <AppText variant={name ? 'secondary' : 'heading'} isCentered>
+          {email}
         </AppText>
-        {email ? (
-          <AppText variant="secondary" isCentered>
-            {email}
-          </AppText>
-        ) : null}
       </View>
       {children}
     </View>

@@ -71,7 +71,8 @@ def create_demo_conversations(studio: DemoStudio) -> None:
         for age_hours, channel, state, body in rows:
             create_message(studio.contacts[name], age_hours, channel, state, body=body)
     record_unanswered_call(studio)
-    backdate_recent_activities(studio.contacts["Amara"])
+    for name in MESSAGE_ROWS:
+        backdate_recent_activities(studio.contacts[name])
     create_showreel_message(studio)
     for name in ANSWERED_NAMES:
         mark_answered(conversation=lock_conversation(studio.contacts[name]))

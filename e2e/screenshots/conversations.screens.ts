@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { createContact } from '../support/accounts';
+import { createContact, createMember } from '../support/accounts';
 import { getButton, getTextField, isPhone, openApp, openSection } from '../support/app';
 import { captureScreen } from '../support/capture';
 import {
@@ -112,6 +112,14 @@ test('loading and failed requests', async ({ page, owner }) => {
   await page.route('**/messages*', (route) => route.fulfill({ status: 500, json: {} }));
   await (await pendingRequest).fulfill({ status: 500, json: {} });
   await captureScreen(page, 'thread-error');
+});
+
+test('a thread that the member may not see', async ({ page, owner }) => {
+  const conversationId = await createConversation(owner, (await createContact(owner)).id);
+  const member = await createMember(owner, 'Ana Silva', ['contacts.assigned', 'conversations']);
+  await openThread(page, member, conversationId);
+  await expect(page.getByText(/have access to this/)).toBeVisible();
+  await captureScreen(page, 'thread-denied');
 });
 
 test('long names and text', async ({ page, owner }) => {

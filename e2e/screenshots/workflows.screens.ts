@@ -37,8 +37,25 @@ test('no workflows', async ({ page, owner }) => {
   await getButton(page, 'Build my own').click();
   await getButton(page, 'Save workflow').click();
   await captureScreen(page, 'workflows-editor-errors');
+  await getButton(page, 'Add a step').click();
+  await getButton(page, /^Send a template/).click();
+  await expect(getButton(page, 'New template')).toBeVisible();
+  await captureScreen(page, 'workflows-step-no-templates');
+  await getButton(page, 'New template').click();
+  await expect(getTextField(page, 'Message')).toBeVisible();
+  await captureScreen(page, 'workflows-new-template');
+  await getButton(page, /^(Back|Close)$/)
+    .last()
+    .click();
+  await expect(getTextField(page, 'Message')).toBeHidden();
   await getButton(page, /^Starts:/).click();
   await captureScreen(page, 'workflows-triggers');
+});
+
+test('no workflow to start', async ({ page, owner }) => {
+  await openApp(page, owner, `slatebook://contacts/${(await createContact(owner)).id}`);
+  await getButton(page, 'Start a workflow').click();
+  await captureScreen(page, 'workflows-start-empty');
 });
 
 test('workflow runs', async ({ page, owner }) => {

@@ -1,10 +1,12 @@
+import type { Page } from '@playwright/test';
 import type { PaginatedTemplateList } from '@slatebook/contracts';
 import { truncate } from 'node:fs/promises';
 
+import type { Account } from '../support/accounts';
 import { getButton, getTextField } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { createTemplate, openTemplates } from '../support/templates';
-import { expectVideoToPlay, generateVideo, pickVideo, uploadVideo } from '../support/videos';
+import { expectVideoToPlay, generateVideo, pickVideo } from '../support/videos';
 
 test('an owner writes and approves a video template @tablet', async ({ page, owner }) => {
   await openTemplates(page, owner);
@@ -39,25 +41,37 @@ test('a truncated video fails and keeps the rest of the form', async ({ page, ow
   await expect(getTextField(page, 'Name')).toHaveValue('Showreel');
 });
 
-test('an owner rejects, duplicates, approves and deletes', async ({ page, owner }) => {
-  await createTemplate(owner, { mediaAssetId: (await uploadVideo(owner)).id });
-  const approvalCard = page.getByTestId('template-approval');
+async function openPendingTemplate(page: Page, owner: Account): Promise<void> {
+  await createTemplate(owner);
   await openTemplates(page, owner);
   await getButton(page, /^Wedding showreel/).click();
+}
 
+test('a rejected template shows the reason', async ({ page, owner }) => {
+  await openPendingTemplate(page, owner);
   await getButton(page, 'Reject').click();
   await getTextField(page, 'What should change?').fill('Too long.');
   await getButton(page, 'Reject template').click();
-  await expect(approvalCard).toContainText('Too long.');
 
+  await expect(page.getByTestId('template-approval')).toContainText('Too long.');
+});
+
+test('Duplicate opens the copy, which Approve then applies to', async ({ page, owner }) => {
+  const approvalCard = page.getByTestId('template-approval');
+  await openPendingTemplate(page, owner);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Duplicate').click();
   await expect(approvalCard).toContainText('Wedding showreel (copy)');
   await getButton(page, 'Approve').click();
-  await expect(approvalCard).toContainText('Approved');
 
+  await expect(approvalCard).toContainText(/\(copy\)Approved/);
+});
+
+test('deleting a template returns to the list without it', async ({ page, owner }) => {
+  await openPendingTemplate(page, owner);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Delete').click();
   await getButton(page.getByRole('dialog', { name: /^Delete/ }), 'Delete').click();
-  await expect(getButton(page, /^Wedding showreel/)).toHaveText([/Rejected/]);
+
+  await expect(page.getByText('No templates yet')).toBeVisible();
 });

@@ -27,7 +27,7 @@ test('an owner extends and saves the Follow-up starting point', async ({ page, o
   ]);
 });
 
-test('a run on a contact fails, is retried and is stopped', async ({ page, owner }) => {
+test('a failed run continues on Retry once its value exists', async ({ page, owner }) => {
   const contact = await createContact(owner);
   const template = await createTemplate(owner, { body: 'Hello {{company}}', approve: true });
   await owner.post('/workflows', {
@@ -48,8 +48,16 @@ test('a run on a contact fails, is retried and is stopped', async ({ page, owner
   await owner.patch(`/contacts/${contact.id}`, { company: 'Kite' });
   await getButton(page, 'Retry Welcome').click();
   await expect(run).toContainText('Ends:');
+});
 
+test('Stop ends a waiting run', async ({ page, owner }) => {
+  const contact = await createContact(owner);
+  const steps = [{ type: 'delay', minutes: 60 }];
+  const { id: workflowId } = await owner.post('/workflows', { name: 'Welcome', steps });
+  await owner.post(`/contacts/${contact.id}/workflow-runs`, { workflowId });
+  await openApp(page, owner, `slatebook://contacts/${contact.id}`);
   await getButton(page, 'Stop Welcome').click();
   await getButton(page, 'Stop workflow').click();
-  await expect(run).toContainText('Stopped');
+
+  await expect(page.getByTestId('workflow-run')).toContainText('Stopped');
 });

@@ -43,7 +43,7 @@ export function describeNotification(
   return {
     ...APPEARANCES[kind],
     title: i18n.t(`notifications.kinds.${titleKey}`, { contactName, eventCount }),
-    body: joinDetails(subjectName, startTime, body),
+    body: joinDetails(subjectName, startTime, body.replace(/\s+/g, ' ')),
   };
 }
 

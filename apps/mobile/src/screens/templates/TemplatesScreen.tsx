@@ -1,18 +1,14 @@
 import type { Template } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTemplateOptions, useTemplates } from '../../api/templates-api';
 import {
-  Button,
   Chip,
   ChipRow,
-  EmptyState,
   Fab,
   NoResultsState,
   OptionSheet,
@@ -24,6 +20,7 @@ import { useAccess } from '../../hooks/useMembership';
 import { useAppNavigation } from '../../navigation/navigation-actions';
 import { joinDetails } from '../../utils/text';
 import { listChannelOptions } from '../conversations/channels';
+import { NoTemplatesState } from './components/NoTemplatesState';
 import { TemplateRow } from './components/TemplateRow';
 import { buildExcerpt } from './template-body';
 
@@ -86,17 +83,6 @@ export function TemplatesScreen() {
     ),
     [navigation, t, variables],
   );
-  const emptyState = (
-    <EmptyState
-      icon={LayoutTemplate}
-      title={t('templates.list.emptyTitle')}
-      message={t('templates.list.emptyMessage')}
-    >
-      {canEdit && (
-        <Button label={t('templates.list.add')} icon={Plus} requiresNetwork onPress={openEditor} />
-      )}
-    </EmptyState>
-  );
 
   return (
     <Screen title={t('templates.list.title')} subtitle={t('templates.list.subtitle')}>
@@ -123,7 +109,7 @@ export function TemplatesScreen() {
       <PagedList
         query={query}
         renderRow={renderRow}
-        empty={isFiltered ? <NoResultsState /> : emptyState}
+        empty={isFiltered ? <NoResultsState /> : <NoTemplatesState onCreate={openEditor} />}
         hasFab={canEdit}
       />
       {canEdit && query.data && !isEmpty && (

@@ -50,6 +50,6 @@ test('a template created from the picker starts on the selected channel', async 
   server.onGet('/templates/previews').reply(200, buildPage([]));
   server.onGet('/templates/variables').reply(200, TEMPLATE_OPTIONS);
   await pressButton('Choose a template');
-  await pressButton('Create a template');
+  await pressButton('New template');
   expect(await screen.findByText('0 of 10,000 characters')).toBeOnTheScreen();
 });

@@ -19,6 +19,7 @@ type DisplayStatus = NonNullable<Message['status']> | 'sending' | 'unsent';
 
 const MAX_BUBBLE_WIDTH = 460;
 const MEDIA_BUBBLE_WIDTH = 276;
+const MAX_TEMPLATE_NAME_WIDTH = 170;
 const MEDIA_INSET = 4;
 const TAIL_RADIUS = 6;
 const STATUS_ICONS: Record<DisplayStatus, { icon: LucideIcon; color: string }> = {
@@ -115,5 +116,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  templateName: { flexShrink: 1 },
+  templateName: { flexShrink: 1, maxWidth: MAX_TEMPLATE_NAME_WIDTH },
 });

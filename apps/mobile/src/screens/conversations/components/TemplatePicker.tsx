@@ -1,58 +1,23 @@
 import type { ConversationDetail } from '@slatebook/contracts';
 import { spacing } from '@slatebook/design-tokens';
-import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTemplatePreviews } from '../../../api/messages-api';
-import {
-  Button,
-  EmptyState,
-  FormScrollView,
-  NoResultsState,
-  QueryView,
-  SearchField,
-} from '../../../components';
+import { FormScrollView, NoResultsState, QueryView, SearchField } from '../../../components';
 import { useIsWide } from '../../../hooks/useLayout';
-import { useAccess } from '../../../hooks/useMembership';
+import { NoTemplatesState } from '../../templates/components/NoTemplatesState';
 import type { Channel } from '../channels';
 import { TemplateChoices } from './TemplateChoices';
 import { TemplateForm } from './TemplateForm';
 
-interface NoTemplatesStateProps {
-  channel: Channel;
-  onCreate(): void;
-}
-
-function NoTemplatesState({ channel, onCreate }: NoTemplatesStateProps) {
-  const { t } = useTranslation();
-  const canCreate = useAccess('settings');
-  return (
-    <EmptyState
-      icon={LayoutTemplate}
-      title={t(`conversations.picker.emptyTitle.${channel}`)}
-      message={t(
-        `conversations.picker.${canCreate ? 'emptyMessage' : 'emptyMessageWithoutAccess'}`,
-      )}
-    >
-      {canCreate && (
-        <Button
-          label={t('conversations.picker.create')}
-          icon={Plus}
-          requiresNetwork
-          onPress={onCreate}
-        />
-      )}
-    </EmptyState>
-  );
-}
-
-export interface TemplatePickerProps extends NoTemplatesStateProps {
+export interface TemplatePickerProps {
   conversation: ConversationDetail;
+  channel: Channel;
   projectId?: string;
   onSent(): void;
+  onCreate(): void;
 }
 
 /** The list is beside the selected template on a tablet, and under it on a phone. */

@@ -8,10 +8,12 @@ import {
 import { launchSignedInApp, showEditor } from '../../../__tests__/support/render-app';
 import {
   buildMembership,
+  buildPage,
   createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { pressButton } from '../../../__tests__/support/user-actions';
+import { TEMPLATE_OPTIONS } from '../../templates/__tests__/template-fixtures';
 
 const WORKFLOW_PATH = '/workflows/workflow-1';
 const tagStep = { type: 'add_tag', tag: 'wedding' };
@@ -73,6 +75,16 @@ test('changes a tag step to a suggested tag', async () => {
   await pressButton('Update step');
   await waitForElementToBeRemoved(() => screen.queryByLabelText('Tag'));
   await expectSaveRequest(server, { steps: [{ type: 'add_tag', tag: 'wedding-2027' }] });
+});
+
+test('a template step opens the template editor when there are no templates', async () => {
+  const server = await openWorkflow([]);
+  server.onGet('/templates').reply(200, buildPage([]));
+  server.onGet('/templates/variables').reply(200, TEMPLATE_OPTIONS);
+  await pressButton('Add a step');
+  await pressButton(/^Send a template/);
+  await pressButton('New template');
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
 
 test('deletes a workflow after confirmation', async () => {

@@ -152,7 +152,6 @@ export function TemplateField({ control, query }: TemplateFieldProps) {
     leading: <TemplateThumbnail template={template} />,
   });
 
-  if (query.data?.length === 0) return <Notice message={t('workflows.stepEditor.noTemplates')} />;
   return (
     <>
       <QueryView query={query} skeleton={<CardSkeleton lineCount={1} />}>

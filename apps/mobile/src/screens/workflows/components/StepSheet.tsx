@@ -7,7 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useActiveMembers } from '../../../api/members-api';
 import { useAllTemplates } from '../../../api/templates-api';
 import { Button, Sheet } from '../../../components';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useAppNavigation } from '../../../navigation/navigation-actions';
+import { NoTemplatesState } from '../../templates/components/NoTemplatesState';
 import { buildStep, createStepSchema, getStepFormValues, type StepType } from '../step-form';
 import { DelayFields, MemberField, NoteField, TagField, TemplateField } from './StepFields';
 
@@ -22,6 +25,8 @@ interface StepSheetProps {
 /** Opens when it mounts. Unmount it in `onHidden`. */
 export function StepSheet({ type, step, onSubmit, onHidden }: StepSheetProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const [isVisible, setIsVisible] = useState(true);
   const members = useActiveMembers();
   const templatesQuery = useAllTemplates(type === 'send_template');
@@ -30,6 +35,7 @@ export function StepSheet({ type, step, onSubmit, onHidden }: StepSheetProps) {
     defaultValues: getStepFormValues(type, step),
   });
   const { isDirty } = formState;
+  const lacksTemplates = type === 'send_template' && templatesQuery.data?.length === 0;
 
   const submitStep = handleSubmit((values) => {
     onSubmit(buildStep(type, values, { members, templates: templatesQuery.data ?? [] }));
@@ -40,21 +46,36 @@ export function StepSheet({ type, step, onSubmit, onHidden }: StepSheetProps) {
     if (!isDirty || (await confirmDiscard())) setIsVisible(false);
   }
 
+  function openTemplateEditor(): void {
+    deferAction(() => navigation.navigate('TemplateEditor'));
+    setIsVisible(false);
+  }
+
+  function handleHidden(): void {
+    onHidden();
+    runDeferredAction();
+  }
+
   return (
     <Sheet
       title={t(`workflows.stepTypes.${type}.label`)}
       isVisible={isVisible}
       onClose={closeUnlessEdited}
-      onHidden={onHidden}
+      onHidden={handleHidden}
       footer={
-        <Button
-          label={t(step ? 'workflows.stepEditor.update' : 'workflows.stepEditor.add')}
-          onPress={() => submitStep()}
-        />
+        !lacksTemplates && (
+          <Button
+            label={t(step ? 'workflows.stepEditor.update' : 'workflows.stepEditor.add')}
+            onPress={() => submitStep()}
+          />
+        )
       }
     >
       {type === 'delay' && <DelayFields control={control} />}
-      {type === 'send_template' && <TemplateField control={control} query={templatesQuery} />}
+      {lacksTemplates && <NoTemplatesState onCreate={openTemplateEditor} />}
+      {type === 'send_template' && !lacksTemplates && (
+        <TemplateField control={control} query={templatesQuery} />
+      )}
       {type === 'add_tag' && <TagField control={control} />}
       {type === 'assign_owner' && (
         <MemberField

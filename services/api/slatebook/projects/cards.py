@@ -48,7 +48,9 @@ def build_cards(rows: list[Any], *, today: date) -> list[dict[str, Any]]:
 
 def fetch_assignees(project_ids: list[UUID]) -> defaultdict[UUID, list[dict[str, Any]]]:
     assignments = ProjectAssignment.objects.filter(project_id__in=project_ids)
-    rows = assignments.order_by("id").values_list("project_id", "member_id", "member__name")
+    rows = assignments.order_by("member__created_at").values_list(
+        "project_id", "member_id", "member__name"
+    )
     assignees_by_project = defaultdict(list)
     for project_id, member_id, name in rows:
         assignees_by_project[project_id].append({"id": member_id, "name": name})

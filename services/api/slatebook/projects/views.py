@@ -1,8 +1,8 @@
 from uuid import UUID
 
+from django.db.models import Prefetch, prefetch_related_objects
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -12,11 +12,12 @@ from slatebook.projects.cards import build_cards
 from slatebook.projects.models import Project
 from slatebook.workspaces.access import Access
 from slatebook.workspaces.base_views import WorkspaceViewSet
+from slatebook.workspaces.models import Member
 
 DELIVERABLE_PATH = "deliverables/<uuid:deliverable_id>"
 
 
-class ProjectViewSet(RetrieveModelMixin, WorkspaceViewSet[Project]):
+class ProjectViewSet(WorkspaceViewSet[Project]):
     queryset = Project.objects.filter(contact__deleted_at=None).select_related("contact")
     serializer_class = serializers.ProjectSerializer
     required_access = dict.fromkeys(
@@ -49,7 +50,12 @@ class ProjectViewSet(RetrieveModelMixin, WorkspaceViewSet[Project]):
         )
 
     def render_project(self, project: Project, status: int = 200) -> Response:
+        assignees = Prefetch("assignees", Member.objects.order_by("created_at"))
+        prefetch_related_objects([project], assignees)
         return Response(self.get_serializer(project).data, status=status)
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return self.render_project(self.get_object())
 
     @extend_schema(
         parameters=[serializers.BoardQuerySerializer], responses=serializers.BoardSerializer

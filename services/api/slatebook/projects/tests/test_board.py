@@ -127,6 +127,14 @@ def test_card_agrees_with_the_project_details(owner_client, owner):
     assert card.items() <= owner_client.get(f"/projects/{project.id}").json().items()
 
 
+def test_assignees_are_in_the_order_of_the_team(owner_client, owner):
+    team = [owner, *MemberFactory.create_batch(4, workspace=owner.workspace)]
+    project = create_owned_project(owner, assignees=team[::-1])
+    (card,) = get_column(owner_client, "inquiry")["results"]
+    details = owner_client.get(f"/projects/{project.id}").json()
+    assert card["assigneeIds"] == details["assigneeIds"] == [str(member.id) for member in team]
+
+
 def test_open_only_drops_delivered_and_archived_projects(owner_client, owner):
     for status in ("editing", "delivered", "archived"):
         create_owned_project(owner, title=status, status=status)

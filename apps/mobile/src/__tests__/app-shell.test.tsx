@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildContact } from '../screens/contacts/__tests__/contact-fixtures';
-import { requestConfirmation } from '../stores/overlay-store';
+import { requestConfirmation } from '../stores/confirmation-store';
 import { clearSession } from '../stores/session-store';
 import { showToast } from '../stores/toast-store';
 import {

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { i18n } from '../i18n';
-import { requestConfirmation } from '../stores/overlay-store';
+import { requestConfirmation } from '../stores/confirmation-store';
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({

@@ -1,5 +1,5 @@
 import { selectCacheScope } from '../api/query-persistence';
-import { resolveConfirmation } from './overlay-store';
+import { resolveConfirmation } from './confirmation-store';
 import { useSessionStore } from './session-store';
 import { dismissToast } from './toast-store';
 

@@ -4,9 +4,9 @@ import { Dimensions } from 'react-native';
 
 import { App } from '../../App';
 import { navigationRef, openDetail, openSection } from '../../navigation/navigation-actions';
+import { useConfirmationStore } from '../../stores/confirmation-store';
 import { useConnectionStore } from '../../stores/connection-store';
 import { useLinkStore } from '../../stores/link-store';
-import { useOverlayStore } from '../../stores/overlay-store';
 import { usePreferenceStore } from '../../stores/preference-store';
 import { useSessionStore } from '../../stores/session-store';
 import { ACCOUNT_KEY, TOKENS_KEY } from '../../stores/store-persistence';
@@ -25,7 +25,7 @@ export async function terminateApp() {
   for (const store of [
     useConnectionStore,
     useLinkStore,
-    useOverlayStore,
+    useConfirmationStore,
     usePreferenceStore,
     useSessionStore,
   ]) {

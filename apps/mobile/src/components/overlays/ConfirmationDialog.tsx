@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   answerConfirmation,
   resolveConfirmation,
-  useOverlayStore,
-} from '../../stores/overlay-store';
+  useConfirmationStore,
+} from '../../stores/confirmation-store';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ModalFrame } from './ModalFrame';
@@ -17,11 +17,11 @@ const DIALOG_WIDTH = 380;
 /** Shows the pending `requestConfirmation`. */
 export function ConfirmationDialog() {
   const { t } = useTranslation();
-  const confirmation = useOverlayStore((state) => state.confirmation);
+  const confirmation = useConfirmationStore((state) => state.confirmation);
 
   // If its host changes during the exit animation, this dialog remounts and `onHidden` never runs.
   useEffect(() => {
-    const answer = useOverlayStore.getState().confirmation?.answer;
+    const answer = useConfirmationStore.getState().confirmation?.answer;
     if (answer !== undefined) resolveConfirmation(answer);
   }, []);
 

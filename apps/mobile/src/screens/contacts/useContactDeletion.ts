@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../api/error-messages';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePane } from '../../hooks/usePane';
 import { navigationRef } from '../../navigation/navigation-actions';
-import { requestConfirmation } from '../../stores/overlay-store';
+import { requestConfirmation } from '../../stores/confirmation-store';
 import { showToast } from '../../stores/toast-store';
 import { joinDetails } from '../../utils/text';
 import { describeDeletion } from './deletion-text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFetchCustomFieldUsage } from '../../api/custom-fields-api';
 import { useAccess } from '../../hooks/useMembership';
-import { requestConfirmation } from '../../stores/overlay-store';
+import { requestConfirmation } from '../../stores/confirmation-store';
 
 /** Returns a function that asks before `field`, or only its `optionNames`, is removed. */
 export function useConfirmRemoval(): (

@@ -16,7 +16,7 @@ import {
 import { usePane } from '../../hooks/usePane';
 import { useAppNavigation } from '../../navigation/navigation-actions';
 import type { ScreenProps } from '../../navigation/route-types';
-import { requestConfirmation } from '../../stores/overlay-store';
+import { requestConfirmation } from '../../stores/confirmation-store';
 import { showToast } from '../../stores/toast-store';
 import { OpportunityContactCard } from './components/OpportunityContactCard';
 import { OpportunityOutcome } from './components/OpportunityOutcome';

@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlatformServices } from '../../services/platform-services';
-import { requestConfirmation } from '../../stores/overlay-store';
+import { requestConfirmation } from '../../stores/confirmation-store';
 import { showToast } from '../../stores/toast-store';
 import { AddPasskeyButton } from '../auth/components/AddPasskeyButton';
 

@@ -17,7 +17,7 @@ import { useIsWide } from '../../hooks/useLayout';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppNavigation, useOpenDetail } from '../../navigation/navigation-actions';
 import { usePlatformServices } from '../../services/platform-services';
-import { requestConfirmation } from '../../stores/overlay-store';
+import { requestConfirmation } from '../../stores/confirmation-store';
 import { hasAccess } from '../../utils/access';
 import {
   ACCOUNT_ENTRIES,

@@ -8,7 +8,7 @@ import { AppText, EditorScreen } from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMembership } from '../../hooks/useMembership';
 import type { ScreenProps } from '../../navigation/route-types';
-import { requestConfirmation } from '../../stores/overlay-store';
+import { requestConfirmation } from '../../stores/confirmation-store';
 import { showToast } from '../../stores/toast-store';
 import { pickChangedFields } from '../../utils/forms';
 import { AccessFields } from './components/AccessFields';

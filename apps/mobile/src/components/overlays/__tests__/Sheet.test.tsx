@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { rootController } from '../../../__tests__/support/TestModal';
 import { pressButton } from '../../../__tests__/support/user-actions';
-import { requestConfirmation, resolveConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation, resolveConfirmation } from '../../../stores/confirmation-store';
 import { OverlayHost } from '../OverlayHost';
 import { Sheet } from '../Sheet';
 import { TRANSITION_TIMEOUT_MS } from '../useModalPresentation';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAcceptInvitation, useDeclineInvitation } from '../../../api/account-api';
 import { AppText, Avatar, Button, Card } from '../../../components';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { summarizeAccess } from '../../team/member-access';
 
 interface InvitationCardProps {

@@ -27,7 +27,7 @@ import {
   Section,
   type SheetAction,
 } from '../../../components';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 
 type CatalogItem = Service | Resource;
 

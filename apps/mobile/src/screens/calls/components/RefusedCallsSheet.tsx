@@ -6,7 +6,7 @@ import { AppText, Button, Card, ChipGroup, Notice, Sheet } from '../../../compon
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePlatformServices } from '../../../services/platform-services';
 import { removeCall, saveCall, type QueuedCall } from '../../../stores/call-queue-store';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { joinDetails } from '../../../utils/text';
 import { markRefusalsSeen, useSeenRefusalStore } from '../seen-refusal-store';

@@ -11,7 +11,7 @@ import { useDeleteNote } from '../../../api/activities-api';
 import { ActionMenu, IconButton } from '../../../components';
 import { useMembership } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { NoteSheet } from './NoteSheet';
 
 interface ActivityActionProps {

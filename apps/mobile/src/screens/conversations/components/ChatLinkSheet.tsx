@@ -9,7 +9,7 @@ import { useChatLink, useResetChatLink } from '../../../api/conversations-api';
 import { AppText, Button, CardSkeleton, Notice, QueryView, Sheet } from '../../../components';
 import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { usePlatformServices } from '../../../services/platform-services';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { getShortName } from '../contact-name';
 

@@ -7,7 +7,7 @@ import { useDeleteFunnel } from '../../../api/funnels-api';
 import { ActionMenu } from '../../../components';
 import { usePane } from '../../../hooks/usePane';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
 import { useLeadFormActions } from '../useLeadFormActions';
 

@@ -14,7 +14,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { usePlatformServices } from '../../../services/platform-services';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { ProjectRow } from '../../projects/components/ProjectRow';
 import { OPPORTUNITY_STATUS_TONES } from '../opportunity-text';
 

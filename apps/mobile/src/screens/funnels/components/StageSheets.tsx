@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showErrorToast, showToast } from '../../../stores/toast-store';
 import { MAX_NAME_LENGTH } from '../funnel-form';
 

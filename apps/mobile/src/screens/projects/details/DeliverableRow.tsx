@@ -12,7 +12,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import type { DeliverableChange } from '../../../api/deliverables-api';
 import { ActionMenu, AppText, buildMoveActions, Icon, Touchable } from '../../../components';
 import { usePlatformServices } from '../../../services/platform-services';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { DeliverableInput } from './DeliverableInput';
 
 export const DRAG_DELAY_MS = 350;

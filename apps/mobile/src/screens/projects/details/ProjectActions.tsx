@@ -10,7 +10,7 @@ import { useDeleteProject, useDuplicateProject } from '../../../api/projects-api
 import { ActionMenu, IconButton } from '../../../components';
 import { usePane } from '../../../hooks/usePane';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
 import { useMoveProject } from '../useMoveProject';
 

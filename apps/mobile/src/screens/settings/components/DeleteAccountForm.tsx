@@ -18,7 +18,7 @@ import {
   ToggleRow,
 } from '../../../components';
 import { i18n } from '../../../i18n';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
 import { joinDetails } from '../../../utils/text';
 import { useClearCallQueues } from '../../calls/useCallQueue';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useInvitationAction } from '../../../api/members-api';
 import { Button } from '../../../components';
 import { usePane } from '../../../hooks/usePane';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
 
 interface InvitationActionsProps {

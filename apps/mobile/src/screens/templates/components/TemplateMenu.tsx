@@ -9,7 +9,7 @@ import { ActionMenu } from '../../../components';
 import { useAccess } from '../../../hooks/useMembership';
 import { usePane } from '../../../hooks/usePane';
 import { useAppNavigation } from '../../../navigation/navigation-actions';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
 import { useTemplateWorkflowNames } from '../useTemplateWorkflowNames';
 

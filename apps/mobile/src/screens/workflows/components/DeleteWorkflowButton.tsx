@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteWorkflow } from '../../../api/workflows-api';
 import { IconButton } from '../../../components';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
 
 interface DeleteWorkflowButtonProps {

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWorkflowRunAction } from '../../../api/workflows-api';
 import { AppText, Button, Icon, ListRow, Pill, RowGroup } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { requestConfirmation } from '../../../stores/overlay-store';
+import { requestConfirmation } from '../../../stores/confirmation-store';
 import { getFirstName, joinDetails } from '../../../utils/text';
 import { RunSteps } from './RunSteps';
 

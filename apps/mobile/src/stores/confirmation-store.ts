@@ -8,31 +8,31 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
-interface OverlayState {
+interface ConfirmationState {
   /** `answer` is set while the dialog is closing. */
   confirmation: (Confirmation & { answer?: boolean; resolve(isConfirmed: boolean): void }) | null;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ confirmation: null }));
+export const useConfirmationStore = create<ConfirmationState>(() => ({ confirmation: null }));
 
 /** Shows the confirmation dialog, and resolves with the answer once it has closed. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
-  useOverlayStore.getState().confirmation?.resolve(false);
+  useConfirmationStore.getState().confirmation?.resolve(false);
   return new Promise((resolve) =>
-    useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }),
+    useConfirmationStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
 }
 
 /** Records the first answer, which closes the dialog. */
 export function answerConfirmation(answer: boolean): void {
-  useOverlayStore.setState(({ confirmation }) => ({
+  useConfirmationStore.setState(({ confirmation }) => ({
     confirmation: confirmation && { ...confirmation, answer: confirmation.answer ?? answer },
   }));
 }
 
 /** Removes the pending confirmation, and resolves it with `isConfirmed`. */
 export function resolveConfirmation(isConfirmed: boolean): void {
-  const { confirmation } = useOverlayStore.getState();
-  useOverlayStore.setState({ confirmation: null });
+  const { confirmation } = useConfirmationStore.getState();
+  useConfirmationStore.setState({ confirmation: null });
   confirmation?.resolve(isConfirmed);
 }

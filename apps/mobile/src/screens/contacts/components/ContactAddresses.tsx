@@ -88,5 +88,5 @@ export function ContactAddresses({ contact }: ContactAddressesProps) {
 }
 
 const styles = StyleSheet.create({
-  copyButton: { marginLeft: -spacing.lg, marginRight: -spacing.sm },
+  copyButton: { marginRight: -spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createContact, createMember } from '../support/accounts';
-import { getButton, openApp, openSection, pickDateOrTime } from '../support/app';
+import { getButton, isPhone, openApp, openSection, pickDateOrTime } from '../support/app';
 import {
   arrangeBooking,
   getLondonInstant,
@@ -15,6 +15,7 @@ import {
 import { captureScreen } from '../support/capture';
 import { captureSheet } from '../support/capture-sheet';
 import { test } from '../support/fixtures';
+import { getCenter, TouchPointer } from '../support/touch';
 
 const LONG_NAME = 'Full-day documentary wedding coverage with a second shooter and a drone';
 
@@ -36,6 +37,18 @@ test('calendar', async ({ page, demoOwner }) => {
   await getButton(page.getByRole('dialog'), 'Close').click();
   await getButton(page, 'Reschedule').click();
   await captureScreen(page, 'calendar-reschedule');
+});
+
+test('a swipe to the next week', async ({ page, demoOwner }) => {
+  test.skip(!isPhone(page), 'A tablet has no week strip.');
+  await openCalendar(page, demoOwner);
+  const friday = getButton(page, /^Friday/);
+  await friday.tap({ trial: true });
+  const pointer = await TouchPointer.pressAt(page, await getCenter(friday));
+  await pointer.moveTo({ x: 60 });
+  await pointer.release();
+  await getButton(page, 'Today').waitFor();
+  await captureScreen(page, 'calendar-next-week');
 });
 
 test.describe('with a 12-hour clock', () => {

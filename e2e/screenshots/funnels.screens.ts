@@ -25,6 +25,20 @@ test('funnels', async ({ page, demoOwner }) => {
   await captureScreen(page, 'funnels-opportunity-editor');
 });
 
+test('editing and deleting a funnel', async ({ page, demoOwner }) => {
+  await openApp(page, demoOwner);
+  await openFunnel(page, 'Weddings');
+  await getButton(page, 'Funnel actions').click();
+  await getButton(page, 'Delete funnel').click();
+  await getButton(page, 'Cancel').waitFor();
+  await captureScreen(page, 'funnels-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Funnel actions').click();
+  await getButton(page, /^Edit funnel/).click();
+  await getButton(page, 'Save funnel').waitFor();
+  await captureScreen(page, 'funnels-editor');
+});
+
 test('closed opportunities', async ({ page, demoOwner }) => {
   await openApp(page, demoOwner);
   await getButton(page, /^Open value:/).click();

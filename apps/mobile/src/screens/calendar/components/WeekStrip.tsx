@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
   // On a small phone, the days extend into the gutters.
   dayViewport: { minWidth: MIN_STRIP_DAYS_WIDTH },
   days: { flexDirection: 'row' },
-  weekTitle: { flex: 1, paddingVertical: spacing.sm },
+  // As tall as the days, so that the controls below stay when the view changes.
+  weekTitle: { flex: 1, paddingVertical: spacing.lg },
 });

@@ -28,6 +28,7 @@ import { formatDatesTimezone } from '../time-text';
 import { useCalendarRefresh } from '../useCalendarRefresh';
 import type { CalendarState } from '../useCalendarState';
 import { AgendaCard } from './AgendaCard';
+import { AgendaSkeleton } from './AgendaSkeleton';
 
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -145,7 +146,9 @@ export function AgendaView({ calendar, isCompact, onBook }: AgendaViewProps) {
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
       ListEmptyComponent={
         <View style={styles.empty}>
-          <QueryView query={query}>{() => emptyState}</QueryView>
+          <QueryView query={query} skeleton={<AgendaSkeleton />}>
+            {() => emptyState}
+          </QueryView>
         </View>
       }
       ListFooterComponent={<NextPageFooter query={query} />}

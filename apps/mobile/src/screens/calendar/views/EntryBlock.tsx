@@ -19,6 +19,7 @@ import { useEntryPresenter } from '../useEntryPresenter';
 import { EntryFrame } from './EntryFrame';
 
 const MIN_MEDIUM_WIDTH = 64;
+const MIN_FULL_NAME_WIDTH = 105;
 const MIN_WIDE_WIDTH = 150;
 const MIN_WORD_WIDTH = 26;
 const MAX_WORD_COUNT = 3;
@@ -45,7 +46,7 @@ export function EntryBlock({ entry, frame, textOffset, hidesTime }: EntryBlockPr
   const fontScale = useFontScale();
   const { text: color, tint } = tones[getEntryTone(entry)];
 
-  const isNarrow = frame.width < MIN_MEDIUM_WIDTH;
+  const isNarrow = frame.width < MIN_MEDIUM_WIDTH * fontScale;
   const isWide = frame.width >= MIN_WIDE_WIDTH * fontScale;
   const paddingVertical = frame.height >= MIN_PADDED_HEIGHT && isWide ? spacing.sm : spacing.xs;
   const { left: marginLeft, top: marginTop = 0 } = textOffset;
@@ -65,12 +66,13 @@ export function EntryBlock({ entry, frame, textOffset, hidesTime }: EntryBlockPr
     if (maxLineCount < 2)
       return [{ text: joinDetails(title, isWide && contactName), variant: 'captionStrong' }];
     const initials = memberNames.map(getInitials).join(', ');
+    const fitsFullName = frame.width >= MIN_FULL_NAME_WIDTH * fontScale;
     const details = isWide
       ? [
           joinDetails(contactName, initials),
           !hidesTime && formatTimeRange(entry, timezone, formatters),
         ]
-      : [getFirstName(contactName), initials];
+      : [fitsFullName ? contactName : getFirstName(contactName), initials];
     const titleLineCount = !isWide && maxLineCount > 2 ? 2 : 1;
     return [
       { text: title, variant: 'captionStrong', lineCount: titleLineCount },

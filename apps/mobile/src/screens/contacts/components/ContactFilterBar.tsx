@@ -1,51 +1,30 @@
+import { spacing } from '@slatebook/design-tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useTagSuggestions, type ContactFilters } from '../../../api/contacts-api';
-import {
-  AppText,
-  CardSkeleton,
-  Chip,
-  ChipGroup,
-  ChipRow,
-  OptionSheet,
-  QueryView,
-  SearchField,
-  Sheet,
-} from '../../../components';
+import type { ContactFilters } from '../../../api/contacts-api';
+import { Chip, ChipGroup, ChipRow, OptionSheet, Sheet } from '../../../components';
+import { useIsWide } from '../../../hooks/useLayout';
 import { useAccess } from '../../../hooks/useMembership';
 import { useOwnerOptions } from '../useOwnerOptions';
 import { RemovableChip } from './RemovableChip';
+import { TagChoices } from './TagChoices';
 
 const TYPE_FILTERS = [undefined, 'lead', 'client'] as const;
 
-interface TagChoicesProps {
-  onSelect(tag: string): void;
+interface FilterChipsProps {
+  children: ReactNode;
 }
 
-/** Searches on the server, which returns at most 100 tags. */
-function TagChoices({ onSelect }: TagChoicesProps) {
-  const { t } = useTranslation();
-  const [search, setSearch] = useState('');
+/** Wraps on a tablet, where scrolling would put the last chip entirely outside the list pane. */
+function FilterChips({ children }: FilterChipsProps) {
+  if (!useIsWide()) return <ChipRow>{children}</ChipRow>;
   return (
-    <>
-      <SearchField placeholder={t('contacts.list.searchTags')} onSearch={setSearch} />
-      <QueryView query={useTagSuggestions(search)} skeleton={<CardSkeleton lineCount={2} />}>
-        {({ tags }) => (
-          <ChipGroup>
-            {tags.map((tag) => (
-              <Chip key={tag} label={tag} onPress={() => onSelect(tag)} />
-            ))}
-            {tags.length === 0 && (
-              <AppText variant="secondary">
-                {t(search ? 'common.noResults.title' : 'contacts.list.noTags')}
-              </AppText>
-            )}
-          </ChipGroup>
-        )}
-      </QueryView>
-    </>
+    <View style={styles.wrappingChips}>
+      <ChipGroup>{children}</ChipGroup>
+    </View>
   );
 }
 
@@ -76,7 +55,7 @@ export function ContactFilterBar({ filters, onChange }: ContactFilterBarProps) {
   // The key resets the scroll offset, so that a new filter's chip is in view.
   return (
     <>
-      <ChipRow key={[newLeadDays, tag, ownerId].join()}>
+      <FilterChips key={[newLeadDays, tag, ownerId].join()}>
         {newLeadDays &&
           renderActiveFilter('newLeadDays', t('contacts.list.newLeads', { days: newLeadDays }))}
         {tag ? renderActiveFilter('tag', tag) : null}
@@ -103,7 +82,7 @@ export function ContactFilterBar({ filters, onChange }: ContactFilterBarProps) {
             onPress={() => setOpenSheet('owner')}
           />
         )}
-      </ChipRow>
+      </FilterChips>
       <Sheet
         title={t('contacts.list.filterByTag')}
         isVisible={openSheet === 'tag'}
@@ -127,3 +106,7 @@ export function ContactFilterBar({ filters, onChange }: ContactFilterBarProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingChips: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

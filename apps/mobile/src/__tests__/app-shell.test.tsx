@@ -169,6 +169,13 @@ describe('overlays', () => {
     expect(screen.queryByTestId('toast')).toBeNull();
   });
 
+  test('a session that the server ends says why', async () => {
+    server.onGet('/contacts').reply(401);
+    server.onPost('/auth/refresh').reply(401);
+    await showSection('Contacts');
+    expect(await screen.findByTestId('toast')).toHaveTextContent(/signed out/);
+  });
+
   test('a permission change closes the confirmation and says why', async () => {
     await showConfirmation();
     server.onGet('/me').reply(200, buildMe(buildMembership({ role: 'member' })));

@@ -1,8 +1,8 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { clearSession, useSessionStore } from '../stores/session-store';
+import { useSessionStore } from '../stores/session-store';
 import { hasStatus } from './api-error';
-import { getAccessToken, refreshAccessToken } from './tokens';
+import { endRefusedSession, getAccessToken, refreshAccessToken } from './tokens';
 import { sendPublicRequest } from './transport';
 
 function buildAuthHeaders(accessToken: string, workspaceId: string | null): Record<string, string> {
@@ -34,7 +34,7 @@ async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> 
   try {
     return await sendWithToken(refreshedToken);
   } catch (error) {
-    if (hasStatus(error, 401)) clearSession();
+    if (hasStatus(error, 401)) endRefusedSession();
     throw error;
   }
 }

@@ -1,7 +1,9 @@
 import type { TokenPair } from '@slatebook/contracts';
 import { jwtDecode } from 'jwt-decode';
 
+import { i18n } from '../i18n';
 import { clearSession, useSessionStore } from '../stores/session-store';
+import { showErrorToast } from '../stores/toast-store';
 import { ApiError, hasStatus } from './api-error';
 import { sendPublicRequest } from './transport';
 
@@ -13,6 +15,13 @@ function getTokens(): TokenPair {
   const { tokens } = useSessionStore.getState();
   if (!tokens) throw new ApiError(401, { code: 'not_authenticated' });
   return tokens;
+}
+
+/** Signs out after the server refused the session, and tells the user. */
+export function endRefusedSession(): void {
+  if (!useSessionStore.getState().tokens) return;
+  clearSession();
+  showErrorToast(i18n.t('common.sessionEnded'));
 }
 
 async function requestNewTokens(): Promise<string> {
@@ -28,7 +37,7 @@ async function requestNewTokens(): Promise<string> {
     return tokens.accessToken;
   } catch (error) {
     // Only a refusal ends the session. After a network error the refresh token is still valid.
-    if (hasStatus(error, 401) && isCurrentSession()) clearSession();
+    if (hasStatus(error, 401) && isCurrentSession()) endRefusedSession();
     throw error;
   }
 }

@@ -130,6 +130,12 @@ def test_video_is_visible_with_its_contact(assigned_member, owner):
     assert list(MediaAsset.objects.filter_by_access(assigned_member)) == [asset]
 
 
+def test_video_of_a_hidden_contact_is_hidden(assigned_member, owner):
+    field, asset = create_field(owner.workspace, "video"), create_ready_asset(owner)
+    create_contact_with_value(owner, field, str(asset.id))
+    assert not MediaAsset.objects.filter_by_access(assigned_member).exists()
+
+
 @pytest.mark.parametrize(
     ("body", "expected"),
     [

@@ -73,13 +73,13 @@ export function MessageBubble({ message, status, senderName, children }: Message
           </View>
         </View>
       </View>
-      <View style={styles.statusLine}>
+      <View style={[styles.statusLine, isOutbound && styles.outboundStatusLine]}>
         {templateName !== '' && (
           <AppText variant="caption" numberOfLines={1} style={styles.templateName}>
             {templateName}
           </AppText>
         )}
-        <AppText variant="caption">
+        <AppText variant="caption" style={styles.statusText}>
           {templateName !== '' && '· '}
           {joinDetails(
             senderName,
@@ -110,11 +110,13 @@ const styles = StyleSheet.create({
   media: { paddingHorizontal: MEDIA_INSET, paddingTop: MEDIA_INSET },
   texts: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: 10 },
   statusLine: {
-    maxWidth: '100%',
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  outboundStatusLine: { justifyContent: 'flex-end' },
+  statusText: { maxWidth: '90%' },
   templateName: { flexShrink: 1, maxWidth: MAX_TEMPLATE_NAME_WIDTH },
 });

@@ -108,6 +108,21 @@ test('names a clash that arises after the availability check', async () => {
   expect(await screen.findByText('Mavic 3 is already booked')).toBeOnTheScreen();
 });
 
+test('gives the date of a clash with a slot that spans two days', async () => {
+  const clash = {
+    id: drone.id,
+    name: drone.name,
+    startUtc: '2027-06-13T00:00Z',
+    endUtc: '2027-06-13T01:00Z',
+  };
+  const slot = { startUtc: '2027-06-12T21:00Z', endUtc: '2027-06-13T02:00Z' };
+  server
+    .onPost('/appointments/availability')
+    .reply(200, { ...freeSlot, ...slot, clashes: [clash] });
+  await startNightShoot('2027-06-12', '22:00');
+  expect(await screen.findByText(/13 Jun.*01:00–02:00 GMT\+1$/)).toBeOnTheScreen();
+});
+
 test('sends only the changed fields, without an availability check', async () => {
   await showEditor('AppointmentEditor', { appointmentId: appointment.id });
   fireEvent.changeText(await screen.findByLabelText('Notes'), 'Park at the back');

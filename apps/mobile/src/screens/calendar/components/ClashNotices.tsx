@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { getDateKey } from '../../../utils/dates';
 import { convertToInterval, hasOverlap } from '../day-geometry';
-import { formatDuration, formatTimeRange } from '../time-text';
+import { formatDuration, formatSlot, formatTimeRange } from '../time-text';
 
 interface ClashNoticesProps {
   availability: Availability;
@@ -20,8 +21,11 @@ export function ClashNotices({ availability, timezone }: ClashNoticesProps) {
 
   function describeClash(clash: Clash): string {
     const isBufferOnly = !hasOverlap(convertToInterval(clash), convertToInterval(availability));
+    const instants = [clash.startUtc, availability.startUtc, availability.endUtc];
+    const isSameDate = new Set(instants.map((instant) => getDateKey(instant, timezone))).size === 1;
+    const formatTimes = isSameDate ? formatTimeRange : formatSlot;
     return [
-      formatTimeRange(clash, timezone, formatters),
+      formatTimes(clash, timezone, formatters),
       clash.serviceName,
       isBufferOnly &&
         t('calendar.availability.buffer', { duration: formatDuration(clash.bufferMin) }),

@@ -21,6 +21,7 @@ import { createListDetailRouter } from './list-detail-router';
 import { ListDetailLayout, type DetailPresentation } from './ListDetailLayout';
 import { openSection } from './navigation-actions';
 import { NothingSelected } from './NothingSelected';
+import { renderScreenBoundary } from './ScreenBoundary';
 import type { AppSection } from './sections';
 
 const FIRST_DETAIL_BACK_CONTROLS = { cover: 'back', pane: 'none', panel: 'close' } as const;
@@ -54,6 +55,7 @@ function ListDetailNavigator({ section, children }: ListDetailNavigatorProps) {
   >(createListDetailRouter, {
     children,
     initialRouteName: section.name,
+    screenLayout: renderScreenBoundary,
     screenOptions: buildScreenOptions(presentation),
   });
 

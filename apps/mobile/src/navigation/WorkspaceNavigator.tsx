@@ -7,6 +7,7 @@ import { useIsWide } from '../hooks/useLayout';
 import { editorScreens, featureHosts } from './feature-routes';
 import { MainTabs } from './MainTabs';
 import { navigationRef } from './navigation-actions';
+import { renderScreenBoundary } from './ScreenBoundary';
 import { useDeepLinks } from './useDeepLinks';
 
 // Screens draw their own background, and a list shows through the empty stack above it.
@@ -28,7 +29,10 @@ export function WorkspaceNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} onReady={() => setIsReady(true)}>
-      <RootStack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <RootStack.Navigator
+        screenLayout={renderScreenBoundary}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
         <RootStack.Screen name="Main" component={MainTabs} />
         {Object.entries(editorScreens).map(([name, component]) => (
           <RootStack.Screen key={name} name={name} component={component} options={editorOptions} />

@@ -12,11 +12,15 @@ import { useNewNotificationListener } from './useNewNotificationListener';
 import { useOpenNotification } from './useOpenNotification';
 import { usePushRegistration } from './usePushRegistration';
 
+function isListFocused(): boolean {
+  return navigationRef.getCurrentRoute()?.name === 'Notifications';
+}
+
 /** True when the focused screen already shows what the notification is about. */
 function isShownOnScreen({ kind, recordId }: Notification): boolean {
-  const route = navigationRef.getCurrentRoute();
-  if (route?.name === 'Notifications') return true;
+  if (isListFocused()) return true;
   if (kind !== 'new_message') return false;
+  const route = navigationRef.getCurrentRoute();
   return route?.name === 'Conversations' || Object.values(route?.params ?? {}).includes(recordId);
 }
 
@@ -40,6 +44,13 @@ export function NotificationHost() {
         else setBanner({ icon: Bell, tone: 'blue', title, body, onPress: () => openLink(link) });
       }),
     [push],
+  );
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        if (isListFocused()) dismissBanner();
+      }),
+    [dismissBanner],
   );
   usePushRegistration();
 

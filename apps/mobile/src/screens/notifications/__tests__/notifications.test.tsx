@@ -86,6 +86,14 @@ describe('in-app banners', () => {
     expect(getRequestBodies(server, 'post', '/notifications/notification-2/read')).toHaveLength(1);
   });
 
+  test('opening the notification list hides the banner', async () => {
+    await launchWithPush(undefined);
+    await receiveNotification();
+    await screen.findByTestId('notification-banner');
+    await showDetail('Dashboard', 'Notifications');
+    expect(screen.queryByTestId('notification-banner')).toBeNull();
+  });
+
   test('a banner hides after its duration', async () => {
     await launchWithPush(undefined);
     await receiveNotification();

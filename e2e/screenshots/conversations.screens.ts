@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { createContact, createMember } from '../support/accounts';
 import { getButton, getTextField, isPhone, openApp, openSection } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { captureListStates } from '../support/capture-list-states';
 import {
   createConversation,
   getChatUrl,
@@ -101,6 +102,11 @@ test('empty and failing conversations', async ({ page, owner }) => {
   await expect(getMessage(page, 'On our way!')).toContainText('Not sent');
   await page.context().setOffline(true);
   await captureScreen(page, 'thread-unsent-offline');
+});
+
+test('conversation list while loading and failed', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await captureListStates(page, 'conversations', () => openSection(page, 'Conversations'));
 });
 
 test('loading and failed requests', async ({ page, owner }) => {

@@ -1,8 +1,11 @@
 import type { Route } from '@playwright/test';
 
+import { createMember } from '../support/accounts';
 import { getButton, getTextField } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { captureListStates } from '../support/capture-list-states';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/hold-requests';
 import { LONG_TEMPLATE_NAME, UNBROKEN_TEXT } from '../support/long-text';
 import { createTemplate, openTemplates } from '../support/templates';
 import { generateVideo, MEGABYTE, pickVideo } from '../support/videos';
@@ -54,6 +57,20 @@ test('template states', async ({ page, owner }) => {
   await captureScreen(page, 'templates-delete');
 });
 
+test('template list while loading and failed', async ({ page, owner }) => {
+  await captureListStates(page, 'templates', () => openTemplates(page, owner));
+});
+
+test('a template as a member sees it', async ({ page, owner }) => {
+  await createTemplate(owner);
+  await openTemplates(page, await createMember(owner, 'Ana Silva', ['settings']));
+  await getButton(page, /^Wedding showreel/).click();
+  await captureScreen(page, 'templates-member');
+  await getButton(page, 'Edit template').click();
+  await getButton(page, 'Video: Add a video').evaluate((button) => button.scrollIntoView());
+  await captureScreen(page, 'templates-member-editor');
+});
+
 test('upload states', async ({ page, owner }) => {
   const captureVideoField = async (name: string) => {
     await page.getByRole('switch').scrollIntoViewIfNeeded();
@@ -72,7 +89,13 @@ test('upload states', async ({ page, owner }) => {
   await expect(page.getByText('Upload failed')).toBeVisible();
   await captureVideoField('upload-failed');
 
-  await getButton(page, 'Dismiss').click();
+  await page.unroute('**/media/*/upload*');
+  await holdRequests(page, /\/media\/[0-9a-f-]{36}$/);
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText(/^Uploaded/)).toBeVisible();
+  await captureVideoField('upload-processing');
+
+  await getButton(page, 'Cancel upload').click();
   await page.evaluate(() => localStorage.setItem('preview:library', 'denied'));
   await getButton(page, 'Video: Add a video').click();
   await captureVideoField('upload-denied');

@@ -1,6 +1,7 @@
 import { createContact } from '../support/accounts';
 import { getButton, getTextField, openApp, selectOption } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { captureListStates } from '../support/capture-list-states';
 import { expect, test } from '../support/fixtures';
 import { LONG_TEMPLATE_NAME, UNBROKEN_TEXT } from '../support/long-text';
 import { createTemplate } from '../support/templates';
@@ -20,6 +21,12 @@ test('workflows', async ({ page, demoOwner }) => {
   await submitStep(page);
   await chooseStepType(page, 'Notify someone');
   await captureScreen(page, 'workflows-step-notify');
+  await submitStep(page);
+  await chooseStepType(page, 'Assign an owner');
+  await getButton(page, 'Add step').click();
+  await captureScreen(page, 'workflows-step-assign-error');
+  await selectOption(page, 'New owner', 'Maya');
+  await captureScreen(page, 'workflows-step-assign');
   await submitStep(page);
   await chooseStepType(page, 'Add a tag');
   await captureScreen(page, 'workflows-step-tag');
@@ -50,6 +57,10 @@ test('no workflows', async ({ page, owner }) => {
   await expect(getTextField(page, 'Message')).toBeHidden();
   await getButton(page, /^Starts:/).click();
   await captureScreen(page, 'workflows-triggers');
+});
+
+test('workflow list while loading and failed', async ({ page, owner }) => {
+  await captureListStates(page, 'workflows', () => openWorkflows(page, owner));
 });
 
 test('no workflow to start', async ({ page, owner }) => {

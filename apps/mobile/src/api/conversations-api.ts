@@ -23,12 +23,15 @@ export function useConversations(filters: ConversationFilters) {
   });
 }
 
-export function useUnreadMessageCount(): number {
-  const { data } = useRecordQuery<UnreadTotals>({
+export function useUnreadTotals() {
+  return useRecordQuery<UnreadTotals>({
     path: '/conversations/unread',
     refetchOn: ['message:new', 'conversation:changed', 'contact:changed'],
   });
-  return data?.unreadCount ?? 0;
+}
+
+export function useUnreadMessageCount(): number {
+  return useUnreadTotals().data?.unreadCount ?? 0;
 }
 
 export function useConversation(conversationId: string) {

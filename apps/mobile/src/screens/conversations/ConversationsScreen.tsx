@@ -5,7 +5,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useConversations, useUnreadMessageCount } from '../../api/conversations-api';
+import { useConversations, useUnreadTotals } from '../../api/conversations-api';
 import {
   Chip,
   ChipRow,
@@ -34,7 +34,7 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
   const isWide = useIsWide();
   const canPickContact = useAccess('contacts');
   const openConversationId = useOpenDetail()?.params?.conversationId;
-  const unreadCount = useUnreadMessageCount();
+  const totals = useUnreadTotals().data;
   const [search, setSearch] = useState('');
   const [searchFieldKey, setSearchFieldKey] = useState(0);
   const [filter, setFilter] = useState<ListFilter>(params?.awaitingReply ? 'awaitingReply' : 'all');
@@ -70,11 +70,7 @@ export function ConversationsScreen({ route: { params } }: ScreenProps<'Conversa
   return (
     <Screen
       title={t('common.sections.Conversations')}
-      subtitle={
-        unreadCount > 0
-          ? t('conversations.list.unread', { count: unreadCount })
-          : t('conversations.list.allRead')
-      }
+      subtitle={totals && t('conversations.list.unread', { count: totals.unreadCount })}
       actions={
         canPickContact && (
           <IconButton

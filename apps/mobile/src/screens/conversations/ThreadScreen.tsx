@@ -58,7 +58,7 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
   }
   return (
     <Screen>
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={styles.fallback}>
         <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
       </ScreenScrollView>
     </Screen>
@@ -67,4 +67,5 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  fallback: { flexGrow: 1 },
 });

@@ -8,13 +8,12 @@ import { buildConversation, buildMessage } from './conversation-fixtures';
 
 let server;
 
-beforeEach(async () => {
+beforeEach(() => {
   server = createTestServer();
   const lastMessage = buildMessage({ channel: 'sms', direction: 'in', body: 'We’re here' });
   const conversation = buildConversation({ unreadCount: 2, lastMessage });
   server.onGet('/conversations').reply(200, buildPage([conversation]));
   server.onGet('/conversations/unread').reply(200, { unreadCount: 2, conversationCount: 1 });
-  await launchSignedInApp();
 });
 
 function getLatestFilters() {
@@ -22,12 +21,28 @@ function getLatestFilters() {
 }
 
 test('labels a row with its unread count, channel and last message', async () => {
+  await launchSignedInApp();
   await showSection('Conversations');
   const name = /^Amara Nwosu · 2 unread · SMS · We’re here/;
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
+test.each([
+  [200, 1],
+  [500, 0],
+])(
+  'after HTTP %i for the totals, “Nothing unread” shows %i times',
+  async (status, expectedCount) => {
+    server.onGet('/conversations/unread').reply(status, { unreadCount: 0, conversationCount: 0 });
+    await launchSignedInApp();
+    await showSection('Conversations');
+    await screen.findByText('Amara Nwosu');
+    expect(screen.queryAllByText('Nothing unread')).toHaveLength(expectedCount);
+  },
+);
+
 test('updates the tab badge when a message arrives', async () => {
+  await launchSignedInApp();
   await screen.findByRole('tab', { name: 'Conversations, 2 unread' });
   server.onGet('/conversations/unread').reply(200, { unreadCount: 3, conversationCount: 1 });
   emitServerEvent('message:new');
@@ -35,6 +50,7 @@ test('updates the tab badge when a message arrives', async () => {
 });
 
 test('the awaitingReply param replaces the current search', async () => {
+  await launchSignedInApp();
   await showSection('Conversations');
   fireEvent.changeText(screen.getByLabelText('Search conversations'), 'Noor');
   await waitFor(() => expect(getLatestFilters()).toMatchObject({ search: 'Noor' }));
@@ -46,6 +62,7 @@ test('the awaitingReply param replaces the current search', async () => {
 });
 
 test('Message on a contact opens their thread', async () => {
+  await launchSignedInApp();
   const contact = buildContact();
   const conversation = buildConversation();
   server.onGet(`/contacts/${contact.id}`).reply(200, { ...contact, videos: [] });
@@ -60,6 +77,7 @@ test('Message on a contact opens their thread', async () => {
 });
 
 test('closing the picker asks before it discards a typed contact', async () => {
+  await launchSignedInApp();
   await showSection('Conversations');
   fireEvent.press(screen.getByRole('button', { name: 'New conversation' }));
   fireEvent.press(await screen.findByRole('button', { name: 'New contact' }));

@@ -1,17 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage } from '../../../__tests__/support/test-server';
+import { buildMembership, buildPage } from '../../../__tests__/support/test-server';
 import { pressButton } from '../../../__tests__/support/user-actions';
 import { TEMPLATE_OPTIONS } from '../../templates/__tests__/template-fixtures';
 import { buildMessage, buildPreview } from './conversation-fixtures';
 import { getButton, getSentRequests, MESSAGES_PATH, openThread } from './thread-support';
 
-test('shows an unapproved template without letting it be sent', async () => {
-  const { server } = await openThread();
+test.each([
+  ['owner', 'Approve this first, under Settings, Templates.'],
+  ['member', 'An owner has to approve this first.'],
+])('explains to the %s role why a pending template cannot be sent', async (role, expectedText) => {
+  const membership = buildMembership({ role, permissions: ['contacts.all', 'conversations'] });
+  const { server } = await openThread({ membership });
   const preview = buildPreview({ approval: 'pending', missingVariables: [] });
   server.onGet('/templates/previews').reply(200, buildPage([preview]));
   fireEvent.press(getButton('Choose a template'));
-  await screen.findByText('An owner has to approve this first.');
+  await screen.findByText(expectedText);
   expect(getButton('Send to Amara')).toBeDisabled();
 });
 

@@ -1,9 +1,11 @@
 import type { ChatLink, ConversationDetail } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useChatLink, useResetChatLink } from '../../../api/conversations-api';
 import { AppText, Button, CardSkeleton, Notice, QueryView, Sheet } from '../../../components';
@@ -76,37 +78,43 @@ export function ChatLinkSheet({ conversation, isVisible, onClose }: ChatLinkShee
         {(link) => (
           <>
             <NoticeStatus link={link} name={name} />
-            <Button
-              label={t('conversations.chatLink.share')}
-              icon={Share}
-              disabled={isLinkStale}
-              onPress={() => {
-                deferAction(() => shareUrl(link.url));
-                onClose();
-              }}
-            />
-            <Button
-              label={t('conversations.chatLink.copy')}
-              icon={Copy}
-              variant="secondary"
-              disabled={isLinkStale}
-              onPress={() => {
-                sharing.copyText(link.url);
-                onClose();
-                showToast({ message: t('conversations.chatLink.copied') });
-              }}
-            />
-            <Button
-              label={t('conversations.chatLink.reset')}
-              variant="plainDanger"
-              size="header"
-              isLoading={resetLink.isPending}
-              requiresNetwork
-              onPress={() => void confirmReset()}
-            />
+            <View style={styles.buttons}>
+              <Button
+                label={t('conversations.chatLink.share')}
+                icon={Share}
+                disabled={isLinkStale}
+                onPress={() => {
+                  deferAction(() => shareUrl(link.url));
+                  onClose();
+                }}
+              />
+              <Button
+                label={t('conversations.chatLink.copy')}
+                icon={Copy}
+                variant="secondary"
+                disabled={isLinkStale}
+                onPress={() => {
+                  sharing.copyText(link.url);
+                  onClose();
+                  showToast({ message: t('conversations.chatLink.copied') });
+                }}
+              />
+              <Button
+                label={t('conversations.chatLink.reset')}
+                variant="plainDanger"
+                size="header"
+                isLoading={resetLink.isPending}
+                requiresNetwork
+                onPress={() => void confirmReset()}
+              />
+            </View>
           </>
         )}
       </QueryView>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+});

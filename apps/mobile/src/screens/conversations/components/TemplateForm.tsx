@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/error-messages';
 import { useTemplatePreview } from '../../../api/messages-api';
 import { AppText, Button, FormScrollView, Notice } from '../../../components';
+import { useAccess } from '../../../hooks/useMembership';
 import { useIsRequestPending } from '../../../stores/outbox-store';
 import { createIdempotencyKey } from '../../../utils/idempotency';
 import { joinVariableLabels } from '../../templates/variable-labels';
@@ -37,6 +38,7 @@ interface TemplateFormProps {
 export function TemplateForm({ conversation, listedPreview, onSent, children }: TemplateFormProps) {
   const { t } = useTranslation();
   const dispatchMessage = useDispatchMessage(conversation);
+  const isOwner = useAccess('owner');
   const { template } = listedPreview;
   const [inputs, setInputs] = useState<TemplateInputs>({ values: {} });
   const [inputsKey, setInputsKey] = useState(createIdempotencyKey);
@@ -58,8 +60,9 @@ export function TemplateForm({ conversation, listedPreview, onSent, children }: 
   const unfilledNames = listUnfilledVariables(preview, inputs.values);
 
   function getBlockingReason(): string | undefined {
-    if (template.approval !== 'approved') {
-      return t(`conversations.picker.approval.${template.approval}`);
+    if (template.approval === 'rejected') return t('conversations.picker.approval.rejected');
+    if (template.approval === 'pending') {
+      return t(`conversations.picker.approval.${isOwner ? 'pendingForOwner' : 'pendingForMember'}`);
     }
     if (unfilledNames.length === 0) return undefined;
     return t('conversations.picker.missing', { names: joinVariableLabels(unfilledNames) });

@@ -1,5 +1,7 @@
 import type { TemplatePreview } from '@slatebook/contracts';
+import { spacing } from '@slatebook/design-tokens';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SelectField, TextField } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -16,8 +18,11 @@ export function TemplateInputFields({ preview, inputs, onChange }: TemplateInput
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
   const { projectChoices, appointmentChoices } = preview;
+  const promptedNames = listPromptedVariables(preview);
+  if (projectChoices.length + appointmentChoices.length + promptedNames.length === 0) return null;
+
   return (
-    <>
+    <View style={styles.fields}>
       {projectChoices.length > 0 && (
         <SelectField
           label={t('conversations.picker.project')}
@@ -42,7 +47,7 @@ export function TemplateInputFields({ preview, inputs, onChange }: TemplateInput
           onChange={(appointmentId) => onChange({ ...inputs, appointmentId })}
         />
       )}
-      {listPromptedVariables(preview).map((name) => (
+      {promptedNames.map((name) => (
         <TextField
           key={name}
           label={t(`templates.variables.${name}`)}
@@ -55,6 +60,10 @@ export function TemplateInputFields({ preview, inputs, onChange }: TemplateInput
           }
         />
       ))}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md, marginTop: spacing.sm },
+});

@@ -14,7 +14,7 @@ export function ThreadSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  bubbles: { gap: spacing.md },
+  bubbles: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md },
   inbound: { width: '65%' },
   outbound: { width: '75%', alignSelf: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import type { Workflow } from '@slatebook/contracts';
 import { colors, spacing } from '@slatebook/design-tokens';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
 import WorkflowIcon from 'lucide-react-native/icons/workflow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -108,6 +109,7 @@ export function StartWorkflowSheet({
       {canCreate && (
         <Button
           label={t('workflows.list.add')}
+          icon={Plus}
           requiresNetwork
           onPress={() => {
             deferAction(() => navigation.navigate('WorkflowEditor'));

@@ -79,7 +79,7 @@ export function WorkflowRunCard({ run }: WorkflowRunCardProps) {
               label={t('workflows.runs.stop')}
               aria-label={t('workflows.runs.stopLabel', { name })}
               variant="secondary"
-              size="small"
+              size="header"
               isLoading={stopRun.isPending}
               requiresNetwork
               onPress={confirmStop}
@@ -89,7 +89,7 @@ export function WorkflowRunCard({ run }: WorkflowRunCardProps) {
             <Button
               label={t('common.actions.retry')}
               aria-label={t('workflows.runs.retryLabel', { name })}
-              size="small"
+              size="header"
               isLoading={retryRun.isPending}
               requiresNetwork
               onPress={() => retryRun.mutate()}

@@ -10,4 +10,4 @@
   </ol>
   <p style="margin:0;color:#566173">The invitation is open until {{ member.invitation_expires_at|timezone:member.timezone|date:"j F" }}.</p>
 {% endblock %}
-{% block footer %}If you weren’t expecting it, you can ignore this e-mail.{% endblock %}
+{% block footer %}If you weren’t expecting this, you can ignore it.{% endblock %}

@@ -8,7 +8,7 @@ export const colors = {
   surface: '#FFFFFF',
   surfaceMuted: '#F7FBFF',
   surfaceTranslucent: 'rgba(255, 255, 255, 0.6)',
-  surfaceSelected: '#F0F7FF',
+  surfaceSelected: '#E8F2FE',
   cardBorder: '#EDF2F8',
   divider: '#EAF0F7',
   fieldBorder: '#DCE6F2',

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   pinned: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });

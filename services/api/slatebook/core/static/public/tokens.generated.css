@@ -10,7 +10,7 @@
   --color-surface: #FFFFFF;
   --color-surface-muted: #F7FBFF;
   --color-surface-translucent: rgba(255, 255, 255, 0.6);
-  --color-surface-selected: #F0F7FF;
+  --color-surface-selected: #E8F2FE;
   --color-card-border: #EDF2F8;
   --color-divider: #EAF0F7;
   --color-field-border: #DCE6F2;

@@ -27,6 +27,7 @@ import { ProjectBoard } from './board/ProjectBoard';
 import { NoProjectsState } from './components/NoProjectsState';
 import { ProjectFilters } from './components/ProjectFilters';
 import { ProjectList } from './components/ProjectList';
+import { sumColumns } from './project-status';
 import { useCanCreateProject } from './useCanCreateProject';
 import { useProjectsView } from './useProjectsView';
 
@@ -45,6 +46,7 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
   const { filters, hasFilters, isList } = view;
   const query = useBoard(filters);
   const board = query.data;
+  const totals = board && isList ? sumColumns(board, view.listStatus) : board;
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const showsFilters = isWide || isSearchOpen || hasFilters;
   const emptyState = hasFilters || board?.count ? <NoResultsState /> : <NoProjectsState />;
@@ -74,9 +76,11 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
         <ProjectList
           key={view.resetCount}
           filters={filters}
+          status={view.listStatus}
           ordering={view.ordering}
           selectedId={selectedId}
           empty={emptyState}
+          onChangeStatus={view.setListStatus}
           onChangeOrdering={view.setOrdering}
         />
       );
@@ -104,10 +108,10 @@ export function ProjectsScreen({ route }: ScreenProps<'Projects'>) {
     <Screen
       title={t('common.sections.Projects')}
       subtitle={
-        board &&
+        totals &&
         joinDetails(
-          t('projects.count', { count: board.count }),
-          !isNarrow && board.totalValueMinor > 0 && formatMoney(board.totalValueMinor),
+          t('projects.count', { count: totals.count }),
+          !isNarrow && totals.totalValueMinor > 0 && formatMoney(totals.totalValueMinor),
         )
       }
       actions={

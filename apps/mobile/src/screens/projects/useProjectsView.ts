@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { BoardFilters } from '../../api/board-api';
 import { usePreference } from '../../stores/preference-store';
 import type { ListOrdering } from './components/ProjectList';
-import type { ProjectStatus } from './project-status';
+import { OPEN_FILTER, type ProjectStatus, type StatusFilter } from './project-status';
 
 interface Selection {
   filters: BoardFilters;
@@ -17,12 +17,12 @@ export function useProjectsView(params: { status?: ProjectStatus; overdue?: bool
   const [isList, setIsList] = usePreference('projects.isList', false);
   const [ordering, setOrdering] = usePreference<ListOrdering>('projects.ordering', 'shootDate');
   const [selection, setSelection] = useState<Selection>({ filters: {}, resetCount: 0 });
+  const [listStatus, setListStatus] = useState<StatusFilter>(OPEN_FILTER);
 
-  const replaceFilters = useCallback(
-    (filters: BoardFilters, requestedStatus?: ProjectStatus) =>
-      setSelection(({ resetCount }) => ({ filters, requestedStatus, resetCount: resetCount + 1 })),
-    [],
-  );
+  const replaceFilters = useCallback((filters: BoardFilters, requestedStatus?: ProjectStatus) => {
+    setSelection(({ resetCount }) => ({ filters, requestedStatus, resetCount: resetCount + 1 }));
+    setListStatus(OPEN_FILTER);
+  }, []);
 
   function changeFilters(changes: BoardFilters): void {
     setSelection(({ filters, resetCount }) => ({
@@ -46,6 +46,8 @@ export function useProjectsView(params: { status?: ProjectStatus; overdue?: bool
     clearFilters: () => replaceFilters({}),
     isList,
     setIsList,
+    listStatus,
+    setListStatus,
     ordering,
     setOrdering,
   };

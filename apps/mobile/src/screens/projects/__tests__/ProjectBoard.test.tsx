@@ -212,6 +212,20 @@ test('a link to overdue projects replaces the filters and lists them by due date
   expect(params).toEqual({ overdue: true, openOnly: true, ordering: 'dueDate' });
 });
 
+test('the subtitle of the list totals the projects that match its status filter', async () => {
+  server
+    .onGet('/projects/board')
+    .reply(200, buildBoard({ booked: ['Atlas', 'Birch'], delivered: ['Cedar'] }));
+  server.onGet('/projects').reply(200, buildPage([buildCard('Atlas'), buildCard('Birch')]));
+  await showBoard();
+  expect(screen.getByText('3 projects · £3,000')).toBeOnTheScreen();
+  await pressButton('Show as a list');
+  expect(screen.getByText('2 projects · £2,000')).toBeOnTheScreen();
+  await pressButton(/^Status:/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Delivered' }));
+  expect(await screen.findByText('1 project · £1,000')).toBeOnTheScreen();
+});
+
 test('resizing across a breakpoint keeps the open project and its unsaved input', async () => {
   server.onGet('/projects/Birch').reply(200, buildProject('Birch'));
   await showBoard();

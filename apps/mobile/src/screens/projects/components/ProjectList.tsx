@@ -1,6 +1,6 @@
 import type { ProjectCard } from '@slatebook/contracts';
 import { breakpoints } from '@slatebook/design-tokens';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -8,39 +8,37 @@ import type { BoardFilters } from '../../../api/board-api';
 import { useProjects } from '../../../api/projects-api';
 import { Chip, ChipRow, PagedList } from '../../../components';
 import { useFontScale } from '../../../hooks/useFontScale';
-import type { ProjectStatus } from '../project-status';
+import { OPEN_FILTER, type StatusFilter } from '../project-status';
 import { ProjectRow } from './ProjectRow';
 import { SelectChip } from './SelectChip';
 import { getStatusOptions } from './StatusSheet';
 
 const ORDERINGS = ['shootDate', 'dueDate'] as const;
 
-/** Every status but Delivered and Archived, whose old dates would fill the top of the list. */
-const OPEN = 'open';
-
-type StatusFilter = ProjectStatus | typeof OPEN;
-
 export type ListOrdering = (typeof ORDERINGS)[number];
 
 interface ProjectListProps {
   filters: BoardFilters;
+  status: StatusFilter;
   ordering: ListOrdering;
   selectedId: string | undefined;
   empty: ReactNode;
+  onChangeStatus(status: StatusFilter): void;
   onChangeOrdering(ordering: ListOrdering): void;
 }
 
 export function ProjectList({
   filters,
+  status,
   ordering,
   selectedId,
   empty,
+  onChangeStatus,
   onChangeOrdering,
 }: ProjectListProps) {
   const { t } = useTranslation();
   const isTabular = useWindowDimensions().width / useFontScale() >= breakpoints.rail;
-  const [status, setStatus] = useState<StatusFilter | undefined>(OPEN);
-  const statusParams = status === OPEN ? { openOnly: true } : { status };
+  const statusParams = status === OPEN_FILTER ? { openOnly: true } : { status };
   const query = useProjects({ ...filters, ...statusParams, ordering });
   const renderRow = useCallback(
     (project: ProjectCard) => (
@@ -54,7 +52,7 @@ export function ProjectList({
     [ordering, isTabular, selectedId],
   );
   const openOption = {
-    value: OPEN,
+    value: OPEN_FILTER,
     label: t('projects.filters.open'),
     description: t('projects.filters.openDescription'),
   } as const;
@@ -70,12 +68,12 @@ export function ProjectList({
             onPress={() => onChangeOrdering(value)}
           />
         ))}
-        <SelectChip<StatusFilter>
+        <SelectChip<NonNullable<StatusFilter>>
           title={t('projects.editor.status')}
           anyOption={{ label: t('projects.filters.anyStatus') }}
           options={[openOption, ...getStatusOptions()]}
           value={status}
-          onChange={setStatus}
+          onChange={onChangeStatus}
         />
       </ChipRow>
       <PagedList testID="project-list" query={query} renderRow={renderRow} empty={empty} />

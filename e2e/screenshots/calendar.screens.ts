@@ -19,6 +19,10 @@ import { getCenter, TouchPointer } from '../support/touch';
 
 const LONG_NAME = 'Full-day documentary wedding coverage with a second shooter and a drone';
 
+function scrollToEnd(element: Element): void {
+  element.scrollTop = element.scrollHeight;
+}
+
 async function captureViews(page: Page, prefix: string): Promise<void> {
   for (const view of ['Day', 'Week', 'Resources', 'List']) {
     await selectView(page, view);
@@ -49,6 +53,11 @@ test('a swipe to the next week', async ({ page, demoOwner }) => {
   await pointer.release();
   await getButton(page, 'Today').waitFor();
   await captureScreen(page, 'calendar-next-week');
+  await page.getByTestId('appointment-list').evaluate(scrollToEnd);
+  await captureScreen(page, 'calendar-list-end');
+  await selectView(page, 'Day');
+  await page.getByTestId('time-grid').evaluate(scrollToEnd);
+  await captureScreen(page, 'calendar-day-end');
 });
 
 test.describe('with a 12-hour clock', () => {

@@ -74,7 +74,9 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
           />
         )}
         {view === 'resources' && <ResourceView calendar={calendar} isCompact={isCompact} />}
-        {(view === 'day' || view === 'week') && <TimeGridView calendar={calendar} width={width} />}
+        {(view === 'day' || view === 'week') && (
+          <TimeGridView calendar={calendar} width={width} isCompact={isCompact} />
+        )}
         {isCompact && !shownDates.includes(today) && (
           <TodayButton onPress={() => calendar.setDate(today)} />
         )}

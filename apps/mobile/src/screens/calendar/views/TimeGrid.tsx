@@ -13,6 +13,7 @@ import { useBottomInset } from '../../../hooks/usePane';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { getGridLayout } from '../calendar-layout';
 import { DayButton } from '../components/DayButton';
+import { TodayButtonSpacer } from '../components/TodayButton';
 import { buildTimeAxis, getDay, getWeekDates, listHourMarks } from '../day-geometry';
 import { getInitialPosition, layOutBlocks } from '../grid-blocks';
 import { useCalendarRefresh } from '../useCalendarRefresh';
@@ -27,10 +28,11 @@ interface TimeGridProps {
   calendar: CalendarState;
   width: number;
   entries: CalendarEntry[];
+  isCompact: boolean;
 }
 
 /** A column for each day beside an hour axis. The axis and the day header stay while it scrolls. */
-export function TimeGrid({ calendar, width, entries }: TimeGridProps) {
+export function TimeGrid({ calendar, width, entries, isCompact }: TimeGridProps) {
   const { date, today, timezone, memberId } = calendar;
   const isWeek = calendar.view === 'week';
   const { days, axis, marks } = useMemo(() => {
@@ -124,6 +126,7 @@ export function TimeGrid({ calendar, width, entries }: TimeGridProps) {
             ))}
           </Animated.ScrollView>
         </View>
+        {isCompact && <TodayButtonSpacer />}
       </ScrollView>
     </View>
   );

@@ -7,10 +7,11 @@ import { TimeGrid } from './TimeGrid';
 interface TimeGridViewProps {
   calendar: CalendarState;
   width: number;
+  isCompact: boolean;
 }
 
 /** The day and week views. */
-export function TimeGridView({ calendar, width }: TimeGridViewProps) {
+export function TimeGridView({ calendar, width, isCompact }: TimeGridViewProps) {
   const { date, view, timezone, memberId } = calendar;
   const dates = view === 'week' ? getWeekDates(date) : [date];
   const firstDate = dates[0] ?? date;
@@ -22,6 +23,7 @@ export function TimeGridView({ calendar, width }: TimeGridViewProps) {
       calendar={calendar}
       width={width}
       entries={query.data}
+      isCompact={isCompact}
     />
   );
 }

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../../navigation/navigation-actions';
 import { joinDetails } from '../../../utils/text';
 import { PROJECT_STATUS_TONES } from '../project-status';
 
-const COLUMN_WIDTHS = { status: 116, date: 124, value: 76 };
+const COLUMN_WIDTHS = { status: 116, date: 124, value: 120 };
 
 interface ProjectRowProps {
   project: ProjectCard;

@@ -13,7 +13,7 @@ interface TodayButtonProps {
   onPress(): void;
 }
 
-/** Floats over the times of a compact calendar while today is not shown. */
+/** Floats over a compact calendar while today is not shown, opposite the dates and times. */
 export function TodayButton({ onPress }: TodayButtonProps) {
   const { t } = useTranslation();
   const bottom = useBottomInset() + spacing.gutter;
@@ -33,6 +33,6 @@ export function TodayButtonSpacer() {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', left: spacing.md, boxShadow: shadows.floating },
+  button: { position: 'absolute', right: spacing.gutter + spacing.sm, boxShadow: shadows.floating },
   spacer: { height: TODAY_BUTTON_CLEARANCE - spacing.gutter },
 });

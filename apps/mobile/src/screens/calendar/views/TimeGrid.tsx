@@ -92,6 +92,7 @@ export function TimeGrid({ calendar, width, entries, isCompact }: TimeGridProps)
               style={[styles.hourLine, { left: axisWidth, top: convertToHeight(mark.position) }]}
             />
           ))}
+          <View style={[styles.hourLine, { left: axisWidth, top: convertToHeight(axis.length) }]} />
           <View style={{ width: axisWidth }}>
             {marks.map((mark) => (
               <HourLabel

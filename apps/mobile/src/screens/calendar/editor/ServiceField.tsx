@@ -69,7 +69,7 @@ export function ServiceField({
 
   if (options.length === 0) {
     return (
-      <Field label={label} error={error}>
+      <Field label={label} error={error && t('calendar.editor.serviceMissing')}>
         <Notice
           message={t(
             canAddService ? 'calendar.editor.noServices' : 'calendar.editor.noServicesDenied',

@@ -109,7 +109,7 @@ export const AgendaCard = memo(function AgendaCard({
               {presenter.title}
             </AppText>
             <AppText variant="secondary" numberOfLines={1}>
-              {joinDetails(appointment?.contactName ?? memberNames.join(', '), dayText)}
+              {joinDetails(dayText, appointment?.contactName ?? memberNames.join(', '))}
             </AppText>
           </View>
           <EntryBadge entry={entry} isHighlighted={isHighlighted} />

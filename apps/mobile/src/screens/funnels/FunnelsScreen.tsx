@@ -38,6 +38,7 @@ export function FunnelsScreen() {
   return (
     <Screen
       title={t('common.sections.Funnels')}
+      subtitle={t('funnels.list.subtitle')}
       actions={
         <IconButton
           icon={Plus}

@@ -144,7 +144,7 @@ describe('a funnel', () => {
   test('has its default owner cleared', async () => {
     server.onPatch('/funnels/weddings').reply(200, FUNNEL);
     await showEditor('FunnelEditor', { funnelId: 'weddings' });
-    await pressButton(/^Form leads go to/);
+    await pressButton(/^Who gets its leads/);
     fireEvent.press(await screen.findByRole('radio', { name: 'No one' }));
     await pressButton('Save funnel');
     await waitFor(() =>

@@ -10,7 +10,7 @@ import { CardSkeleton, EmptyState, QueryView, Screen, ScreenScrollView } from '.
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAccess, useMembership } from '../../hooks/useMembership';
 import { getDateKey } from '../../utils/dates';
-import { getFirstName, joinDetails } from '../../utils/text';
+import { getFirstName } from '../../utils/text';
 import { PasskeyOffer } from '../auth/PasskeyOffer';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { ActionLists } from './components/ActionLists';
@@ -20,7 +20,7 @@ import { LeadsChartCard } from './components/LeadsChartCard';
 import { MetricCards } from './components/MetricCards';
 import { ProjectStatusCard } from './components/ProjectStatusCard';
 import { getDayPeriod } from './day-period';
-import { formatGreeting } from './greeting';
+import { formatGreeting, formatSubtitle } from './greeting';
 
 const MIN_PANEL_WIDTH = 310;
 const HEADER_ACTION_WIDTH = sizes.touchTarget + spacing.md;
@@ -120,7 +120,7 @@ export function DashboardScreen() {
   return (
     <Screen
       title={title}
-      subtitle={joinDetails(workspace.name, formatDate(today, 'medium'))}
+      subtitle={formatSubtitle(workspace.name, formatDate(today, 'medium'))}
       actions={<NotificationsButton />}
     >
       <ScreenScrollView isFullWidth onRefresh={query.refetch}>

@@ -1,4 +1,4 @@
-import { formatGreeting } from '../greeting';
+import { formatGreeting, formatSubtitle } from '../greeting';
 
 test.each([
   ['Maya', 294, 'Good afternoon, Maya'],
@@ -7,4 +7,11 @@ test.each([
   ['Maximiliana-Alexandrina', 294, 'Welcome back'],
 ])('greets %s in %d points as "%s"', (name, maxWidth, expectedGreeting) => {
   expect(formatGreeting(name, 'afternoon', maxWidth)).toBe(expectedGreeting);
+});
+
+test.each([
+  ['Northlight Films', 'Northlight Films · Tue 15 Jun'],
+  ['Northlight Wedding and Event Films', 'Tue 15 Jun · Northlight Wedding and Event Films'],
+])('the subtitle of %s keeps the date from truncation', (workspaceName, expected) => {
+  expect(formatSubtitle(workspaceName, 'Tue 15 Jun')).toBe(expected);
 });

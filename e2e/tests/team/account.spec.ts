@@ -1,4 +1,6 @@
-import { createContact, createMember } from '../../support/accounts';
+import type { Locator, Page } from '@playwright/test';
+
+import { createContact, createMember, type Account } from '../../support/accounts';
 import { getButton, getTextField, openApp, openSection } from '../../support/app';
 import { expect, test } from '../../support/fixtures';
 import {
@@ -11,15 +13,27 @@ import {
   signInWithCode,
 } from '../../support/team';
 
-test('a passkey added after a code sign-in signs in until it is removed', async ({
-  page,
-  owner,
-}) => {
-  async function signOutAndUsePasskey(): Promise<void> {
-    await getButton(page, 'Sign out').click();
-    await confirmDialog(page, 'Sign out');
-    await getButton(page, 'Use a passkey').click();
-  }
+async function signOutAndUsePasskey(page: Page): Promise<void> {
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(page, 'Sign out');
+  await getButton(page, 'Use a passkey').click();
+}
+
+/** Caches a list that holds Amara Nwosu, then restarts the app offline and opens that list. */
+async function openCachedContactsOffline(page: Page, owner: Account): Promise<void> {
+  await createContact(owner);
+  await openApp(page, owner);
+  await openSection(page, 'Contacts');
+  await expect.poll(() => readStoredCache(page)).toContain('Amara Nwosu');
+  await restartOffline(page);
+  await openSection(page, 'Contacts');
+}
+
+function getOfflineBanner(page: Page): Locator {
+  return page.getByRole('status').filter({ hasText: 'Offline' });
+}
+
+test('a passkey added after a code sign-in signs in', async ({ page, owner }) => {
   await addVirtualAuthenticator(page);
   await openApp(page);
   await signInWithCode(page, owner.email);
@@ -27,38 +41,44 @@ test('a passkey added after a code sign-in signs in until it is removed', async 
   await expect(page.getByText('Passkey added.')).toBeVisible();
 
   await openSection(page, 'Settings');
-  await signOutAndUsePasskey();
+  await signOutAndUsePasskey(page);
+
   await openSetting(page, 'Passkeys');
   await expect(page.getByText(/^Last used/)).toBeVisible();
+});
 
+test('a removed passkey no longer signs in', async ({ page, owner }) => {
+  await addVirtualAuthenticator(page);
+  await openApp(page, owner);
+  await openSetting(page, 'Passkeys');
+  await getButton(page, 'Add a passkey').click();
   await getButton(page, 'Remove Browser preview').click();
   await confirmDialog(page, 'Remove');
   await expect(page.getByText('No passkeys yet')).toBeVisible();
+
   await getButton(page.getByTestId('detail-pane'), 'Back').click();
-  await signOutAndUsePasskey();
+  await signOutAndUsePasskey(page);
+
   await expect(page.getByRole('alert')).toContainText('That passkey has been removed.');
 });
 
-test('an offline cold start shows the last data, and recovers on reconnect', async ({
-  page,
-  owner,
-}) => {
-  await createContact(owner);
-  await openApp(page, owner);
-  await openSection(page, 'Contacts');
-  await expect.poll(() => readStoredCache(page)).toContain('Amara Nwosu');
+test('an offline cold start shows the last data, read-only', async ({ page, owner }) => {
+  await openCachedContactsOffline(page, owner);
 
-  await restartOffline(page);
-  await createContact(owner, { firstName: 'Tom', lastName: 'Hale' });
-  await openSection(page, 'Contacts');
-  const offlineBanner = page.getByRole('status').filter({ hasText: 'Offline' });
-  await expect(offlineBanner).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await expect(getButton(page, /Amara Nwosu/)).toBeVisible();
   await expect(getButton(page, 'Add contact')).toBeDisabled();
+});
+
+test('an app started offline recovers on reconnect', async ({ page, owner }) => {
+  await openCachedContactsOffline(page, owner);
+  await getOfflineBanner(page).waitFor();
+  await createContact(owner, { firstName: 'Tom', lastName: 'Hale' });
 
   await page.context().setOffline(false);
+
   await expect(getButton(page, /Tom Hale/)).toBeVisible();
-  await expect(offlineBanner).toHaveCount(0);
+  await expect(getOfflineBanner(page)).toHaveCount(0);
   await expect(getButton(page, 'Add contact')).toBeEnabled();
   // Only the socket can announce this one.
   await createContact(owner, { firstName: 'Lena', lastName: 'Park' });

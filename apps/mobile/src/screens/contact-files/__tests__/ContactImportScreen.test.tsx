@@ -126,8 +126,8 @@ test('asks for the date order of a column mapped to a date field', async () => {
   await pressControl('Day: Don’t import');
   fireEvent.changeText(await screen.findByLabelText('Search'), 'Anniv');
   await pressControl(/^Anniversary/, 'radio');
-  await pressControl(/^01\/02\/2027 means/);
-  await pressControl('1 February', 'radio');
+  await pressControl(/^Date order/);
+  await pressControl(/^Day first/, 'radio');
   await pressControl('Import 2 rows');
   await screen.findByText(/^Another import is running/);
   const [{ dateOrder, columns }] = getRequestBodies(server, 'post', START_PATH);

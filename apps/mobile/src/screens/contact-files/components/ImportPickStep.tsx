@@ -72,6 +72,11 @@ export function ImportPickStep({ onOpenImport }: ImportPickStepProps) {
     }
   }
 
+  function getSubmitLabel(): string {
+    if (isUploading) return t('contactFiles.pick.uploadInProgress');
+    return t(errorMessage ? 'contactFiles.pick.chooseAnother' : 'contactFiles.pick.choose');
+  }
+
   function getUploadAction(): ImportFileCardProps['action'] {
     if (isUploading) return { label: t('common.actions.cancel'), onPress: cancelUpload };
     if (!file || !canRetry) return undefined;
@@ -87,7 +92,7 @@ export function ImportPickStep({ onOpenImport }: ImportPickStepProps) {
       title={t('contactFiles.title')}
       errorMessage={errorMessage}
       submit={{
-        label: t(errorMessage ? 'contactFiles.pick.chooseAnother' : 'contactFiles.pick.choose'),
+        label: getSubmitLabel(),
         icon: FileUp,
         isLoading: isUploading,
         onPress: () => pickFile().catch(() => showErrorToast(t('contactFiles.pick.failed'))),

@@ -110,7 +110,11 @@ export function ImportResultStep({ contactImport, onRestart }: ImportResultStepP
       {!isRunning && refusedCount > 0 && <RefusedRows importId={contactImport.id} />}
       {!isRunning && (
         <Button
-          label={t('contactFiles.result.importAnother')}
+          label={t(
+            status === 'failed'
+              ? 'contactFiles.result.importAgain'
+              : 'contactFiles.result.importAnother',
+          )}
           variant="plain"
           onPress={onRestart}
         />

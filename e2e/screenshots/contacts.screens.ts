@@ -14,7 +14,7 @@ function closeSheet(page: Page): Promise<void> {
   return getButton(page.getByRole('dialog'), 'Close').click();
 }
 
-async function showTab(page: Page, name: string): Promise<void> {
+async function showTab(page: Page, name: string | RegExp): Promise<void> {
   await openContactTab(page, name);
   await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
   await scrollTo(page.getByRole('tablist', { name: 'Contact details' }));
@@ -62,10 +62,12 @@ test('details', async ({ page, demoOwner }) => {
   await captureScreen(page, 'contacts-overview');
   await scrollTo(page.getByText('Added', { exact: true }), 'center');
   await captureScreen(page, 'contacts-overview-fields');
-  for (const tab of ['Projects', 'Appointments', 'Activity']) {
-    await showTab(page, tab);
-    await captureScreen(page, `contacts-${tab.toLowerCase()}`);
-  }
+  await showTab(page, 'Projects');
+  await captureScreen(page, 'contacts-projects');
+  await showTab(page, /^(Appointments|Bookings)$/);
+  await captureScreen(page, 'contacts-appointments');
+  await showTab(page, 'Activity');
+  await captureScreen(page, 'contacts-activity');
   await getButton(page, 'Add note').click();
   await captureScreen(page, 'contacts-note');
   await closeSheet(page);
@@ -150,4 +152,16 @@ test('denied contact', async ({ page, owner }) => {
   await openApp(page, member, buildContactLink(owner, contact.id));
   await page.getByText('You don’t have access to this').waitFor();
   await captureScreen(page, 'contacts-denied');
+});
+
+test('note menu', async ({ page, owner }) => {
+  const contact = await createContact(owner);
+  await owner.post(`/contacts/${contact.id}/notes`, { body: 'No drone after six.' });
+  await openApp(page, owner, buildContactLink(owner, contact.id));
+  await showTab(page, 'Activity');
+  await getButton(page, 'Note actions').click();
+  await captureScreen(page, 'contacts-note-menu');
+  await getButton(page, 'Delete note').click();
+  await getButton(page, 'Cancel').waitFor();
+  await captureScreen(page, 'contacts-note-delete');
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from './accounts';
 
-export function openContactTab(page: Page, name: string): Promise<void> {
+export function openContactTab(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('tablist', { name: 'Contact details' }).getByRole('tab', { name }).click();
 }
 

@@ -2,7 +2,7 @@ import { spacing } from '@slatebook/design-tokens';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useContact, useFindListedContact } from '../../api/contacts-api';
 import {
@@ -33,7 +33,9 @@ const TABS: { value: ContactTab; access: Access }[] = [
 ];
 
 /** The scroll offset past which the name moves to the header. */
-const HEADER_TITLE_SCROLL_OFFSET = 110;
+const HEADER_TITLE_SCROLL_OFFSET = 118;
+/** The window width, at font scale 1, under which the longest tab label is shortened. */
+const MIN_FULL_LABELS_WIDTH = 340;
 
 interface ContactDetailsProps {
   contactId: string;
@@ -45,6 +47,7 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
   const member = useMembership();
   const query = useContact(contactId);
   const findListedContact = useFindListedContact();
+  const { width, fontScale } = useWindowDimensions();
   const [tab, setTab] = useState<ContactTab>('overview');
   const [isNameHidden, setIsNameHidden] = useState(false);
   // The list row lets a member call someone offline whose details were never fetched. After any
@@ -61,9 +64,10 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
       </Screen>
     );
   }
+  const labelContext = width / fontScale < MIN_FULL_LABELS_WIDTH ? 'short' : undefined;
   const tabOptions = TABS.filter(({ access }) => hasAccess(member, access)).map(({ value }) => ({
     value,
-    label: t(`contacts.details.tabs.${value}`),
+    label: t(`contacts.details.tabs.${value}`, { context: labelContext }),
   }));
   return (
     <Screen
@@ -72,7 +76,6 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
       actions={<ContactHeaderActions contact={contact} />}
     >
       <ScreenScrollView
-        contentContainerStyle={styles.content}
         scrollEventThrottle={100}
         onScroll={(event) =>
           setIsNameHidden(event.nativeEvent.contentOffset.y > HEADER_TITLE_SCROLL_OFFSET)
@@ -81,7 +84,7 @@ function ContactDetails({ contactId }: ContactDetailsProps) {
       >
         <ContactSummary contact={contact} />
         <CallQueueNotice contactId={contactId} />
-        {/* With large text the tabs scroll horizontally instead of truncating. */}
+        {/* Tabs that still do not fit scroll horizontally instead of truncating. */}
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -112,7 +115,6 @@ export function ContactDetailsScreen({ route }: ScreenProps<'ContactDetails'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
   tabScroller: { marginHorizontal: -spacing.gutter },
   tabScrollerContent: { flexGrow: 1, paddingHorizontal: spacing.gutter },
   tabs: { flexGrow: 1 },

@@ -10,25 +10,23 @@ import {
   buildMe,
   buildMembership,
   buildPage,
-  createTestServer,
   getRequestBodies,
 } from '../../../__tests__/support/test-server';
 import { pressButton } from '../../../__tests__/support/user-actions';
 import { useCallQueueStore } from '../../../stores/call-queue-store';
-import { buildActivity, buildContact } from '../../contacts/__tests__/contact-fixtures';
+import { buildActivity } from '../../contacts/__tests__/contact-fixtures';
+import { contact, contactPath, createContactServer } from '../../contacts/__tests__/contact-server';
 import { useSeenRefusalStore } from '../seen-refusal-store';
 import { REPLAY_INTERVAL_MS } from '../useCallReplay';
 
-const contact = buildContact();
-const callsPath = `/contacts/${contact.id}/calls`;
+const callsPath = `${contactPath}/calls`;
 const followUp = { id: 'workflow-1', name: 'Follow-up', trigger: 'call_logged', steps: [] };
 let server;
 let services;
 
 beforeEach(async () => {
-  server = createTestServer();
-  server.onGet(`/contacts/${contact.id}`).reply(200, { ...contact, videos: [] });
-  server.onGet(`/contacts/${contact.id}/activities`).reply(200, buildPage([]));
+  server = createContactServer();
+  server.onGet(`${contactPath}/activities`).reply(200, buildPage([]));
   server.onGet('/workflows').reply(200, buildPage([followUp]));
   server.onPost(callsPath).reply(201, buildActivity({ kind: 'call' }));
   services = await launchSignedInApp();

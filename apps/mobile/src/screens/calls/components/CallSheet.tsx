@@ -53,6 +53,7 @@ export function CallSheet({ call, onClose, ...sheetProps }: CallSheetProps) {
   const [errorMessage, setErrorMessage] = useState<string>();
   const workflowId = chosenId === undefined ? runningId : chosenId;
   const workflow = options.find(({ value }) => value === workflowId);
+  const nonBreakingPhone = formatPhone(contact.phone).replace(/ /g, '\u00a0');
 
   async function submitCall(): Promise<void> {
     setIsSubmitted(true);
@@ -96,7 +97,7 @@ export function CallSheet({ call, onClose, ...sheetProps }: CallSheetProps) {
       {...sheetProps}
     >
       {call.hasDialerFailed && (
-        <Notice message={t('calls.sheet.dialerFailed', { phone: formatPhone(contact.phone) })} />
+        <Notice message={t('calls.sheet.dialerFailed', { phone: nonBreakingPhone })} />
       )}
       {!isOnline && <Notice tone="amber" icon={WifiOff} message={t('calls.sheet.offline')} />}
       <OutcomeField

@@ -6,21 +6,15 @@ import {
   showEditor,
   TABLET_SIZE,
 } from '../../../__tests__/support/render-app';
-import {
-  buildPage,
-  createTestServer,
-  getRequestBodies,
-} from '../../../__tests__/support/test-server';
-import { buildContact, buildCustomField } from './contact-fixtures';
+import { buildPage, getRequestBodies } from '../../../__tests__/support/test-server';
+import { buildCustomField } from './contact-fixtures';
+import { contact, contactPath, createContactServer } from './contact-server';
 
-const contact = buildContact();
-const contactPath = `/contacts/${contact.id}`;
 let server;
 let services;
 
 beforeEach(async () => {
-  server = createTestServer();
-  server.onGet(contactPath).reply(200, contact);
+  server = createContactServer();
   services = await launchSignedInApp();
 });
 

@@ -1,28 +1,26 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedInApp, showSection } from '../../../__tests__/support/render-app';
 import {
-  buildPage,
-  createTestServer,
-  getRequestBodies,
-} from '../../../__tests__/support/test-server';
+  launchSignedInApp,
+  resizeWindow,
+  showSection,
+} from '../../../__tests__/support/render-app';
+import { buildPage, getRequestBodies } from '../../../__tests__/support/test-server';
 import { emitServerEvent } from '../../../__tests__/support/test-socket';
 import { pressButton } from '../../../__tests__/support/user-actions';
 import { UNDO_DURATION_MS } from '../useContactDeletion';
 import { buildActivity, buildContact, buildDeletionSummary } from './contact-fixtures';
+import { contact, contactPath, createContactServer } from './contact-server';
 
-const contact = buildContact();
-const contactPath = `/contacts/${contact.id}`;
 let server;
 let services;
 
 beforeEach(async () => {
-  server = createTestServer();
+  server = createContactServer();
   server
     .onGet('/contacts')
     .reply(200, { ...buildPage([contact]), total: 5000, isTotalCapped: true });
   server.onGet('/contacts/tags').reply(200, { tags: ['wedding'] });
-  server.onGet(contactPath).reply(200, { ...contact, videos: [] });
   server.onGet(`${contactPath}/deletion-summary`).reply(200, buildDeletionSummary());
   server.onDelete(contactPath).reply(204);
   services = await launchSignedInApp();
@@ -127,6 +125,13 @@ test('Undo names the appointments that are no longer free', async () => {
   await deleteContact();
   await pressButton('Undo');
   expect(await screen.findByText(/Consultation · 12 Jun 2037, 10:00/)).toBeOnTheScreen();
+});
+
+test('shortens the Appointments tab in a narrow window', async () => {
+  await pressButton(/Amara Nwosu/);
+  await screen.findByRole('tab', { name: 'Appointments' });
+  resizeWindow({ width: 320, height: 640 });
+  expect(screen.getByRole('tab', { name: 'Bookings' })).toBeOnTheScreen();
 });
 
 async function openTimeline(activities) {

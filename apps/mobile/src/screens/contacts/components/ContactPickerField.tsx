@@ -35,6 +35,7 @@ export function ContactPickerField({
       />
       <ContactPickerSheet
         title={fieldProps.label}
+        selectedId={value}
         newContactType={newContactType}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}

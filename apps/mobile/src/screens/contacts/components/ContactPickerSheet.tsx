@@ -30,14 +30,24 @@ interface PickerStepProps {
   onSwitchStep(): void;
 }
 
-function SearchStep({ onSelect, onSwitchStep }: PickerStepProps) {
+interface SearchStepProps extends PickerStepProps {
+  selectedId?: string;
+}
+
+function SearchStep({ selectedId, onSelect, onSwitchStep }: SearchStepProps) {
   const { t } = useTranslation();
   const canCreate = useAccess('contacts');
   const [search, setSearch] = useState('');
   const query = useContacts({ search });
   const renderRow = useCallback(
-    (contact: Contact) => <ContactRow contact={contact} onPress={() => onSelect(contact)} />,
-    [onSelect],
+    (contact: Contact) => (
+      <ContactRow
+        contact={contact}
+        isSelected={contact.id === selectedId}
+        onPress={() => onSelect(contact)}
+      />
+    ),
+    [selectedId, onSelect],
   );
   const emptyState = (
     <EmptyState
@@ -110,6 +120,7 @@ function CreateStep({
 
 export interface ContactPickerSheetProps {
   title: string;
+  selectedId?: string;
   /** The type of a contact that is created here. Defaults to lead. */
   newContactType?: Contact['type'];
   isVisible: boolean;
@@ -120,6 +131,7 @@ export interface ContactPickerSheetProps {
 /** Searches the member's contacts, or creates one. */
 export function ContactPickerSheet({
   title,
+  selectedId,
   newContactType,
   onSelect,
   onClose,
@@ -155,7 +167,7 @@ export function ContactPickerSheet({
           {...stepProps}
         />
       ) : (
-        <SearchStep {...stepProps} />
+        <SearchStep selectedId={selectedId} {...stepProps} />
       )}
     </Sheet>
   );

@@ -29,8 +29,11 @@ export function OnboardingScreen({ me }: OnboardingScreenProps) {
 
   if (isDeleting) {
     return (
-      <EntryScreen title={t('settings.deletion.title')}>
-        <DeleteAccountForm email={me.email} />
+      <EntryScreen
+        title={t('settings.deletion.title')}
+        subtitle={t('settings.deletion.explanation', { email: me.email })}
+      >
+        <DeleteAccountForm />
         <Button label={t('settings.deletion.keep')} variant="plain" onPress={cancelDeletion} />
       </EntryScreen>
     );

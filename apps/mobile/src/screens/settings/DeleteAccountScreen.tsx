@@ -1,6 +1,7 @@
+import { colors } from '@slatebook/design-tokens';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, ScreenScrollView } from '../../components';
+import { AppText, Screen, ScreenScrollView } from '../../components';
 import { useMembership } from '../../hooks/useMembership';
 import { DeleteAccountForm } from './components/DeleteAccountForm';
 
@@ -10,7 +11,10 @@ export function DeleteAccountScreen() {
   return (
     <Screen title={t('settings.deletion.title')}>
       <ScreenScrollView>
-        <DeleteAccountForm email={email} />
+        <AppText color={colors.textSecondary}>
+          {t('settings.deletion.explanation', { email })}
+        </AppText>
+        <DeleteAccountForm />
       </ScreenScrollView>
     </Screen>
   );

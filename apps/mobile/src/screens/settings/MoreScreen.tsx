@@ -55,13 +55,6 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
-        {invitations.length > 0 && (
-          <Section title={t('auth.invitations.section')}>
-            {invitations.map((invitation) => (
-              <InvitationCard key={invitation.id} invitation={invitation} />
-            ))}
-          </Section>
-        )}
         {!hasSidebar && (
           <RowGroup testID="more-sections">
             {sections.map(({ name, icon }) => (
@@ -76,6 +69,13 @@ export function MoreScreen() {
               />
             ))}
           </RowGroup>
+        )}
+        {invitations.length > 0 && (
+          <Section title={t('auth.invitations.section')}>
+            {invitations.map((invitation) => (
+              <InvitationCard key={invitation.id} invitation={invitation} />
+            ))}
+          </Section>
         )}
         <WorkspaceSwitcher />
       </ScreenScrollView>

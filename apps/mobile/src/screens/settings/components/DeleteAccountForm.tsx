@@ -1,5 +1,4 @@
 import type { AccountDeletionPreview, DeletedWorkspace } from '@slatebook/contracts';
-import { colors } from '@slatebook/design-tokens';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +70,7 @@ function DeletionConfirmation({ preview, onFailure }: DeletionConfirmationProps)
           <Notice
             tone="amber"
             icon={TriangleAlert}
-            message={t('settings.deletion.deletedMessage')}
+            message={t('settings.deletion.deletedMessage', { count: deletedWorkspaces.length })}
           />
           <RowGroup>
             {deletedWorkspaces.map((workspace) => (
@@ -111,29 +110,19 @@ function DeletionConfirmation({ preview, onFailure }: DeletionConfirmationProps)
       />
       {!isEachConfirmed && (
         <AppText variant="secondary" isCentered>
-          {t('settings.deletion.unconfirmed')}
+          {t('settings.deletion.unconfirmed', { count: deletedWorkspaces.length })}
         </AppText>
       )}
     </>
   );
 }
 
-interface DeleteAccountFormProps {
-  email: string;
-}
-
 /** Needs no open workspace. */
-export function DeleteAccountForm({ email }: DeleteAccountFormProps) {
-  const { t } = useTranslation();
+export function DeleteAccountForm() {
   const query = useAccountDeletionPreview();
   return (
-    <>
-      <AppText color={colors.textSecondary}>
-        {t('settings.deletion.explanation', { email })}
-      </AppText>
-      <QueryView query={query} skeleton={<CardSkeleton />}>
-        {(preview) => <DeletionConfirmation preview={preview} onFailure={() => query.refetch()} />}
-      </QueryView>
-    </>
+    <QueryView query={query} skeleton={<CardSkeleton />}>
+      {(preview) => <DeletionConfirmation preview={preview} onFailure={() => query.refetch()} />}
+    </QueryView>
   );
 }

@@ -7,12 +7,14 @@ import { Button } from '../../../components';
 import { usePane } from '../../../hooks/usePane';
 import { requestConfirmation } from '../../../stores/confirmation-store';
 import { showToast } from '../../../stores/toast-store';
+import { getInvitationStatus } from '../member-status';
 
 interface InvitationActionsProps {
   member: Member;
 }
 
-export function InvitationActions({ member: { id, email } }: InvitationActionsProps) {
+export function InvitationActions({ member }: InvitationActionsProps) {
+  const { id, email } = member;
   const { t } = useTranslation();
   const { goBack } = usePane();
   const resendInvitation = useInvitationAction(id, 'resend');
@@ -39,7 +41,7 @@ export function InvitationActions({ member: { id, email } }: InvitationActionsPr
       <Button
         label={t('team.invitation.resend')}
         icon={Send}
-        variant="secondary"
+        variant={getInvitationStatus(member) === 'expired' ? 'primary' : 'secondary'}
         isLoading={resendInvitation.isPending}
         requiresNetwork
         onPress={() =>

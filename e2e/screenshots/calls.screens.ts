@@ -43,3 +43,18 @@ test('call that is queued offline, then refused', async ({ page, context, owner 
   await getButton(page.getByRole('dialog'), 'Close').click();
   await captureScreen(page, 'calls-contact-deleted');
 });
+
+test('call on a device without a dialer', async ({ page, owner }) => {
+  const contact = await createContact(owner, { phone: PHONE });
+  await openApp(page, owner, buildContactLink(owner, contact.id));
+  await getButton(page, 'Call').waitFor();
+  // The preview's `openUrl` only logs the URL, so it rejects when `console.info` throws.
+  await page.evaluate(() => {
+    console.info = () => {
+      throw new Error('No app can open a tel: URL.');
+    };
+  });
+  await getButton(page, 'Call').click();
+  await page.getByText(/^The call didn’t start/).waitFor();
+  await captureScreen(page, 'calls-dialer-failed');
+});

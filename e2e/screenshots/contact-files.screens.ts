@@ -5,6 +5,8 @@ import { expect, test } from '../support/fixtures';
 import { holdRequests } from '../support/hold-requests';
 import { scrollTo } from '../support/scroll';
 
+const IMPORT_STATUS_URL = /\/contact-imports\/[0-9a-f-]{36}$/;
+
 const CSV_LINES = [
   'Name,E-mail,Mobile,Where they first heard about the studio,Anniversary,Fax',
   'Rosa Castillo,rosa@example.com,07700 900101,Instagram,01/02/2026,',
@@ -37,7 +39,7 @@ test('contact import', async ({ page, owner }) => {
   await getButton(page, /^Mobile:/).click();
   await captureScreen(page, 'import-column-target');
   await page.getByRole('radio', { name: 'Phone' }).click();
-  const releaseStatus = await holdRequests(page, /\/contact-imports\/[0-9a-f-]{36}$/);
+  const releaseStatus = await holdRequests(page, IMPORT_STATUS_URL);
   await getButton(page, 'Import 4 rows').click();
   await expect(getButton(page, 'Continue in the background')).toBeVisible();
   await captureScreen(page, 'import-running');
@@ -57,4 +59,26 @@ test('contact import', async ({ page, owner }) => {
   releaseUpload();
   await expect(getButton(page, 'Import 1 row')).toBeVisible();
   await captureScreen(page, 'import-preview-vcard');
+});
+
+test('stopped import', async ({ page, owner }) => {
+  await openApp(page, owner);
+  await getButton(page, 'Import from a file').click();
+  await chooseImportFile(page, 'clients.csv', Buffer.from(CSV_LINES.join('\n')));
+  await getButton(page, 'Import 4 rows').waitFor();
+  await page.route(IMPORT_STATUS_URL, async (route) => {
+    const response = await route.fetch();
+    const json = {
+      ...(await response.json()),
+      status: 'failed',
+      errorCode: 'processing_failed',
+      processedCount: 2,
+      createdCount: 2,
+      refusedCount: 0,
+    };
+    await route.fulfill({ response, json });
+  });
+  await getButton(page, 'Import 4 rows').click();
+  await expect(page.getByRole('heading', { name: 'The import stopped' })).toBeVisible();
+  await captureScreen(page, 'import-stopped');
 });

@@ -79,3 +79,10 @@ test('plan without a subscription', async ({ page, owner }) => {
   await openSetting(page, 'Plan');
   await captureScreen(page, 'settings-plan-none');
 });
+
+test('device without passkeys', async ({ page, owner }) => {
+  await page.addInitScript(() => Reflect.deleteProperty(window, 'PublicKeyCredential'));
+  await openApp(page, owner);
+  await openSetting(page, 'Passkeys');
+  await captureScreen(page, 'settings-passkeys-unsupported');
+});

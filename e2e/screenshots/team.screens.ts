@@ -1,4 +1,4 @@
-import type { PaginatedMemberList } from '@slatebook/contracts';
+import type { Member, PaginatedMemberList } from '@slatebook/contracts';
 
 import { createContact, createEmailAddress, createMember } from '../support/accounts';
 import { getButton, getTextField, isPhone, openApp, openSection } from '../support/app';
@@ -70,20 +70,24 @@ test('team', async ({ page, owner }) => {
   await captureScreen(page, 'team-removal-clash');
 });
 
-test('undelivered invitation', async ({ page, owner }) => {
-  await owner.post('/members', { email: createEmailAddress('theo'), permissions: ['calendar'] });
-  await page.route('**/members?*', async (route) => {
-    const response = await route.fetch();
-    const members: PaginatedMemberList = await response.json();
-    const results = members.results.map((member) => ({
-      ...member,
-      invitationEmailStatus: 'failed',
-    }));
-    await route.fulfill({ response, json: { ...members, results } });
+const INVITATION_PROBLEMS: Record<string, Partial<Member>> = {
+  undelivered: { invitationEmailStatus: 'failed' },
+  expired: { isInvitationExpired: true },
+};
+
+for (const [problem, overrides] of Object.entries(INVITATION_PROBLEMS)) {
+  test(`${problem} invitation`, async ({ page, owner }) => {
+    await owner.post('/members', { email: createEmailAddress('theo'), permissions: ['calendar'] });
+    await page.route('**/members?*', async (route) => {
+      const response = await route.fetch();
+      const members: PaginatedMemberList = await response.json();
+      const results = members.results.map((member) => ({ ...member, ...overrides }));
+      await route.fulfill({ response, json: { ...members, results } });
+    });
+    await openApp(page, owner);
+    await openSection(page, 'Team');
+    await captureScreen(page, `team-list-${problem}`);
+    await getButton(page, /^theo/).click();
+    await captureScreen(page, `team-invitation-${problem}`);
   });
-  await openApp(page, owner);
-  await openSection(page, 'Team');
-  await captureScreen(page, 'team-list-undelivered');
-  await getButton(page, /^theo/).click();
-  await captureScreen(page, 'team-invitation-undelivered');
-});
+}

@@ -6,7 +6,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Gem from 'lucide-react-native/icons/gem';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Workflow from 'lucide-react-native/icons/workflow';
@@ -32,7 +32,7 @@ export const STUDIO_ENTRIES: SettingsEntry[] = [
   { screen: 'CustomFields', icon: TextCursorInput, tone: 'teal', access: 'settings' },
   { screen: 'Services', icon: Clapperboard, tone: 'pink', access: 'settings' },
   { screen: 'Resources', icon: Camera, tone: 'amber', access: 'settings' },
-  { screen: 'Templates', icon: MessageSquareText, tone: 'green', access: 'settings' },
+  { screen: 'Templates', icon: LayoutTemplate, tone: 'green', access: 'settings' },
   { screen: 'Workflows', icon: Workflow, tone: 'violet', access: 'settings' },
 ];
 

@@ -44,7 +44,7 @@ def test_response_has_the_privacy_headers(anonymous_client, link, suffix):
 def test_business_name_is_escaped(anonymous_client, link, workspace):
     workspace.name = "<b>Films</b>"
     workspace.save()
-    assert ">&lt;b&gt;Films&lt;/b&gt;</h1>" in anonymous_client.get(link.path).text
+    assert '<h1 dir="auto">&lt;b&gt;Films&lt;/b&gt;</h1>' in anonymous_client.get(link.path).text
 
 
 def test_only_published_chat_messages_of_this_contact_are_listed(anonymous_client, link, owner):
